@@ -1,0 +1,71 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParamList = {
+  Dashboard: undefined;
+  Products: { filter: 'lowStock' } | undefined;
+  CreatorOrders: { filter: 'open' } | undefined;
+  CreatorThreads: { filter: 'unread' } | undefined;
+  Discover: undefined;
+  CartTab: undefined;
+  BuyerOrders: undefined;
+  FanThreads: undefined;
+  StaffInboundShipments: undefined;
+  StaffOrders: undefined;
+  StaffAbuseReports: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  ShopSetup: undefined;
+  ProductEditor: { productId: string } | undefined;
+  CreatorOrder: { orderId: string };
+  Analytics: undefined;
+  Share: { productId: string } | undefined;
+  Fulfillment: undefined;
+  KitRequest: undefined;
+  InboundShipment: { inboundShipmentId: string };
+  Payouts: undefined;
+  PayoutAccount: undefined;
+  EarningsStatement: undefined;
+  DiscountCodes: undefined;
+  DiscountCodeEditor: undefined;
+
+  Shop: { slug: string; ref?: string };
+  Product: { slug: string; productId: string; ref?: string };
+  Cart: undefined;
+  Checkout: undefined;
+  ShippingAddress: undefined;
+  Payment: { orderId: string };
+  OrderConfirmation: { orderId: string };
+  BuyerOrder: { orderId: string };
+  OrderReturnRequest: { orderId: string };
+
+  StaffInboundShipment: { inboundShipmentId: string };
+  StaffWarehouseStock: undefined;
+  StaffOrder: { orderId: string };
+  StaffOrderReturns: undefined;
+  StaffOrderReturn: { orderReturnId: string };
+  StaffAbuseReport: { abuseReportId: string };
+
+  Thread:
+    | { threadId: string }
+    | { shopSlug: string; draftText?: string }
+    | { orderId: string; draftText?: string };
+  DocumentViewer: {
+    title: string;
+    path: string;
+    fileName: string;
+    notice?: string;
+  };
+  AbuseReportForm: {
+    targetType: 'shop' | 'product' | 'message';
+    targetId: string;
+  };
+  EditProfile: undefined;
+  PrivacyAndSecurity: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,0 +1,20 @@
+import type { TextStyle } from 'react-native';
+
+// Each weight is its own family: the PostScript name resolves on both iOS and Android.
+export const fontFamilies = {
+  regular: 'NotoSans-Regular',
+  semiBold: 'NotoSans-SemiBold',
+  bold: 'NotoSans-Bold',
+};
+
+export const typography = {
+  title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36 },
+  headline: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 30 },
+  heading: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 17 },
+} satisfies Record<string, TextStyle>;
+
+export type TypographyVariant = keyof typeof typography;
