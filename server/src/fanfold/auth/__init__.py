@@ -1,0 +1,1 @@
+"""Users, sign-in by email code, and tokens."""

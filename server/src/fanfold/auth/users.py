@@ -1,0 +1,29 @@
+import secrets
+
+from sqlalchemy.orm import Session
+
+from fanfold.auth.models import Role, User
+from fanfold.core.database import select_for_update
+
+
+def register_user(session: Session, email: str, requested_role: Role | None) -> User:
+    """Return the user of a verified address, creating it and adding the role as needed."""
+    user = session.scalar(select_for_update(User).where(User.email == email))
+    if user is None:
+        # Creators see this name, so it must not derive from the email address.
+        display_name = f"Fan {secrets.randbelow(9000) + 1000}"
+        user = User(email=email, display_name=display_name, roles=[requested_role or Role.FAN])
+        session.add(user)
+        session.flush()
+    elif requested_role is not None:
+        grant_role(user, requested_role)
+    return user
+
+
+def grant_role(user: User, role: Role) -> None:
+    user.roles = sorted({*user.roles, role})
+
+
+def revoke_role(user: User, role: Role) -> None:
+    """Remove the role. A user who has no other role becomes a fan."""
+    user.roles = sorted(set(user.roles) - {role}) or [Role.FAN]

@@ -1,0 +1,23 @@
+"""Entry point of the `fanfold` command."""
+
+from flask import Flask
+from flask.cli import FlaskGroup
+
+from fanfold.app import create_app
+from fanfold.integrations.services import create_services
+from fanfold.settings import Settings
+
+
+def load_app() -> Flask:
+    settings = Settings()
+    return create_app(settings, create_services(settings))
+
+
+main = FlaskGroup(
+    name="fanfold",
+    help="Operate a Fanfold server.",
+    create_app=load_app,
+    add_default_commands=False,
+    add_version_option=False,
+    load_dotenv=False,
+)

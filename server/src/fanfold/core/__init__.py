@@ -1,0 +1,1 @@
+"""Mechanisms that every domain package uses."""

@@ -1,0 +1,76 @@
+import smtplib
+import ssl
+
+import flask_mail
+from jinja2 import Environment, PackageLoader, select_autoescape
+
+from fanfold.core.addresses import format_address_lines
+from fanfold.core.schemas import collapse_whitespace
+from fanfold.integrations.mail.email import Email
+from fanfold.settings import CompanySettings, SmtpSettings
+
+SMTP_TIMEOUT_SECONDS = 15
+
+templates = Environment(
+    loader=PackageLoader("fanfold.integrations.mail"),
+    autoescape=select_autoescape(),
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+
+
+class VerifiedConnection(flask_mail.Connection):
+    """Adds the certificate verification and the timeout that Flask-Mail omits."""
+
+    def __init__(self, settings: SmtpSettings) -> None:
+        super().__init__(flask_mail.Mail().init_mail({}))  # type: ignore[arg-type]  # Mail.connect passes the same type.
+        self._settings = settings
+
+    def configure_host(self) -> smtplib.SMTP:
+        settings = self._settings
+        host: smtplib.SMTP
+        if settings.security == "tls":
+            host = smtplib.SMTP_SSL(
+                settings.host,
+                settings.port,
+                timeout=SMTP_TIMEOUT_SECONDS,
+                context=ssl.create_default_context(),
+            )
+        else:
+            host = smtplib.SMTP(settings.host, settings.port, timeout=SMTP_TIMEOUT_SECONDS)
+        if settings.security == "starttls":
+            host.starttls(context=ssl.create_default_context())
+        if settings.username and settings.password:
+            host.login(settings.username, settings.password.get_secret_value())
+        return host
+
+
+class Mailer:
+    def __init__(self, settings: SmtpSettings, company: CompanySettings) -> None:
+        self._settings = settings
+        self._company = company
+
+    def send_email(self, recipient: str, email: Email) -> None:
+        """Send over SMTP. The caller ends its database transaction first."""
+        message = self._build_message(recipient, email)
+        with VerifiedConnection(self._settings) as connection:
+            connection.send(message)
+
+    def _build_message(self, recipient: str, email: Email) -> flask_mail.Message:
+        footer = ", ".join(format_address_lines(self._company.legal_address))
+        message = flask_mail.Message(
+            subject=collapse_whitespace(email.subject),
+            sender=("Fanfold", self._settings.sender_email),
+            reply_to=self._company.support_email,
+            recipients=[recipient],
+            body=templates.get_template("email.txt").render(email=email, footer=footer),
+            html=templates.get_template("email.html").render(email=email, footer=footer),
+        )
+        if email.unsubscribe_url:
+            message.extra_headers = {
+                "List-Unsubscribe": f"<{email.unsubscribe_url}>",
+                "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+            }
+        for attachment in email.attachments:
+            message.attach(attachment.file_name, attachment.content_type, attachment.content)
+        return message

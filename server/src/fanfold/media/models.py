@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fanfold.core.database import Base, CreatedAt, UuidPrimaryKey
+
+
+class Image(Base):
+    """An uploaded image. The file store holds one JPEG of it for each ImageSize."""
+
+    __tablename__ = "images"
+
+    id: Mapped[UuidPrimaryKey]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,835 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "email_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", "payout_account", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "requested_role",
+            sa.Enum("creator", "fan", "staff", name="role", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(
+        op.f("ix_email_codes_email_created_at"),
+        "email_codes",
+        ["email", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("handler_name", sa.Text(), nullable=False),
+        sa.Column("payload", sa.LargeBinary(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_due_at_id"),
+        "outbox_messages",
+        ["due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("failed_at IS NULL"),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "roles",
+            postgresql.ARRAY(
+                sa.Enum("creator", "fan", "staff", name="role", native_enum=False, length=40)
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_refreshed_at"), "auth_sessions", ["refreshed_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_images_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_images")),
+    )
+    op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
+    op.create_table(
+        "shops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_search_text(display_name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("avatar_image_id", sa.Uuid(), nullable=True),
+        sa.Column("banner_image_id", sa.Uuid(), nullable=True),
+        sa.Column("accent_color", sa.Text(), nullable=False),
+        sa.Column(
+            "layout",
+            sa.Enum("grid", "list", name="shoplayout", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "default_currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("social_links", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("return_address", sa.LargeBinary(), nullable=False),
+        sa.Column("ship_from_country", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["avatar_image_id"], ["images.id"], name=op.f("fk_shops_avatar_image_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["banner_image_id"], ["images.id"], name=op.f("fk_shops_banner_image_id")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_shops_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shops")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_shops_owner_id")),
+        sa.UniqueConstraint("slug", name=op.f("uq_shops_slug")),
+    )
+    op.create_index(
+        op.f("ix_shops_search_name"),
+        "shops",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "discount_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("percent", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("max_use_count", sa.Integer(), nullable=True),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "use_count BETWEEN 0 AND max_use_count",
+            name=op.f("ck_discount_codes_use_count_is_in_range"),
+        ),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_discount_codes_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_discount_codes")),
+        sa.UniqueConstraint("shop_id", "code", name=op.f("uq_discount_codes_shop_id_code")),
+    )
+    op.create_table(
+        "inbound_shipments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False, start=101), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "kit_requested",
+                "kit_sent",
+                "in_transit",
+                "received",
+                name="inboundshipmentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_inbound_shipments_shop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbound_shipments")),
+        sa.UniqueConstraint("number", name=op.f("uq_inbound_shipments_number")),
+    )
+    op.create_index(
+        op.f("ix_inbound_shipments_shop_id"), "inbound_shipments", ["shop_id"], unique=False
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("card", "sepa", "paypal", name="paymentmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "capturing",
+                "paid",
+                "failed",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column("paypal_order_id", sa.Text(), nullable=True),
+        sa.Column("paypal_capture_id", sa.Text(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_payments_buyer_id")),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_payments_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "buyer_id", "idempotency_key", name=op.f("uq_payments_buyer_id_idempotency_key")
+        ),
+        sa.UniqueConstraint("paypal_capture_id", name=op.f("uq_payments_paypal_capture_id")),
+        sa.UniqueConstraint("paypal_order_id", name=op.f("uq_payments_paypal_order_id")),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("image_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("weight_grams", sa.Integer(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("basic", "premium", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "archived", name="productstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_sold_internationally", sa.Boolean(), nullable=False),
+        sa.Column("tariff_code", sa.Text(), nullable=True),
+        sa.Column("origin_country", sa.Text(), nullable=True),
+        sa.Column("personalization_prompt", sa.Text(), nullable=True),
+        sa.Column("release_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("purchase_limit", sa.Integer(), nullable=True),
+        sa.Column("edition_size", sa.Integer(), nullable=True),
+        sa.Column("takedown_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'published' OR (cardinality(image_ids) > 0 AND price_minor > 0 AND weight_grams > 0)",
+            name=op.f("ck_products_published_is_complete"),
+        ),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_products_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_shop_id_status_created_at_id"),
+        "products",
+        ["shop_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "shop_slugs",
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_shop_slugs_shop_id")),
+        sa.PrimaryKeyConstraint("slug", name=op.f("pk_shop_slugs")),
+    )
+    op.create_index(op.f("ix_shop_slugs_shop_id"), "shop_slugs", ["shop_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("discount_code_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "traffic_source",
+            sa.Enum(
+                "direct",
+                "instagram",
+                "tiktok",
+                "youtube",
+                "x",
+                "twitch",
+                "discord",
+                "newsletter",
+                name="trafficsource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "tier",
+            sa.Enum("basic", "premium", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "failed",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subtotal_minor", sa.BigInteger(), nullable=False),
+        sa.Column("discount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("shipping_minor", sa.BigInteger(), nullable=False),
+        sa.Column("vat_minor", sa.BigInteger(), nullable=False),
+        sa.Column("duties_minor", sa.BigInteger(), nullable=False),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column("vat_rate", sa.Numeric(), nullable=False),
+        sa.Column("vat_country", sa.Text(), nullable=True),
+        sa.Column(
+            "listing_currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("fx_rate", sa.Numeric(), nullable=False),
+        sa.Column("revenue_minor", sa.BigInteger(), nullable=False),
+        sa.Column("fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column("earnings_minor", sa.BigInteger(), nullable=False),
+        sa.Column("shipping_address", sa.LargeBinary(), nullable=True),
+        sa.Column("ship_from_country", sa.Text(), nullable=False),
+        sa.Column("ship_to_country", sa.Text(), nullable=False),
+        sa.Column("crosses_customs_border", sa.Boolean(), nullable=False),
+        sa.Column("carrier", sa.Text(), nullable=True),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "total_minor = subtotal_minor + shipping_minor + vat_minor + duties_minor",
+            name=op.f("ck_orders_total_is_sum"),
+        ),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_orders_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["discount_code_id"], ["discount_codes.id"], name=op.f("fk_orders_discount_code_id")
+        ),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_orders_payment_id")),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_orders_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
+    )
+    op.create_index(
+        op.f("ix_orders_buyer_id_number"), "orders", ["buyer_id", "number"], unique=False
+    )
+    op.create_index(op.f("ix_orders_payment_id"), "orders", ["payment_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_shop_id_status_number"),
+        "orders",
+        ["shop_id", "status", "number"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_reversals",
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_payment_reversals_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("payment_id", name=op.f("pk_payment_reversals")),
+    )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "completed", "failed", name="refundstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+    )
+    op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
+    op.create_table(
+        "sepa_mandates",
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("bank_account", sa.LargeBinary(), nullable=False),
+        sa.Column("accepted_text", sa.Text(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("collection_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_sepa_mandates_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("payment_id", name=op.f("pk_sepa_mandates")),
+        sa.UniqueConstraint("reference", name=op.f("uq_sepa_mandates_reference")),
+    )
+    op.create_table(
+        "variants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("fulfillment_stock", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "stock >= 0 AND fulfillment_stock >= 0", name=op.f("ck_variants_stock_is_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_variants_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_variants")),
+    )
+    op.create_index(op.f("ix_variants_product_id"), "variants", ["product_id"], unique=False)
+    op.create_table(
+        "inbound_shipment_lines",
+        sa.Column("inbound_shipment_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("received_quantity", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["inbound_shipment_id"],
+            ["inbound_shipments.id"],
+            name=op.f("fk_inbound_shipment_lines_inbound_shipment_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id"], ["variants.id"], name=op.f("fk_inbound_shipment_lines_variant_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "inbound_shipment_id", "variant_id", name=op.f("pk_inbound_shipment_lines")
+        ),
+    )
+    op.create_index(
+        op.f("ix_inbound_shipment_lines_variant_id"),
+        "inbound_shipment_lines",
+        ["variant_id"],
+        unique=False,
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "sale",
+                "refund",
+                "reversal",
+                "payout",
+                "payout_failure",
+                name="ledgerentrytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_ledger_entries_order_id")
+        ),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_ledger_entries_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint("type", "source_id", name=op.f("uq_ledger_entries_type_source_id")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_order_id"), "ledger_entries", ["order_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_shop_id_id"), "ledger_entries", ["shop_id", "id"], unique=False
+    )
+    op.create_table(
+        "order_events",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "failed",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id")),
+        sa.PrimaryKeyConstraint("order_id", "status", name=op.f("pk_order_events")),
+    )
+    op.create_table(
+        "order_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("variant_label", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("unit_price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("discount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("revenue_minor", sa.BigInteger(), nullable=False),
+        sa.Column("weight_grams", sa.Integer(), nullable=False),
+        sa.Column("tariff_code", sa.Text(), nullable=True),
+        sa.Column("origin_country", sa.Text(), nullable=True),
+        sa.Column("personalization_text", sa.Text(), nullable=True),
+        sa.Column("edition_size", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id")),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_order_items_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id"], ["variants.id"], name=op.f("fk_order_items_variant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_items")),
+    )
+    op.create_index(op.f("ix_order_items_order_id"), "order_items", ["order_id"], unique=False)
+    op.create_index(op.f("ix_order_items_product_id"), "order_items", ["product_id"], unique=False)
+    op.create_index(op.f("ix_order_items_variant_id"), "order_items", ["variant_id"], unique=False)
+    op.create_table(
+        "order_refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("refund_id", sa.Uuid(), nullable=False),
+        sa.Column("subtotal_minor", sa.BigInteger(), nullable=False),
+        sa.Column("shipping_minor", sa.BigInteger(), nullable=False),
+        sa.Column("vat_minor", sa.BigInteger(), nullable=False),
+        sa.Column("duties_minor", sa.BigInteger(), nullable=False),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column("revenue_minor", sa.BigInteger(), nullable=False),
+        sa.Column("earnings_minor", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_refunds_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["refund_id"], ["refunds.id"], name=op.f("fk_order_refunds_refund_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_refunds")),
+        sa.UniqueConstraint("refund_id", name=op.f("uq_order_refunds_refund_id")),
+    )
+    op.create_index(op.f("ix_order_refunds_order_id"), "order_refunds", ["order_id"], unique=False)
+    op.create_table(
+        "edition_numbers",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("order_item_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_item_id"], ["order_items.id"], name=op.f("fk_edition_numbers_order_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_edition_numbers_product_id")
+        ),
+        sa.PrimaryKeyConstraint("product_id", "number", name=op.f("pk_edition_numbers")),
+    )
+    op.create_index(
+        op.f("ix_edition_numbers_order_item_id"), "edition_numbers", ["order_item_id"], unique=False
+    )
+    op.create_table(
+        "order_refund_items",
+        sa.Column("order_refund_id", sa.Uuid(), nullable=False),
+        sa.Column("order_item_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("subtotal_minor", sa.BigInteger(), nullable=False),
+        sa.Column("revenue_minor", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_item_id"], ["order_items.id"], name=op.f("fk_order_refund_items_order_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_refund_id"],
+            ["order_refunds.id"],
+            name=op.f("fk_order_refund_items_order_refund_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "order_refund_id", "order_item_id", name=op.f("pk_order_refund_items")
+        ),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("order_refund_items")
+    op.drop_index(op.f("ix_edition_numbers_order_item_id"), table_name="edition_numbers")
+    op.drop_table("edition_numbers")
+    op.drop_index(op.f("ix_order_refunds_order_id"), table_name="order_refunds")
+    op.drop_table("order_refunds")
+    op.drop_index(op.f("ix_order_items_variant_id"), table_name="order_items")
+    op.drop_index(op.f("ix_order_items_product_id"), table_name="order_items")
+    op.drop_index(op.f("ix_order_items_order_id"), table_name="order_items")
+    op.drop_table("order_items")
+    op.drop_table("order_events")
+    op.drop_index(op.f("ix_ledger_entries_shop_id_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_order_id"), table_name="ledger_entries")
+    op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_inbound_shipment_lines_variant_id"), table_name="inbound_shipment_lines")
+    op.drop_table("inbound_shipment_lines")
+    op.drop_index(op.f("ix_variants_product_id"), table_name="variants")
+    op.drop_table("variants")
+    op.drop_table("sepa_mandates")
+    op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
+    op.drop_table("refunds")
+    op.drop_table("payment_reversals")
+    op.drop_index(op.f("ix_orders_shop_id_status_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_payment_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_buyer_id_number"), table_name="orders")
+    op.drop_table("orders")
+    op.drop_index(op.f("ix_shop_slugs_shop_id"), table_name="shop_slugs")
+    op.drop_table("shop_slugs")
+    op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
+    op.drop_table("products")
+    op.drop_table("payments")
+    op.drop_index(op.f("ix_inbound_shipments_shop_id"), table_name="inbound_shipments")
+    op.drop_table("inbound_shipments")
+    op.drop_table("discount_codes")
+    op.drop_index(
+        op.f("ix_shops_search_name"),
+        table_name="shops",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_table("shops")
+    op.drop_index(op.f("ix_images_owner_id"), table_name="images")
+    op.drop_table("images")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_refreshed_at"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_index(
+        op.f("ix_outbox_messages_due_at_id"),
+        table_name="outbox_messages",
+        postgresql_where=sa.text("failed_at IS NULL"),
+    )
+    op.drop_table("outbox_messages")
+    op.drop_index(op.f("ix_email_codes_email_created_at"), table_name="email_codes")
+    op.drop_table("email_codes")

@@ -1,0 +1,19 @@
+"""Outbox events to which other packages subscribe."""
+
+from uuid import UUID
+
+from fanfold.core.outbox import Event
+
+
+class OrderPaid(Event):
+    order_id: UUID
+
+
+class OrderRefunded(Event):
+    order_refund_id: UUID
+
+
+class OrderReversed(Event):
+    """A payment reversal took back what was not yet refunded. No refund follows it."""
+
+    order_id: UUID

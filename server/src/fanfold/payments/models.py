@@ -1,0 +1,96 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fanfold.core.database import AmountMinor, Base, CreatedAt, UuidPrimaryKey
+from fanfold.core.encryption import Encrypted
+from fanfold.core.money import Currency
+
+
+class PaymentMethod(StrEnum):
+    CARD = auto()
+    SEPA = auto()
+    PAYPAL = auto()
+
+
+class PaymentStatus(StrEnum):
+    PENDING = auto()
+    # A capture has started and its result is not known yet.
+    CAPTURING = auto()
+    PAID = auto()
+    FAILED = auto()
+
+
+class RefundStatus(StrEnum):
+    PENDING = auto()
+    COMPLETED = auto()
+    FAILED = auto()
+
+
+class BankAccount(BaseModel):
+    holder_name: str
+    iban: str
+
+
+class Payment(Base):
+    """What a buyer pays for the orders of one checkout."""
+
+    __tablename__ = "payments"
+    __table_args__ = (UniqueConstraint("buyer_id", "idempotency_key"),)
+
+    id: Mapped[UuidPrimaryKey]
+    buyer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
+    idempotency_key: Mapped[str]
+    method: Mapped[PaymentMethod]
+    status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.PENDING)
+    currency: Mapped[Currency]
+    total_minor: Mapped[AmountMinor]
+    paypal_order_id: Mapped[str | None] = mapped_column(unique=True)
+    paypal_capture_id: Mapped[str | None] = mapped_column(unique=True)
+    # Shown to the buyer.
+    failure_reason: Mapped[str | None]
+    created_at: Mapped[CreatedAt]
+    expires_at: Mapped[datetime]
+    # When the money arrived. A failed payment has it too if the money arrived late.
+    collected_at: Mapped[datetime | None]
+
+
+class SepaMandate(Base):
+    """A buyer's authorization of one direct debit."""
+
+    __tablename__ = "sepa_mandates"
+
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), primary_key=True)
+    reference: Mapped[str] = mapped_column(unique=True)
+    bank_account: Mapped[BankAccount] = mapped_column(Encrypted(BankAccount))
+    accepted_text: Mapped[str]
+    signed_at: Mapped[datetime]
+    collection_date: Mapped[date]
+
+
+class Refund(Base):
+    """Money owed or returned to the buyer, in the payment's currency."""
+
+    __tablename__ = "refunds"
+
+    id: Mapped[UuidPrimaryKey]
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    amount_minor: Mapped[AmountMinor]
+    status: Mapped[RefundStatus] = mapped_column(default=RefundStatus.PENDING)
+    created_at: Mapped[CreatedAt]
+
+
+class PaymentReversal(Base):
+    """A chargeback or a returned debit."""
+
+    __tablename__ = "payment_reversals"
+
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), primary_key=True)
+    amount_minor: Mapped[AmountMinor]
+    reason: Mapped[str]
+    created_at: Mapped[CreatedAt]

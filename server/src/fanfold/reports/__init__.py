@@ -1,0 +1,1 @@
+"""Reports and checks that span the accounting packages."""

@@ -1,0 +1,1 @@
+"""Signed notifications from PayPal and carriers."""

@@ -1,0 +1,10 @@
+"""Production entry point: `gunicorn fanfold.wsgi:app`."""
+
+from fanfold.app import create_app
+from fanfold.core.request_logging import configure_logging
+from fanfold.integrations.services import create_services
+from fanfold.settings import Settings
+
+configure_logging()
+settings = Settings()
+app = create_app(settings, create_services(settings))
