@@ -1,0 +1,43 @@
+import os
+import signal
+import subprocess
+import sys
+import time
+from collections.abc import Iterator, Mapping, Sequence
+from contextlib import contextmanager, suppress
+from typing import IO
+
+import httpx
+
+STARTUP_TIMEOUT_SECONDS = 120
+
+
+@contextmanager
+def run_python_module(
+    arguments: Sequence[str], variables: Mapping[str, str], stdout: IO[str] | int | None = None
+) -> Iterator[subprocess.Popen[bytes]]:
+    """Run `python -m` with extra environment variables, and kill it and its children on exit."""
+    process = subprocess.Popen(  # noqa: S603  # The arguments are constants of the callers.
+        [sys.executable, "-m", *arguments],
+        env={**os.environ, **variables},
+        stdin=subprocess.DEVNULL,
+        stdout=stdout,
+        process_group=0,
+    )
+    try:
+        yield process
+    finally:
+        with suppress(ProcessLookupError):
+            os.killpg(process.pid, signal.SIGKILL)
+        process.wait()
+
+
+def wait_until_ready(api_url: str) -> None:
+    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
+    with httpx.Client() as client:
+        while time.monotonic() < deadline:
+            with suppress(httpx.HTTPError):
+                client.get(f"{api_url}/ready").raise_for_status()
+                return
+            time.sleep(0.2)
+    raise TimeoutError(f"{api_url} was not ready within {STARTUP_TIMEOUT_SECONDS} seconds")

@@ -1,0 +1,40 @@
+import threading
+import time
+from concurrent.futures import ThreadPoolExecutor
+
+from flask import current_app
+from sqlalchemy import event
+
+from fanfold.core.database import get_engine
+
+WRITE_DELAY_SECONDS = 0.01
+
+
+def run_concurrently(session, functions):
+    """Call each function in its own thread and return the results in order.
+
+    Bind arguments with `functools.partial`: a thread must not read the entities of `session`.
+    """
+    session.commit()
+    app = current_app._get_current_object()
+    barrier = threading.Barrier(len(functions))
+
+    def run_function(function):
+        with app.app_context():
+            # Opening a connection is slow enough to serialize the threads.
+            get_engine().connect().close()
+            barrier.wait()
+            return function()
+
+    event.listen(get_engine(), "before_cursor_execute", _delay_write)
+    try:
+        with ThreadPoolExecutor(len(functions)) as executor:
+            return list(executor.map(run_function, functions))
+    finally:
+        event.remove(get_engine(), "before_cursor_execute", _delay_write)
+
+
+def _delay_write(_connection, _cursor, statement, *_arguments):
+    """Widen the gap between a read and its write, so that a missing lock fails reliably."""
+    if not statement.startswith("SELECT"):
+        time.sleep(WRITE_DELAY_SECONDS)
