@@ -1,0 +1,1 @@
+"""A creator's shop: its branding, its links and its return address."""
