@@ -1,0 +1,1 @@
+"""PDF documents, typeset by Typst with the fonts in this package."""
