@@ -60,5 +60,10 @@ def to_major_units(amount_minor: int, currency: Currency) -> Decimal:
     return Decimal(amount_minor).scaleb(-currency.exponent)
 
 
+def to_minor_units(amount: Decimal, currency: Currency) -> Decimal:
+    """Convert from major units without rounding."""
+    return amount.scaleb(currency.exponent)
+
+
 def format_money(amount_minor: int, currency: Currency) -> str:
     return format_currency(to_major_units(amount_minor, currency), currency, locale="en")

@@ -1,0 +1,1 @@
+"""A shop's discount codes and the counting of their uses."""

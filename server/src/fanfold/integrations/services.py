@@ -21,12 +21,11 @@ class Services:
 
 
 def create_services(settings: Settings) -> Services:
-    file_store = create_file_store(settings.storage)
     return Services(
-        file_store=file_store,
+        file_store=create_file_store(settings.storage),
         mailer=Mailer(settings.smtp, settings.company),
         paypal=PayPalClient(settings.paypal),
-        rate_provider=TableRateProvider(settings.rate_table_directory, file_store),
+        rate_provider=TableRateProvider(settings.rate_table_directory),
     )
 
 

@@ -1,0 +1,1 @@
+"""Exchange, VAT, duty and shipping rates."""

@@ -36,6 +36,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "imported_exchange_rates",
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("units_per_euro", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("effective_date", name=op.f("pk_imported_exchange_rates")),
+    )
+    op.create_table(
         "outbox_messages",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("handler_name", sa.Text(), nullable=False),
@@ -180,12 +187,21 @@ def upgrade() -> None:
         sa.Column("use_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
+            "percent BETWEEN 1 AND 100", name=op.f("ck_discount_codes_percent_is_in_range")
+        ),
+        sa.CheckConstraint(
             "use_count BETWEEN 0 AND max_use_count",
             name=op.f("ck_discount_codes_use_count_is_in_range"),
         ),
         sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_discount_codes_shop_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_discount_codes")),
         sa.UniqueConstraint("shop_id", "code", name=op.f("uq_discount_codes_shop_id_code")),
+    )
+    op.create_index(
+        op.f("ix_discount_codes_shop_id_created_at_id"),
+        "discount_codes",
+        ["shop_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "inbound_shipments",
@@ -811,6 +827,7 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_inbound_shipments_shop_id"), table_name="inbound_shipments")
     op.drop_table("inbound_shipments")
+    op.drop_index(op.f("ix_discount_codes_shop_id_created_at_id"), table_name="discount_codes")
     op.drop_table("discount_codes")
     op.drop_index(
         op.f("ix_shops_search_name"),
@@ -831,5 +848,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("failed_at IS NULL"),
     )
     op.drop_table("outbox_messages")
+    op.drop_table("imported_exchange_rates")
     op.drop_index(op.f("ix_email_codes_email_created_at"), table_name="email_codes")
     op.drop_table("email_codes")

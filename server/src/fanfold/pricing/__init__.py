@@ -1,0 +1,1 @@
+"""Calculates what a buyer pays and what a creator earns."""
