@@ -177,6 +177,25 @@ def upgrade() -> None:
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("fan_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "blocker_role",
+            sa.Enum("creator", "fan", name="threadrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["fan_id"], ["users.id"], name=op.f("fk_blocks_fan_id")),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_blocks_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint(
+            "shop_id", "fan_id", "blocker_role", name=op.f("uq_blocks_shop_id_fan_id_blocker_role")
+        ),
+    )
+    op.create_index(op.f("ix_blocks_fan_id"), "blocks", ["fan_id"], unique=False)
+    op.create_table(
         "discount_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -384,6 +403,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_shop_slugs_shop_id"), "shop_slugs", ["shop_id"], unique=False)
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("fan_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["fan_id"], ["users.id"], name=op.f("fk_threads_fan_id")),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_threads_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("shop_id", "fan_id", name=op.f("uq_threads_shop_id_fan_id")),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.BigInteger(), sa.Identity(always=False, start=1001), nullable=False),
@@ -576,6 +606,49 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_sepa_mandates_reference")),
     )
     op.create_table(
+        "thread_participants",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("creator", "fan", name="threadrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_participants_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_thread_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_thread_participants")),
+    )
+    op.create_index(
+        op.f("ix_thread_participants_email_due_at"),
+        "thread_participants",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_thread_participants_unread",
+        "thread_participants",
+        ["user_id", "role", "last_message_at", "thread_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_thread_participants_user_id_role_last_message_at_thread_id"),
+        "thread_participants",
+        ["user_id", "role", "last_message_at", "thread_id"],
+        unique=False,
+    )
+    op.create_table(
         "variants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -681,6 +754,40 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_ledger_entries_shop_id_id"), "ledger_entries", ["shop_id", "id"], unique=False
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.LargeBinary(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_messages_order_id")),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_messages_product_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "thread_id",
+            "client_message_id",
+            name=op.f("uq_messages_sender_id_thread_id_client_message_id"),
+        ),
+        sa.UniqueConstraint(
+            "thread_id", "sequence_number", name=op.f("uq_messages_thread_id_sequence_number")
+        ),
+    )
+    op.create_index(op.f("ix_messages_product_id"), "messages", ["product_id"], unique=False)
     op.create_table(
         "order_events",
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -805,6 +912,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_order_items_order_id"), table_name="order_items")
     op.drop_table("order_items")
     op.drop_table("order_events")
+    op.drop_index(op.f("ix_messages_product_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_ledger_entries_shop_id_id"), table_name="ledger_entries")
     op.drop_index(op.f("ix_ledger_entries_order_id"), table_name="ledger_entries")
     op.drop_table("ledger_entries")
@@ -812,6 +921,21 @@ def downgrade() -> None:
     op.drop_table("inbound_shipment_lines")
     op.drop_index(op.f("ix_variants_product_id"), table_name="variants")
     op.drop_table("variants")
+    op.drop_index(
+        op.f("ix_thread_participants_user_id_role_last_message_at_thread_id"),
+        table_name="thread_participants",
+    )
+    op.drop_index(
+        "ix_thread_participants_unread",
+        table_name="thread_participants",
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.drop_index(
+        op.f("ix_thread_participants_email_due_at"),
+        table_name="thread_participants",
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.drop_table("thread_participants")
     op.drop_table("sepa_mandates")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_table("refunds")
@@ -820,6 +944,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_payment_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_buyer_id_number"), table_name="orders")
     op.drop_table("orders")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_shop_slugs_shop_id"), table_name="shop_slugs")
     op.drop_table("shop_slugs")
     op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
@@ -829,6 +954,8 @@ def downgrade() -> None:
     op.drop_table("inbound_shipments")
     op.drop_index(op.f("ix_discount_codes_shop_id_created_at_id"), table_name="discount_codes")
     op.drop_table("discount_codes")
+    op.drop_index(op.f("ix_blocks_fan_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_index(
         op.f("ix_shops_search_name"),
         table_name="shops",

@@ -1,0 +1,1 @@
+"""Conversations between a fan and a shop."""
