@@ -6,8 +6,12 @@ from fanfold.catalog.models import Product, Tier
 from fanfold.catalog.stock import StockKey, reserve_stock
 from fanfold.core.clock import get_current_time
 from fanfold.core.money import calculate_percentage
-from fanfold.orders.models import Order, OrderItem
+from fanfold.orders.cancellation import cancel_and_refund_order
+from fanfold.orders.carriers import Carrier
+from fanfold.orders.locks import lock_order
+from fanfold.orders.models import CancellationSource, Order, OrderItem
 from fanfold.orders.settlement import mark_orders_paid
+from fanfold.orders.shipping import mark_order_delivered, mark_order_shipped
 from fanfold.payments.models import Payment, PaymentMethod, PaymentStatus
 from tests.factories.addresses import build_address
 from tests.factories.users import create_user
@@ -15,6 +19,7 @@ from tests.support.database import save_entity
 
 SHIPPING_MINOR = 500
 VAT_RATE = Decimal(19)
+TRACKING_NUMBER = "00340434161094042557"
 
 
 def create_pending_order(
@@ -63,6 +68,28 @@ def create_paid_order(session, variant, **options):
     payment.collected_at = get_current_time()
     payment.paypal_capture_id = uuid4().hex[:17].upper()
     mark_orders_paid(session, payment.id)
+    session.commit()
+    return order
+
+
+def create_shipped_order(session, variant, *, tracking_number=TRACKING_NUMBER, **options):
+    order = create_paid_order(session, variant, **options)
+    mark_order_shipped(session, lock_order(session, order.id), Carrier.DHL, tracking_number)
+    session.commit()
+    return order
+
+
+def create_delivered_order(session, variant, **options):
+    order = create_shipped_order(session, variant, **options)
+    mark_order_delivered(session, lock_order(session, order.id))
+    session.commit()
+    return order
+
+
+def create_cancelled_order(session, variant, **options):
+    """Create an order that its buyer cancelled. Its refund is pending."""
+    order = create_paid_order(session, variant, **options)
+    cancel_and_refund_order(session, lock_order(session, order.id), CancellationSource.BUYER)
     session.commit()
     return order
 

@@ -1,0 +1,1 @@
+"""The append-only record of what each shop has earned, and its balances."""

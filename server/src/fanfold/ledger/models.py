@@ -1,7 +1,15 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fanfold.core.database import AmountMinor, Base, CreatedAt
@@ -20,7 +28,11 @@ class LedgerEntry(Base):
     """A signed change of a shop's balance. A trigger refuses updates and deletions."""
 
     __tablename__ = "ledger_entries"
-    __table_args__ = (UniqueConstraint("type", "source_id"), Index(None, "shop_id", "id"))
+    __table_args__ = (
+        UniqueConstraint("type", "source_id"),
+        # With the included columns, a shop's total is an index-only scan.
+        Index(None, "shop_id", "id", postgresql_include=["currency", "amount_minor"]),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
@@ -31,3 +43,20 @@ class LedgerEntry(Base):
     currency: Mapped[Currency]
     amount_minor: Mapped[AmountMinor]
     created_at: Mapped[CreatedAt]
+
+
+class EarningsHold(Base):
+    """Keeps a paid order's entries pending until `clears_at`, and while it has an open return."""
+
+    __tablename__ = "earnings_holds"
+    __table_args__ = (
+        Index(None, "shop_id", "clears_at"),
+        Index(None, "shop_id", "open_return_count"),
+        CheckConstraint("open_return_count >= 0", name="open_return_count_is_not_negative"),
+    )
+
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), primary_key=True)
+    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
+    # None until the order is delivered or cancelled.
+    clears_at: Mapped[datetime | None]
+    open_return_count: Mapped[int] = mapped_column(default=0)

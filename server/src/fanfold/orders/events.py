@@ -9,6 +9,20 @@ class OrderPaid(Event):
     order_id: UUID
 
 
+class OrderShipped(Event):
+    order_id: UUID
+
+
+class TrackingCorrected(Event):
+    order_id: UUID
+
+
+class OrderCancelled(Event):
+    """Accompanies the OrderRefunded or OrderReversed event that accounts for the money."""
+
+    order_id: UUID
+
+
 class OrderRefunded(Event):
     order_refund_id: UUID
 

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fanfold.catalog.models import Tier
@@ -11,8 +11,9 @@ from fanfold.core.addresses import Address
 from fanfold.core.database import AmountMinor, Base, CreatedAt, UuidPrimaryKey
 from fanfold.core.encryption import Encrypted
 from fanfold.core.money import Currency
-from fanfold.payments.models import Payment
-from fanfold.shops.models import TrafficSource
+from fanfold.orders.carriers import Carrier
+from fanfold.payments.models import Payment, Refund
+from fanfold.shops.models import Shop, TrafficSource
 
 
 class OrderStatus(StrEnum):
@@ -24,13 +25,24 @@ class OrderStatus(StrEnum):
     FAILED = auto()
 
 
+class CancellationSource(StrEnum):
+    BUYER = auto()
+    CREATOR = auto()
+    STAFF = auto()
+    PAYMENT_REVERSAL = auto()
+
+
 class Order(Base):
     """One parcel: the items of a checkout that share a tier and a listing currency."""
 
     __tablename__ = "orders"
     __table_args__ = (
         Index(None, "shop_id", "status", "number"),
+        Index(None, "shop_id", "number"),
         Index(None, "buyer_id", "number"),
+        Index(None, "status", "number", postgresql_where=text("tier = 'premium'")),
+        Index(None, "shipped_at", postgresql_where=text("status = 'shipped'")),
+        Index(None, "tracking_number", postgresql_where=text("status = 'shipped'")),
         CheckConstraint(
             "total_minor = subtotal_minor + shipping_minor + vat_minor + duties_minor",
             name="total_is_sum",
@@ -72,16 +84,21 @@ class Order(Base):
     ship_from_country: Mapped[str]
     ship_to_country: Mapped[str]
     crosses_customs_border: Mapped[bool]
-    carrier: Mapped[str | None]
+    carrier: Mapped[Carrier | None]
     tracking_number: Mapped[str | None]
 
     created_at: Mapped[CreatedAt]
     paid_at: Mapped[datetime | None]
     shipped_at: Mapped[datetime | None]
     delivered_at: Mapped[datetime | None]
+    # When a chargeback or a returned debit took back what was not yet refunded.
+    reversed_at: Mapped[datetime | None]
+    cancellation_source: Mapped[CancellationSource | None]
 
+    shop: Mapped[Shop] = relationship(lazy="raise")
     payment: Mapped[Payment] = relationship(lazy="raise")
     items: Mapped[list["OrderItem"]] = relationship(lazy="raise", order_by="OrderItem.position")
+    events: Mapped[list["OrderEvent"]] = relationship(lazy="raise", viewonly=True)
 
 
 class OrderItem(Base):
@@ -152,6 +169,7 @@ class OrderRefund(Base):
     earnings_minor: Mapped[AmountMinor]
     created_at: Mapped[CreatedAt]
 
+    refund: Mapped[Refund] = relationship(lazy="raise")
     items: Mapped[list["OrderRefundItem"]] = relationship(lazy="raise")
 
 

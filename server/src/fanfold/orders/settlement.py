@@ -4,32 +4,29 @@ from collections import Counter
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session
 
 from fanfold.catalog.stock import StockKey, add_stock
-from fanfold.core.database import select_for_update
+from fanfold.core.clock import get_current_time
 from fanfold.core.outbox import publish_event
-from fanfold.ledger.models import LedgerEntry, LedgerEntryType
-from fanfold.orders.events import OrderPaid
-from fanfold.orders.models import Order, OrderStatus
-from fanfold.orders.transitions import transition_order
+from fanfold.ledger.service import set_clearing_time
+from fanfold.orders.earnings import credit_sale, debit_reversal
+from fanfold.orders.editions import assign_edition_numbers, release_edition_numbers
+from fanfold.orders.events import OrderCancelled, OrderPaid, OrderReversed
+from fanfold.orders.locks import lock_orders
+from fanfold.orders.models import CancellationSource, Order, OrderStatus
+from fanfold.orders.transitions import invalidate_order, transition_order
+
+REVERSIBLE_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
 
 
 def mark_orders_paid(session: Session, payment_id: UUID) -> Sequence[Order]:
     orders = lock_payment_orders(session, payment_id)
     for order in orders:
         transition_order(session, order, OrderStatus.PAID)
-        session.add(
-            LedgerEntry(
-                shop_id=order.shop_id,
-                type=LedgerEntryType.SALE,
-                source_id=order.id,
-                order_id=order.id,
-                currency=order.listing_currency,
-                amount_minor=order.earnings_minor,
-            )
-        )
+        credit_sale(session, order)
         publish_event(session, OrderPaid(order_id=order.id))
+    assign_edition_numbers(session, orders)
     return orders
 
 
@@ -41,13 +38,36 @@ def mark_orders_failed(session: Session, payment_id: UUID) -> Sequence[Order]:
     return orders
 
 
+def reverse_orders(session: Session, payment_id: UUID) -> Sequence[Order]:
+    """Debit each order's remaining earnings once, and cancel unshipped ones without a refund."""
+    orders = [
+        order
+        for order in lock_payment_orders(session, payment_id)
+        if order.status in REVERSIBLE_STATUSES and order.reversed_at is None
+    ]
+    for order in orders:
+        order.reversed_at = get_current_time()
+        debit_reversal(session, order)
+        publish_event(session, OrderReversed(order_id=order.id))
+        invalidate_order(session, order)
+    unshipped_orders = [order for order in orders if order.status is OrderStatus.PAID]
+    for order in unshipped_orders:
+        mark_order_cancelled(session, order, CancellationSource.PAYMENT_REVERSAL)
+    add_stock(session, sum_quantities(unshipped_orders))
+    return orders
+
+
+def mark_order_cancelled(session: Session, order: Order, source: CancellationSource) -> None:
+    """Cancel a locked order. The caller accounts for its money and its stock."""
+    transition_order(session, order, OrderStatus.CANCELLED)
+    order.cancellation_source = source
+    release_edition_numbers(session, order)
+    set_clearing_time(session, order.id, get_current_time())
+    publish_event(session, OrderCancelled(order_id=order.id))
+
+
 def lock_payment_orders(session: Session, payment_id: UUID) -> Sequence[Order]:
-    return session.scalars(
-        select_for_update(Order)
-        .where(Order.payment_id == payment_id)
-        .order_by(Order.number)
-        .options(selectinload(Order.items))
-    ).all()
+    return lock_orders(session, Order.payment_id == payment_id)
 
 
 def sum_quantities(orders: Iterable[Order]) -> Counter[StockKey]:

@@ -1,5 +1,7 @@
 """The only code that changes an order's status."""
 
+from datetime import datetime
+
 from sqlalchemy.orm import Session
 
 from fanfold.catalog.models import Tier
@@ -29,11 +31,14 @@ REFUSAL_MESSAGE_BY_STATUS = {
 class InvalidTransitionError(ConflictError):
     code = "invalid_order_status"
 
+    def __init__(self, current_status: OrderStatus) -> None:
+        super().__init__(REFUSAL_MESSAGE_BY_STATUS[current_status])
 
-def transition_order(session: Session, order: Order, status: OrderStatus) -> None:
-    """Move a locked order to `status`, or raise InvalidTransitionError."""
+
+def transition_order(session: Session, order: Order, status: OrderStatus) -> datetime:
+    """Move a locked order to `status` and return the time, or raise InvalidTransitionError."""
     if status not in NEXT_STATUSES[order.status]:
-        raise InvalidTransitionError(REFUSAL_MESSAGE_BY_STATUS[order.status])
+        raise InvalidTransitionError(order.status)
 
     now = get_current_time()
     order.status = status
@@ -46,6 +51,7 @@ def transition_order(session: Session, order: Order, status: OrderStatus) -> Non
             order.delivered_at = now
     session.add(OrderEvent(order_id=order.id, status=status, created_at=now))
     invalidate_order(session, order)
+    return now
 
 
 def invalidate_order(session: Session, order: Order) -> None:

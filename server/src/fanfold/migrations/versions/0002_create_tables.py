@@ -532,12 +532,48 @@ def upgrade() -> None:
         sa.Column("ship_from_country", sa.Text(), nullable=False),
         sa.Column("ship_to_country", sa.Text(), nullable=False),
         sa.Column("crosses_customs_border", sa.Boolean(), nullable=False),
-        sa.Column("carrier", sa.Text(), nullable=True),
+        sa.Column(
+            "carrier",
+            sa.Enum(
+                "dhl",
+                "dhl_express",
+                "dpd",
+                "gls",
+                "hermes",
+                "ups",
+                "fedex",
+                "usps",
+                "royal_mail",
+                "la_poste",
+                "canada_post",
+                "australia_post",
+                "japan_post",
+                "other",
+                name="carrier",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("tracking_number", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancellation_source",
+            sa.Enum(
+                "buyer",
+                "creator",
+                "staff",
+                "payment_reversal",
+                name="cancellationsource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.CheckConstraint(
             "total_minor = subtotal_minor + shipping_minor + vat_minor + duties_minor",
             name=op.f("ck_orders_total_is_sum"),
@@ -556,10 +592,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_orders_payment_id"), "orders", ["payment_id"], unique=False)
     op.create_index(
+        op.f("ix_orders_shipped_at"),
+        "orders",
+        ["shipped_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'shipped'"),
+    )
+    op.create_index(op.f("ix_orders_shop_id_number"), "orders", ["shop_id", "number"], unique=False)
+    op.create_index(
         op.f("ix_orders_shop_id_status_number"),
         "orders",
         ["shop_id", "status", "number"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_status_number"),
+        "orders",
+        ["status", "number"],
+        unique=False,
+        postgresql_where=sa.text("tier = 'premium'"),
+    )
+    op.create_index(
+        op.f("ix_orders_tracking_number"),
+        "orders",
+        ["tracking_number"],
+        unique=False,
+        postgresql_where=sa.text("status = 'shipped'"),
     )
     op.create_table(
         "payment_reversals",
@@ -667,6 +725,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_variants_product_id"), "variants", ["product_id"], unique=False)
     op.create_table(
+        "earnings_holds",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("clears_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("open_return_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "open_return_count >= 0",
+            name=op.f("ck_earnings_holds_open_return_count_is_not_negative"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_earnings_holds_order_id")
+        ),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_earnings_holds_shop_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_earnings_holds")),
+    )
+    op.create_index(
+        op.f("ix_earnings_holds_shop_id_clears_at"),
+        "earnings_holds",
+        ["shop_id", "clears_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_earnings_holds_shop_id_open_return_count"),
+        "earnings_holds",
+        ["shop_id", "open_return_count"],
+        unique=False,
+    )
+    op.create_table(
         "inbound_shipment_lines",
         sa.Column("inbound_shipment_id", sa.Uuid(), nullable=False),
         sa.Column("variant_id", sa.Uuid(), nullable=False),
@@ -752,7 +838,11 @@ def upgrade() -> None:
         op.f("ix_ledger_entries_order_id"), "ledger_entries", ["order_id"], unique=False
     )
     op.create_index(
-        op.f("ix_ledger_entries_shop_id_id"), "ledger_entries", ["shop_id", "id"], unique=False
+        op.f("ix_ledger_entries_shop_id_id"),
+        "ledger_entries",
+        ["shop_id", "id"],
+        unique=False,
+        postgresql_include=["currency", "amount_minor"],
     )
     op.create_table(
         "messages",
@@ -914,11 +1004,18 @@ def downgrade() -> None:
     op.drop_table("order_events")
     op.drop_index(op.f("ix_messages_product_id"), table_name="messages")
     op.drop_table("messages")
-    op.drop_index(op.f("ix_ledger_entries_shop_id_id"), table_name="ledger_entries")
+    op.drop_index(
+        op.f("ix_ledger_entries_shop_id_id"),
+        table_name="ledger_entries",
+        postgresql_include=["currency", "amount_minor"],
+    )
     op.drop_index(op.f("ix_ledger_entries_order_id"), table_name="ledger_entries")
     op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_inbound_shipment_lines_variant_id"), table_name="inbound_shipment_lines")
     op.drop_table("inbound_shipment_lines")
+    op.drop_index(op.f("ix_earnings_holds_shop_id_open_return_count"), table_name="earnings_holds")
+    op.drop_index(op.f("ix_earnings_holds_shop_id_clears_at"), table_name="earnings_holds")
+    op.drop_table("earnings_holds")
     op.drop_index(op.f("ix_variants_product_id"), table_name="variants")
     op.drop_table("variants")
     op.drop_index(
@@ -940,7 +1037,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_table("refunds")
     op.drop_table("payment_reversals")
+    op.drop_index(
+        op.f("ix_orders_tracking_number"),
+        table_name="orders",
+        postgresql_where=sa.text("status = 'shipped'"),
+    )
+    op.drop_index(
+        op.f("ix_orders_status_number"),
+        table_name="orders",
+        postgresql_where=sa.text("tier = 'premium'"),
+    )
     op.drop_index(op.f("ix_orders_shop_id_status_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_shop_id_number"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_shipped_at"),
+        table_name="orders",
+        postgresql_where=sa.text("status = 'shipped'"),
+    )
     op.drop_index(op.f("ix_orders_payment_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_buyer_id_number"), table_name="orders")
     op.drop_table("orders")
