@@ -1,0 +1,1 @@
+"""A local stand-in for PayPal. README.md lists its test cards and controls."""

@@ -1,0 +1,1 @@
+"""Records of money that buyers pay and get back."""

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fanfold.core.database import AmountMinor, Base, CreatedAt, UuidPrimaryKey
@@ -25,6 +25,9 @@ class PaymentStatus(StrEnum):
     FAILED = auto()
 
 
+UNSETTLED_STATUSES = (PaymentStatus.PENDING, PaymentStatus.CAPTURING)
+
+
 class RefundStatus(StrEnum):
     PENDING = auto()
     COMPLETED = auto()
@@ -40,7 +43,10 @@ class Payment(Base):
     """What a buyer pays for the orders of one checkout."""
 
     __tablename__ = "payments"
-    __table_args__ = (UniqueConstraint("buyer_id", "idempotency_key"),)
+    __table_args__ = (
+        UniqueConstraint("buyer_id", "idempotency_key"),
+        Index(None, "status", "expires_at"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     buyer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -51,13 +57,21 @@ class Payment(Base):
     currency: Mapped[Currency]
     total_minor: Mapped[AmountMinor]
     paypal_order_id: Mapped[str | None] = mapped_column(unique=True)
+    # The page on which the buyer approves the PayPal order: PayPal's own, or our card page.
+    approval_url: Mapped[str | None]
     paypal_capture_id: Mapped[str | None] = mapped_column(unique=True)
     # Shown to the buyer.
     failure_reason: Mapped[str | None]
     created_at: Mapped[CreatedAt]
     expires_at: Mapped[datetime]
+    # When PayPal is next asked about the payment, if it is still unsettled.
+    reconcile_at: Mapped[datetime | None]
     # When the money arrived. A failed payment has it too if the money arrived late.
     collected_at: Mapped[datetime | None]
+
+
+# A payment whose money nobody has asked for yet. A SEPA payment is approved by its mandate.
+IS_UNAPPROVED = (Payment.status == PaymentStatus.PENDING) & (Payment.method != PaymentMethod.SEPA)
 
 
 class SepaMandate(Base):
@@ -70,6 +84,7 @@ class SepaMandate(Base):
     bank_account: Mapped[BankAccount] = mapped_column(Encrypted(BankAccount))
     accepted_text: Mapped[str]
     signed_at: Mapped[datetime]
+    signer_ip_address: Mapped[str | None] = mapped_column(Encrypted(str), deferred=True)
     collection_date: Mapped[date]
 
 
@@ -81,7 +96,12 @@ class Refund(Base):
     id: Mapped[UuidPrimaryKey]
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
     amount_minor: Mapped[AmountMinor]
-    status: Mapped[RefundStatus] = mapped_column(default=RefundStatus.PENDING)
+    status: Mapped[RefundStatus] = mapped_column(default=RefundStatus.PENDING, index=True)
+    paypal_refund_id: Mapped[str | None] = mapped_column(unique=True)
+    # The provider's code, for the operator.
+    failure_reason: Mapped[str | None]
+    # Part of the PayPal request id, so that a retry of a failed refund is a new request.
+    retry_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]
 
 

@@ -1,0 +1,1 @@
+"""PayPal's REST API: orders, refunds, payouts and webhook verification."""

@@ -306,10 +306,12 @@ def upgrade() -> None:
         ),
         sa.Column("total_minor", sa.BigInteger(), nullable=False),
         sa.Column("paypal_order_id", sa.Text(), nullable=True),
+        sa.Column("approval_url", sa.Text(), nullable=True),
         sa.Column("paypal_capture_id", sa.Text(), nullable=True),
         sa.Column("failure_reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reconcile_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_payments_buyer_id")),
         sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_payments_shop_id")),
@@ -319,6 +321,9 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("paypal_capture_id", name=op.f("uq_payments_paypal_capture_id")),
         sa.UniqueConstraint("paypal_order_id", name=op.f("uq_payments_paypal_order_id")),
+    )
+    op.create_index(
+        op.f("ix_payments_status_expires_at"), "payments", ["status", "expires_at"], unique=False
     )
     op.create_table(
         "products",
@@ -642,13 +647,18 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("paypal_refund_id", sa.Text(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("paypal_refund_id", name=op.f("uq_refunds_paypal_refund_id")),
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
+    op.create_index(op.f("ix_refunds_status"), "refunds", ["status"], unique=False)
     op.create_table(
         "sepa_mandates",
         sa.Column("payment_id", sa.Uuid(), nullable=False),
@@ -656,6 +666,7 @@ def upgrade() -> None:
         sa.Column("bank_account", sa.LargeBinary(), nullable=False),
         sa.Column("accepted_text", sa.Text(), nullable=False),
         sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signer_ip_address", sa.LargeBinary(), nullable=True),
         sa.Column("collection_date", sa.Date(), nullable=False),
         sa.ForeignKeyConstraint(
             ["payment_id"], ["payments.id"], name=op.f("fk_sepa_mandates_payment_id")
@@ -1034,6 +1045,7 @@ def downgrade() -> None:
     )
     op.drop_table("thread_participants")
     op.drop_table("sepa_mandates")
+    op.drop_index(op.f("ix_refunds_status"), table_name="refunds")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_table("refunds")
     op.drop_table("payment_reversals")
@@ -1062,6 +1074,7 @@ def downgrade() -> None:
     op.drop_table("shop_slugs")
     op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
     op.drop_table("products")
+    op.drop_index(op.f("ix_payments_status_expires_at"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(op.f("ix_inbound_shipments_shop_id"), table_name="inbound_shipments")
     op.drop_table("inbound_shipments")

@@ -1,0 +1,34 @@
+"""Identifiers and errors in PayPal's format."""
+
+from http import HTTPStatus
+from typing import Any
+from uuid import uuid4
+
+# The stand-in reads and echoes PayPal's nested JSON. Tests validate it against PayPal's schemas.
+JsonObject = dict[str, Any]
+
+NAME_AND_MESSAGE_BY_STATUS = {
+    HTTPStatus.BAD_REQUEST: ("INVALID_REQUEST", "The request is malformed."),
+    HTTPStatus.UNAUTHORIZED: ("AUTHENTICATION_FAILURE", "The access token is invalid."),
+    HTTPStatus.NOT_FOUND: ("RESOURCE_NOT_FOUND", "The resource does not exist."),
+    HTTPStatus.UNPROCESSABLE_ENTITY: ("UNPROCESSABLE_ENTITY", "The request was refused."),
+    HTTPStatus.INTERNAL_SERVER_ERROR: ("INTERNAL_SERVER_ERROR", "The server failed."),
+}
+
+
+def generate_id() -> str:
+    return uuid4().hex[:17].upper()
+
+
+class FakePayPalError(Exception):
+    """Raised by a view to answer with PayPal's error body."""
+
+    def __init__(self, issue: str, status: HTTPStatus = HTTPStatus.UNPROCESSABLE_ENTITY) -> None:
+        super().__init__(issue)
+        self.issue = issue
+        self.status = status
+
+    def to_response(self) -> tuple[JsonObject, HTTPStatus]:
+        name, message = NAME_AND_MESSAGE_BY_STATUS[self.status]
+        body = {"name": name, "message": message, "debug_id": generate_id()}
+        return {**body, "details": [{"issue": self.issue}]}, self.status

@@ -1,0 +1,1 @@
+"""Turns a cart into orders and collects their payment."""

@@ -1,0 +1,31 @@
+"""Outbox events about payments."""
+
+from uuid import UUID
+
+from fanfold.core.outbox import Event
+
+
+class PaymentSucceeded(Event):
+    payment_id: UUID
+
+
+class PaymentFailed(Event):
+    """Not published for a payment that the buyer abandoned or replaced."""
+
+    payment_id: UUID
+
+
+class PaymentCollectedLate(Event):
+    """Money arrived for a failed payment, and its refund is requested."""
+
+    payment_id: UUID
+
+
+class SepaMandateSigned(Event):
+    payment_id: UUID
+
+
+class PayoutWebhookReceived(Event):
+    """PayPal reported a change of a payout batch or of one of its items."""
+
+    payout_batch_id: str
