@@ -2,15 +2,16 @@
 
 from typing import Annotated, Literal
 
-from barcode import Code128
+from barcode import Code39
 from pydantic import BaseModel, PlainSerializer
 
 from fanfold.core.addresses import Address, format_address_lines
 
 
 def _encode_barcode(text: str) -> dict[str, str]:
-    """Return `text` and its Code 128 modules, in which "1" is a bar and "0" is a space."""
-    return {"text": text, "modules": Code128(text).build()[0]}
+    """Return `text` and its Code 39 modules, in which "1" is a bar and "0" is a space."""
+    # Not Code128: python-barcode 0.16 drops a leading "99" from it, so 9901 would scan as 01.
+    return {"text": text, "modules": Code39(text, add_checksum=False).build()[0]}
 
 
 Barcode = Annotated[str, PlainSerializer(_encode_barcode)]
@@ -85,15 +86,15 @@ class InvoiceSheet(BaseModel):
     heading: str
     subheading: str
     number: str
-    seller: PrintedAddress
-    seller_details: list[str]
-    buyer: PrintedAddress | None
+    seller_lines: list[str]
+    buyer_lines: list[str]
     details: LabeledValues
     lines: list[InvoiceLine]
     subtotals: LabeledValues
     total_label: str
     total: str
     notes: list[str]
+    footer: str
 
 
 Section = AddressLabel | PackingSlip | CustomsDeclaration | InvoiceSheet

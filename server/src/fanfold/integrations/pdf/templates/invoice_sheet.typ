@@ -24,10 +24,8 @@
 #let render-parties(section) = grid(
   columns: (1fr, 1fr),
   column-gutter: 14pt,
-  if section.buyer != none {
-    render-field("Billed and shipped to", render-lines(section.buyer), ..caption-style)
-  },
-  render-field("Sold by", render-lines(section.seller + section.seller_details), ..caption-style),
+  render-field("Billed and shipped to", render-lines(section.buyer_lines), ..caption-style),
+  render-field("Sold by", render-lines(section.seller_lines), ..caption-style),
 )
 
 #let render-details(details) = block(fill: colors.surface, radius: 8pt, inset: 14pt, grid(
@@ -68,7 +66,7 @@
 
 #let render-footer(section) = context {
   set text(size: 8pt, fill: colors.text-secondary)
-  (section.seller.first(), ..section.seller_details).join(" · ")
+  section.footer
   h(1fr)
   [#section.number · Page #counter(page).display("1 / 1", both: true)]
 }
