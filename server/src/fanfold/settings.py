@@ -3,6 +3,7 @@
 from decimal import Decimal
 from pathlib import Path
 from typing import Annotated, Literal
+from zoneinfo import ZoneInfo
 
 from flask import current_app
 from pydantic import AfterValidator, BaseModel, Field, SecretStr
@@ -21,6 +22,8 @@ class CompanySettings(BaseModel):
     warehouse_address: Address
     vat_id: str
     support_email: str
+    # Sets the dates on documents, and therefore the boundaries of a VAT quarter.
+    time_zone: ZoneInfo = ZoneInfo("Europe/Berlin")
 
 
 class SmtpSettings(BaseModel):
