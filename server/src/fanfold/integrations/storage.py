@@ -37,4 +37,9 @@ class DiskFileStore:
 
 
 def create_file_store(settings: StorageSettings) -> FileStore:
-    return DiskFileStore(settings.directory)
+    if not settings.s3_bucket:
+        return DiskFileStore(settings.directory)
+    # Imported here, so that processes that store files on disk do not hold boto3 in memory.
+    from fanfold.integrations.s3_storage import S3FileStore  # noqa: PLC0415
+
+    return S3FileStore(settings.s3_bucket, settings.s3_endpoint_url)
