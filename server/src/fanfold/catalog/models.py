@@ -25,6 +25,7 @@ class ProductStatus(StrEnum):
 class Product(Base):
     __tablename__ = "products"
     __table_args__ = (
+        Index(None, "shop_id", "created_at", "id"),
         Index(None, "shop_id", "status", "created_at", "id"),
         CheckConstraint(
             "status <> 'published' OR "
@@ -63,6 +64,10 @@ class Product(Base):
         lazy="raise", order_by="Variant.position", cascade="all, delete-orphan"
     )
 
+    @property
+    def active_variants(self) -> list["Variant"]:
+        return [variant for variant in self.variants if not variant.is_archived]
+
 
 class Variant(Base):
     __tablename__ = "variants"
@@ -78,5 +83,5 @@ class Variant(Base):
     # Both count the units available now: reserved units are already subtracted.
     stock: Mapped[int] = mapped_column(default=0)
     fulfillment_stock: Mapped[int] = mapped_column(default=0)
-    # A removed variant keeps its row if an order or inbound shipment references it.
+    # A removed variant keeps its row, which carts, orders and inbound shipments may reference.
     is_archived: Mapped[bool] = mapped_column(default=False)

@@ -72,6 +72,9 @@ class ShopSlug(Base):
     __tablename__ = "shop_slugs"
 
     slug: Mapped[str] = mapped_column(primary_key=True)
-    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"), index=True)
+    # Checked at commit, so that a new shop reserves its slug before its own row is inserted.
+    shop_id: Mapped[UUID] = mapped_column(
+        ForeignKey("shops.id", deferrable=True, initially="DEFERRED"), index=True
+    )
     # False if the link no longer opens the shop.
     is_active: Mapped[bool] = mapped_column(default=True)

@@ -393,6 +393,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
     )
     op.create_index(
+        op.f("ix_products_shop_id_created_at_id"),
+        "products",
+        ["shop_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_products_shop_id_status_created_at_id"),
         "products",
         ["shop_id", "status", "created_at", "id"],
@@ -403,7 +409,13 @@ def upgrade() -> None:
         sa.Column("slug", sa.Text(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_shop_slugs_shop_id")),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_shop_slugs_shop_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.PrimaryKeyConstraint("slug", name=op.f("pk_shop_slugs")),
     )
     op.create_index(op.f("ix_shop_slugs_shop_id"), "shop_slugs", ["shop_id"], unique=False)
@@ -1073,6 +1085,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shop_slugs_shop_id"), table_name="shop_slugs")
     op.drop_table("shop_slugs")
     op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
+    op.drop_index(op.f("ix_products_shop_id_created_at_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(op.f("ix_payments_status_expires_at"), table_name="payments")
     op.drop_table("payments")

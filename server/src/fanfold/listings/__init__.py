@@ -1,0 +1,1 @@
+"""The creator's management of products, whose rules depend on orders and inbound shipments."""

@@ -1,0 +1,108 @@
+"""Reads a shop's products for its creator."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.orm import Session
+
+from fanfold.catalog.models import Product, ProductStatus, Variant
+from fanfold.catalog.stock import AVAILABLE_STOCK, IS_LOW_STOCK
+from fanfold.core.errors import NotFoundError
+from fanfold.core.pagination import Keyset
+from fanfold.listings.schemas import (
+    CreatorProduct,
+    CreatorProductCounts,
+    CreatorProductPage,
+    CreatorProductQuery,
+    CreatorProductSummary,
+    CreatorVariant,
+)
+from fanfold.listings.usage import CAN_CHANGE_EDITION_SIZE, CAN_CHANGE_TIER, CAN_DELETE
+from fanfold.media.schemas import UploadedImage
+from fanfold.media.urls import ImageSize, build_optional_image_url
+from fanfold.shops.models import Shop
+from fanfold.shops.service import build_share_links
+from fanfold.shops.urls import build_product_url
+
+NEWEST_FIRST = Keyset(Product.created_at, Product.id)
+
+IS_ACTIVE_VARIANT = (Variant.product_id == Product.id) & ~Variant.is_archived
+HAS_LOW_STOCK = exists().where(IS_ACTIVE_VARIANT, IS_LOW_STOCK)
+SUMMARY_COLUMNS = (
+    Product.id,
+    Product.status,
+    Product.title,
+    Product.price_minor,
+    Product.currency,
+    Product.tier,
+    Product.release_at,
+    Product.takedown_reason,
+    Product.created_at,
+    # PostgreSQL arrays start at index 1.
+    Product.image_ids[1].label("cover_image_id"),
+    select(func.count()).where(IS_ACTIVE_VARIANT).label("variant_count"),
+    select(func.sum(AVAILABLE_STOCK)).where(IS_ACTIVE_VARIANT).label("available_stock"),
+    HAS_LOW_STOCK.label("is_low_stock"),
+    CAN_DELETE.label("can_delete"),
+)
+
+
+def fetch_product_page(
+    session: Session, shop: Shop, query: CreatorProductQuery
+) -> CreatorProductPage:
+    statement = select(*SUMMARY_COLUMNS).where(Product.shop_id == shop.id)
+    if query.status is not None:
+        statement = statement.where(Product.status == query.status)
+    if query.is_low_stock:
+        statement = statement.where(HAS_LOW_STOCK)
+    rows, next_cursor = NEWEST_FIRST.fetch_rows(session, statement, query)
+    items = [
+        CreatorProductSummary(
+            **row._asdict(),
+            url=build_product_url(shop.slug, row.id),
+            thumbnail_url=build_optional_image_url(row.cover_image_id, ImageSize.THUMBNAIL),
+        )
+        for row in rows
+    ]
+    counts = _count_products(session, shop)
+    return CreatorProductPage(items=items, next_cursor=next_cursor, counts=counts)
+
+
+def fetch_creator_product(session: Session, shop: Shop, product_id: UUID) -> CreatorProduct:
+    row = session.execute(
+        select(
+            Product.__table__,
+            CAN_DELETE.label("can_delete"),
+            CAN_CHANGE_TIER.label("can_change_tier"),
+            CAN_CHANGE_EDITION_SIZE.label("can_change_edition_size"),
+        ).where(Product.id == product_id, Product.shop_id == shop.id)
+    ).one_or_none()
+    if row is None:
+        raise NotFoundError
+    variants = session.scalars(
+        select(Variant)
+        .where(Variant.product_id == product_id, ~Variant.is_archived)
+        .order_by(Variant.position)
+    )
+    url = build_product_url(shop.slug, product_id)
+    return CreatorProduct(
+        **row._asdict(),
+        url=url,
+        share_links=build_share_links(url),
+        images=[UploadedImage.from_id(image_id) for image_id in row.image_ids],
+        variants=[CreatorVariant.model_validate(variant) for variant in variants],
+    )
+
+
+def _count_products(session: Session, shop: Shop) -> CreatorProductCounts:
+    row = session.execute(
+        select(
+            func.count().label("all"),
+            func.count().filter(HAS_LOW_STOCK).label("low_stock"),
+            *(
+                func.count().filter(Product.status == status).label(status.value)
+                for status in ProductStatus
+            ),
+        ).where(Product.shop_id == shop.id)
+    ).one()
+    return CreatorProductCounts.model_validate(row)

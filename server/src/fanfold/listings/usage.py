@@ -1,0 +1,67 @@
+"""How orders and inbound shipments restrict what a creator may do with a product.
+
+The constants are SQL expressions for queries on Product, or on Variant where they say so.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy.orm import Session
+
+from fanfold.catalog.models import Product, Variant
+from fanfold.fulfillment.models import InboundShipment, InboundShipmentLine, InboundShipmentStatus
+from fanfold.orders.models import Order, OrderItem, OrderStatus
+
+UNSHIPPED_STATUSES = (OrderStatus.PENDING_PAYMENT, OrderStatus.PAID)
+SOLD_OR_RESERVED_STATUSES = (*UNSHIPPED_STATUSES, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
+OPEN_INBOUND_STATUSES = (
+    InboundShipmentStatus.KIT_REQUESTED,
+    InboundShipmentStatus.KIT_SENT,
+    InboundShipmentStatus.IN_TRANSIT,
+)
+
+
+def _has_variant(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    return exists().where(Variant.product_id == Product.id, condition)
+
+
+def _has_order_item(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    return exists().where(
+        OrderItem.product_id == Product.id,
+        OrderItem.order_id == Order.id,
+        # Redundant, but lets PostgreSQL start from the index on shop and status.
+        Order.shop_id == Product.shop_id,
+        *conditions,
+    )
+
+
+# For queries on Variant: it has units in the warehouse or on their way there.
+USES_WAREHOUSE = (Variant.fulfillment_stock > 0) | exists().where(
+    InboundShipmentLine.variant_id == Variant.id,
+    InboundShipmentLine.inbound_shipment_id == InboundShipment.id,
+    InboundShipment.status.in_(OPEN_INBOUND_STATUSES),
+)
+CAN_DELETE = ~(
+    exists().where(OrderItem.product_id == Product.id)
+    | _has_variant(InboundShipmentLine.variant_id == Variant.id)
+)
+CAN_CHANGE_TIER = ~(
+    _has_variant(USES_WAREHOUSE) | _has_order_item(Order.status.in_(UNSHIPPED_STATUSES))
+)
+# A fan who bought "No. 17 of 200" was promised that size.
+CAN_CHANGE_EDITION_SIZE = Product.edition_size.is_(None) | ~_has_order_item(
+    Order.status.in_(SOLD_OR_RESERVED_STATUSES), OrderItem.edition_size.is_not(None)
+)
+
+
+def evaluate_condition(session: Session, product_id: UUID, condition: ColumnElement[bool]) -> bool:
+    return session.scalars(select(condition).where(Product.id == product_id)).one()
+
+
+def count_sold_or_reserved_units(session: Session, product_id: UUID) -> int:
+    unit_count = session.scalar(
+        select(func.sum(OrderItem.quantity))
+        .join(Order)
+        .where(OrderItem.product_id == product_id, Order.status.in_(SOLD_OR_RESERVED_STATUSES))
+    )
+    return unit_count or 0
