@@ -1,0 +1,1 @@
+"""Sample data for an empty development database."""
