@@ -1,0 +1,1 @@
+"""Follows, restock alerts and their emails."""
