@@ -3,16 +3,17 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from fanfold.auth.notifications import send_user_email
 from fanfold.catalog.events import ProductPublished
 from fanfold.catalog.models import Product
-from fanfold.catalog.visibility import IS_PUBLIC, IS_RELEASED
+from fanfold.catalog.visibility import HAS_STOCK, IS_PUBLIC, IS_RELEASED
 from fanfold.core.background import run_periodically
 from fanfold.core.clock import get_current_time
+from fanfold.core.database import select_for_update
 from fanfold.core.outbox import Event, publish_event, subscribe_to
 from fanfold.followers.batches import EMAIL_BATCH_SIZE
 from fanfold.followers.models import Follow, ReleaseAnnouncement
@@ -20,7 +21,6 @@ from fanfold.followers.unsubscribe import EmailTopic, build_unsubscribe_url
 from fanfold.integrations.mail.email import Email, EmailButton
 from fanfold.shops.models import Shop
 from fanfold.shops.urls import build_product_url
-from fanfold.catalog.visibility import HAS_STOCK
 
 
 class ReleaseBatchDue(Event):
@@ -44,21 +44,16 @@ def schedule_release_announcement(session: Session, event: ProductPublished) -> 
 
 @run_periodically(timedelta(seconds=5))
 def announce_due_releases(session: Session) -> None:
-    # The conditional update assigns each product to one of several concurrent runs. HAS_STOCK
-    # delays a Premium product until the warehouse has received it.
-    product_ids = session.scalars(
-        update(ReleaseAnnouncement)
-        .where(
-            ReleaseAnnouncement.announced_at.is_(None),
-            ReleaseAnnouncement.product_id.in_(
-                select(Product.id).join(Shop).where(IS_PUBLIC, IS_RELEASED, HAS_STOCK)
-            ),
-        )
-        .values(announced_at=get_current_time())
-        .returning(ReleaseAnnouncement.product_id)
+    # HAS_STOCK delays a Premium product until the warehouse has received it.
+    announcements = session.scalars(
+        select_for_update(ReleaseAnnouncement, skip_locked=True)
+        .join(Product)
+        .join(Shop)
+        .where(ReleaseAnnouncement.announced_at.is_(None), IS_PUBLIC, IS_RELEASED, HAS_STOCK)
     )
-    for product_id in product_ids:
-        publish_event(session, ReleaseBatchDue(product_id=product_id))
+    for announcement in announcements:
+        announcement.announced_at = get_current_time()
+        publish_event(session, ReleaseBatchDue(product_id=announcement.product_id))
 
 
 @subscribe_to(ReleaseBatchDue)

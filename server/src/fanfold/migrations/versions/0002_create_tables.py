@@ -223,6 +223,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "follows",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_follows_shop_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_follows_user_id")),
+        sa.PrimaryKeyConstraint("shop_id", "user_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_user_id_created_at_shop_id"),
+        "follows",
+        ["user_id", "created_at", "shop_id"],
+        unique=False,
+    )
+    op.create_table(
         "inbound_shipments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.BigInteger(), sa.Identity(always=False, start=101), nullable=False),
@@ -672,6 +687,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
     op.create_index(op.f("ix_refunds_status"), "refunds", ["status"], unique=False)
     op.create_table(
+        "release_announcements",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_release_announcements_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("product_id", name=op.f("pk_release_announcements")),
+    )
+    op.create_index(
+        op.f("ix_release_announcements_product_id"),
+        "release_announcements",
+        ["product_id"],
+        unique=False,
+        postgresql_where=sa.text("announced_at IS NULL"),
+    )
+    op.create_table(
         "sepa_mandates",
         sa.Column("payment_id", sa.Uuid(), nullable=False),
         sa.Column("reference", sa.Text(), nullable=False),
@@ -978,6 +1012,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_order_refunds_order_id"), "order_refunds", ["order_id"], unique=False)
     op.create_table(
+        "restock_alerts",
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_restock_alerts_user_id")),
+        sa.ForeignKeyConstraint(
+            ["variant_id"],
+            ["variants.id"],
+            name=op.f("fk_restock_alerts_variant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("variant_id", "user_id", name=op.f("pk_restock_alerts")),
+    )
+    op.create_index(op.f("ix_restock_alerts_user_id"), "restock_alerts", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_restock_alerts_variant_id_created_at"),
+        "restock_alerts",
+        ["variant_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "edition_numbers",
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
@@ -1018,6 +1073,9 @@ def downgrade() -> None:
     op.drop_table("order_refund_items")
     op.drop_index(op.f("ix_edition_numbers_order_item_id"), table_name="edition_numbers")
     op.drop_table("edition_numbers")
+    op.drop_index(op.f("ix_restock_alerts_variant_id_created_at"), table_name="restock_alerts")
+    op.drop_index(op.f("ix_restock_alerts_user_id"), table_name="restock_alerts")
+    op.drop_table("restock_alerts")
     op.drop_index(op.f("ix_order_refunds_order_id"), table_name="order_refunds")
     op.drop_table("order_refunds")
     op.drop_index(op.f("ix_order_items_variant_id"), table_name="order_items")
@@ -1057,6 +1115,12 @@ def downgrade() -> None:
     )
     op.drop_table("thread_participants")
     op.drop_table("sepa_mandates")
+    op.drop_index(
+        op.f("ix_release_announcements_product_id"),
+        table_name="release_announcements",
+        postgresql_where=sa.text("announced_at IS NULL"),
+    )
+    op.drop_table("release_announcements")
     op.drop_index(op.f("ix_refunds_status"), table_name="refunds")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_table("refunds")
@@ -1091,6 +1155,8 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_inbound_shipments_shop_id"), table_name="inbound_shipments")
     op.drop_table("inbound_shipments")
+    op.drop_index(op.f("ix_follows_user_id_created_at_shop_id"), table_name="follows")
+    op.drop_table("follows")
     op.drop_index(op.f("ix_discount_codes_shop_id_created_at_id"), table_name="discount_codes")
     op.drop_table("discount_codes")
     op.drop_index(op.f("ix_blocks_fan_id"), table_name="blocks")
