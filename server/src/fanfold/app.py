@@ -14,10 +14,10 @@ import fanfold
 from fanfold.core.background import create_celery
 from fanfold.core.database import create_database_engine
 from fanfold.core.error_handlers import register_error_handlers, reject_nul_in_path
-from fanfold.core.live_updates import socketio
 from fanfold.core.rate_limits import limiter
 from fanfold.core.request_logging import register_request_logging
 from fanfold.core.security_headers import add_security_headers
+from fanfold.core.socket_emitter import SocketEmitter
 from fanfold.integrations.services import Services
 from fanfold.settings import Settings
 
@@ -68,16 +68,8 @@ def _register_extensions(app: Flask, settings: Settings, services: Services) -> 
         services=services,
         engine=create_database_engine(settings.database_url),
         celery=create_celery(app, settings),
+        socket_emitter=SocketEmitter(settings),
     )
     JWTManager(app)
     Mail(app)
     limiter.init_app(app)
-    socketio.init_app(  # type: ignore[call-arg]  # The type stubs omit `transports`.
-        app,
-        async_mode="threading",
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:sockets",
-        transports=["websocket"],
-        # A socket authenticates with a token, never a cookie, so its origin grants nothing.
-        cors_allowed_origins="*",
-    )

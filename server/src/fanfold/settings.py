@@ -78,6 +78,7 @@ class RateLimitSettings(BaseModel):
     uploads: str = "200/hour"
     messages: str = "30/minute"
     abuse_reports: str = "20/hour"
+    views: str = "300/minute"
 
 
 class Settings(BaseSettings):

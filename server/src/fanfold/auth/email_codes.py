@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 
 from fanfold.auth.models import CodePurpose, EmailCode, Role
 from fanfold.core.clock import get_current_time
+from fanfold.core.encryption import calculate_keyed_hash
 from fanfold.core.errors import ApiError, InvalidInputError
 from fanfold.core.outbox import Event, publish_event
-from fanfold.settings import get_settings
 
 CODE_LIFETIME = timedelta(minutes=10)
 CODE_RETENTION = timedelta(days=1)
@@ -101,5 +101,4 @@ def _is_usable(email_code: EmailCode) -> bool:
 
 
 def _hash_code(email: str, code: str) -> str:
-    key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.new(key, f"email-code:{email}:{code}".encode(), "sha256").hexdigest()
+    return calculate_keyed_hash(f"email-code:{email}:{code}")

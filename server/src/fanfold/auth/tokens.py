@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Literal
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
@@ -23,7 +24,7 @@ REUSE_GRACE_PERIOD = timedelta(seconds=60)
 
 
 @dataclass(frozen=True)
-class RefreshClaims:
+class TokenClaims:
     auth_session_id: UUID
     generation: int
 
@@ -50,7 +51,7 @@ def create_tokens(auth_session: AuthSession) -> TokenPair:
 
 def rotate_tokens(session: Session, refresh_token: str) -> TokenPair:
     """Exchange a refresh token. Reusing a superseded one revokes its auth session."""
-    claims = _decode_refresh_token(refresh_token)
+    claims = decode_claims(refresh_token, "refresh")
     auth_session = session.scalar(
         select_for_update(AuthSession).where(AuthSession.id == claims.auth_session_id)
     )
@@ -68,7 +69,7 @@ def rotate_tokens(session: Session, refresh_token: str) -> TokenPair:
 
 
 def revoke_auth_session(session: Session, refresh_token: str) -> None:
-    claims = _decode_refresh_token(refresh_token)
+    claims = decode_claims(refresh_token, "refresh")
     session.execute(delete(AuthSession).where(AuthSession.id == claims.auth_session_id))
 
 
@@ -76,18 +77,18 @@ def revoke_all_auth_sessions(session: Session, user_id: UUID) -> None:
     session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
 
 
-def _is_retry(claims: RefreshClaims, auth_session: AuthSession) -> bool:
+def _is_retry(claims: TokenClaims, auth_session: AuthSession) -> bool:
     return (
         claims.generation == auth_session.generation - 1
         and get_current_time() <= auth_session.refreshed_at + REUSE_GRACE_PERIOD
     )
 
 
-def _decode_refresh_token(refresh_token: str) -> RefreshClaims:
+def decode_claims(token: str, expected_type: Literal["access", "refresh"]) -> TokenClaims:
     try:
-        claims = decode_token(refresh_token)
+        claims = decode_token(token)
     except (JWTExtendedException, PyJWTError) as error:
         raise UnauthorizedError from error
-    if claims["type"] != "refresh":
+    if claims["type"] != expected_type:
         raise UnauthorizedError
-    return RefreshClaims(UUID(claims["sid"]), claims["generation"])
+    return TokenClaims(UUID(claims["sid"]), claims["generation"])

@@ -1,5 +1,6 @@
-"""Column types that are encrypted in the database."""
+"""Keyed hashes, and column types that are encrypted in the database."""
 
+import hmac
 from functools import cache
 from typing import Generic, TypeVar
 
@@ -10,6 +11,12 @@ from sqlalchemy import Dialect, LargeBinary, TypeDecorator
 from fanfold.settings import get_settings
 
 T = TypeVar("T")
+
+
+def calculate_keyed_hash(text: str) -> str:
+    """Return the HMAC of `text` under the secret key. Start `text` with the name of its purpose."""
+    key = get_settings().secret_key.get_secret_value().encode()
+    return hmac.new(key, text.encode(), "sha256").hexdigest()
 
 
 def get_cipher() -> MultiFernet:

@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from flask_socketio import SocketIO
 from sqlalchemy.orm import Session
 
 from fanfold.core.database import run_after_commit
+from fanfold.core.socket_emitter import get_socket_emitter
 
 # Each name is the first element of the app's query keys for that resource.
 Resource = Literal[
@@ -24,8 +24,6 @@ Resource = Literal[
 ]
 
 STAFF_ROOM = "staff"
-
-socketio = SocketIO()
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -45,8 +43,7 @@ class Invalidation:
     resources: list[Resource]
 
     def __call__(self) -> None:
-        # python-socketio accepts a list of rooms, which the type stubs omit.
-        socketio.emit("invalidate", {"resources": self.resources}, to=self.rooms)  # type: ignore[arg-type]
+        get_socket_emitter().emit_event("invalidate", {"resources": self.resources}, self.rooms)
 
 
 def invalidate_resources(session: Session, rooms: list[str], resources: list[Resource]) -> None:

@@ -1,0 +1,1 @@
+"""Daily statistics, and the Dashboard and Analytics screens that read them."""

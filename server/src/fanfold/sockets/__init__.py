@@ -1,0 +1,1 @@
+"""The Socket.IO endpoint through which apps receive live updates."""
