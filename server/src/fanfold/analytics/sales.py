@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
 from fanfold.analytics.counters import increment_counters
 from fanfold.analytics.models import (
@@ -16,10 +16,9 @@ from fanfold.analytics.models import (
     SegmentStat,
 )
 from fanfold.analytics.periods import get_shop_day, get_week_start
-from fanfold.core.database import fetch_one, select_for_update
 from fanfold.core.live_updates import get_shop_room, invalidate_resources
+from fanfold.orders.locks import lock_order
 from fanfold.orders.models import Order, OrderItem, OrderRefundItem
-from fanfold.payments.models import PaymentReversal
 from fanfold.shops.models import Shop
 
 
@@ -41,10 +40,7 @@ def recount_order(session: Session, order_id: UUID) -> None:
 
     The result does not depend on how often, or in which order, the order's events are handled.
     """
-    order = fetch_one(
-        session,
-        select_for_update(Order).where(Order.id == order_id).options(selectinload(Order.items)),
-    )
+    order = lock_order(session, order_id)
     counted_by_item_id = _fetch_counted_items(session, order) or _add_counted_items(session, order)
     current_by_item_id = _fetch_net_sales(session, order)
     changes = [
@@ -74,7 +70,7 @@ def _add_counted_items(session: Session, order: Order) -> dict[UUID, CountedOrde
 
 
 def _fetch_net_sales(session: Session, order: Order) -> dict[UUID, ItemSales]:
-    if session.scalar(select(exists().where(PaymentReversal.payment_id == order.payment_id))):
+    if order.reversed_at is not None:
         return {item.id: ItemSales() for item in order.items}
     rows = session.execute(
         select(

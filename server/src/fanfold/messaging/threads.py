@@ -13,6 +13,7 @@ from fanfold.core.errors import ConflictError
 from fanfold.messaging.models import Block, Thread, ThreadParticipant, ThreadRole
 from fanfold.messaging.schemas import OpenThreadRequest, SendRestriction
 from fanfold.orders.models import Order
+from fanfold.orders.privacy import SALE_STATUSES
 from fanfold.shops.access import get_public_shop
 from fanfold.shops.models import Shop
 
@@ -66,7 +67,8 @@ def find_send_restriction(
 
 def is_order_visible_to(user_id: UUID) -> ColumnElement[bool]:
     """Return a condition on Order joined to Shop. A creator sees no abandoned checkout."""
-    return (Order.buyer_id == user_id) | ((Shop.owner_id == user_id) & Order.paid_at.is_not(None))
+    is_own_sale = (Shop.owner_id == user_id) & Order.status.in_(SALE_STATUSES)
+    return (Order.buyer_id == user_id) | is_own_sale
 
 
 def _resolve_origin(
