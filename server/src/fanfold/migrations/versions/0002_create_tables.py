@@ -62,6 +62,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("failed_at IS NULL"),
     )
     op.create_table(
+        "shop_visits",
+        sa.Column("visit_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("visit_hash", name=op.f("pk_shop_visits")),
+    )
+    op.create_index(op.f("ix_shop_visits_created_at"), "shop_visits", ["created_at"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -195,6 +202,84 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_blocks_fan_id"), "blocks", ["fan_id"], unique=False)
+    op.create_table(
+        "daily_message_stats",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_daily_message_stats_shop_id")
+        ),
+        sa.PrimaryKeyConstraint("shop_id", "day", name=op.f("pk_daily_message_stats")),
+    )
+    op.create_table(
+        "daily_stats",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revenue_minor", sa.BigInteger(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_daily_stats_shop_id")),
+        sa.PrimaryKeyConstraint("shop_id", "day", "currency", name=op.f("pk_daily_stats")),
+    )
+    op.create_table(
+        "daily_view_stats",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "traffic_source",
+            sa.Enum(
+                "direct",
+                "instagram",
+                "tiktok",
+                "youtube",
+                "x",
+                "twitch",
+                "discord",
+                "newsletter",
+                name="trafficsource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("view_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_daily_view_stats_shop_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "shop_id", "day", "traffic_source", name=op.f("pk_daily_view_stats")
+        ),
+    )
     op.create_table(
         "discount_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -418,6 +503,79 @@ def upgrade() -> None:
         "products",
         ["shop_id", "status", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "segment_stats",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "granularity",
+            sa.Enum("day", "week", name="granularity", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "dimension",
+            sa.Enum(
+                "product",
+                "country",
+                "traffic_source",
+                name="dimension",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("segment", sa.Text(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revenue_minor", sa.BigInteger(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_segment_stats_shop_id")),
+        sa.PrimaryKeyConstraint(
+            "shop_id",
+            "granularity",
+            "day",
+            "dimension",
+            "segment",
+            "currency",
+            name=op.f("pk_segment_stats"),
+        ),
+    )
+    op.create_table(
+        "shop_link_shares",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_shop_link_shares_shop_id")
+        ),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_shop_link_shares")),
     )
     op.create_table(
         "shop_slugs",
@@ -1033,6 +1191,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "counted_order_items",
+        sa.Column("order_item_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("revenue_minor", sa.BigInteger(), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_item_id"], ["order_items.id"], name=op.f("fk_counted_order_items_order_item_id")
+        ),
+        sa.PrimaryKeyConstraint("order_item_id", name=op.f("pk_counted_order_items")),
+    )
+    op.create_table(
         "edition_numbers",
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
@@ -1073,6 +1242,7 @@ def downgrade() -> None:
     op.drop_table("order_refund_items")
     op.drop_index(op.f("ix_edition_numbers_order_item_id"), table_name="edition_numbers")
     op.drop_table("edition_numbers")
+    op.drop_table("counted_order_items")
     op.drop_index(op.f("ix_restock_alerts_variant_id_created_at"), table_name="restock_alerts")
     op.drop_index(op.f("ix_restock_alerts_user_id"), table_name="restock_alerts")
     op.drop_table("restock_alerts")
@@ -1148,6 +1318,8 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_index(op.f("ix_shop_slugs_shop_id"), table_name="shop_slugs")
     op.drop_table("shop_slugs")
+    op.drop_table("shop_link_shares")
+    op.drop_table("segment_stats")
     op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
     op.drop_index(op.f("ix_products_shop_id_created_at_id"), table_name="products")
     op.drop_table("products")
@@ -1159,6 +1331,9 @@ def downgrade() -> None:
     op.drop_table("follows")
     op.drop_index(op.f("ix_discount_codes_shop_id_created_at_id"), table_name="discount_codes")
     op.drop_table("discount_codes")
+    op.drop_table("daily_view_stats")
+    op.drop_table("daily_stats")
+    op.drop_table("daily_message_stats")
     op.drop_index(op.f("ix_blocks_fan_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(
@@ -1174,6 +1349,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_refreshed_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_shop_visits_created_at"), table_name="shop_visits")
+    op.drop_table("shop_visits")
     op.drop_index(
         op.f("ix_outbox_messages_due_at_id"),
         table_name="outbox_messages",
