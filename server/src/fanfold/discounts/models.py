@@ -42,3 +42,8 @@ class DiscountCode(Base):
         if self.use_count == self.max_use_count:
             return DiscountCodeStatus.EXHAUSTED
         return DiscountCodeStatus.ACTIVE
+
+    @property
+    def can_end(self) -> bool:
+        # An exhausted code becomes active again when a payment that used it fails.
+        return self.status is not DiscountCodeStatus.EXPIRED

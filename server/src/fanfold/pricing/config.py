@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from fanfold.catalog.models import Tier
+from fanfold.core.money import Currency, calculate_percentage
 from fanfold.integrations.rates.provider import RateProvider
 from fanfold.integrations.services import get_services
 from fanfold.settings import get_settings
@@ -15,6 +16,9 @@ class PricingConfig:
     rates: RateProvider
     warehouse_country: str
     fee_percent_by_tier: Mapping[Tier, Decimal]
+
+    def calculate_fee(self, tier: Tier, revenue_minor: int, currency: Currency) -> int:
+        return calculate_percentage(revenue_minor, self.fee_percent_by_tier[tier], currency)
 
 
 def get_pricing_config() -> PricingConfig:

@@ -107,8 +107,7 @@ def _quote_parcel(
 
     # These are in the listing currency, so that the buyer's currency never changes the earnings.
     revenue_minor = sum(item.revenue_minor for item in items)
-    fee_percent = config.fee_percent_by_tier[tier]
-    fee_minor = calculate_percentage(revenue_minor, fee_percent, listing_currency)
+    fee_minor = config.calculate_fee(tier, revenue_minor, listing_currency)
     listing_shipping_minor = calculate_shipping(rates, route, weight_grams, listing_currency)
     listing_duties_minor = _estimate_parcel_duties(rates, route, items, listing_shipping_minor)
     reimbursement_minor = listing_shipping_minor + listing_duties_minor if tier is Tier.BASIC else 0
