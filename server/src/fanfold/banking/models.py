@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Identity
+from sqlalchemy import ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fanfold.core.database import AmountMinor, Base, CreatedAt
@@ -43,12 +43,21 @@ class BankInstruction(Base):
     """One debit or transfer in a file."""
 
     __tablename__ = "bank_instructions"
+    __table_args__ = (
+        # A refund whose transfer was returned is exported again if the operator retries it.
+        Index(
+            "uq_bank_instructions_source_id",
+            "source_id",
+            unique=True,
+            postgresql_where=text("status != 'returned'"),
+        ),
+    )
 
     end_to_end_id: Mapped[str] = mapped_column(primary_key=True)
     batch_id: Mapped[str] = mapped_column(unique=True)
     file_id: Mapped[int] = mapped_column(ForeignKey("bank_files.id"), index=True)
     type: Mapped[InstructionType]
     # The payment of a debit, the refund, or the payout.
-    source_id: Mapped[UUID] = mapped_column(unique=True)
+    source_id: Mapped[UUID] = mapped_column(index=True)
     amount_minor: Mapped[AmountMinor]
     status: Mapped[InstructionStatus] = mapped_column(default=InstructionStatus.EXPORTED)

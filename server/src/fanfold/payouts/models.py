@@ -64,6 +64,7 @@ class Payout(Base):
     # The destination's method, unencrypted for queries.
     method: Mapped[PayoutMethod]
     paypal_batch_id: Mapped[str | None] = mapped_column(unique=True)
+    paypal_attempt_count: Mapped[int] = mapped_column(default=0)
     # Shown to the creator.
     failure_reason: Mapped[str | None]
     created_at: Mapped[CreatedAt]
