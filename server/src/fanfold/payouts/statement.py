@@ -23,6 +23,15 @@ FIRST_ITEM_TITLE_COLUMN = (
     .limit(1)
     .label("first_item_title")
 )
+ORDER_COLUMNS: Bundle[tuple[object, ...]] = Bundle(
+    "order",
+    Order.id,
+    Order.number,
+    Order.revenue_minor,
+    Order.fee_minor,
+    SHIPPING_AND_DUTIES_COLUMN,
+    FIRST_ITEM_TITLE_COLUMN,
+)
 
 
 def fetch_statement_page(session: Session, shop_id: UUID, query: PageQuery) -> Page[EarningsEntry]:
@@ -35,15 +44,7 @@ def fetch_statement_page(session: Session, shop_id: UUID, query: PageQuery) -> P
             LedgerEntry.created_at,
             build_clearing_status_column().label("clearing_status"),
             EarningsHold.clears_at,
-            Bundle(
-                "order",
-                Order.id,
-                Order.number,
-                Order.revenue_minor,
-                Order.fee_minor,
-                SHIPPING_AND_DUTIES_COLUMN,
-                FIRST_ITEM_TITLE_COLUMN,
-            ),
+            ORDER_COLUMNS,
         )
         .outerjoin(Order, Order.id == LedgerEntry.order_id)
         .outerjoin(EarningsHold, EarningsHold.order_id == LedgerEntry.order_id)

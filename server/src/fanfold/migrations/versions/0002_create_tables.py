@@ -10,6 +10,21 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "bank_files",
+        sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "debit", "refund", "payout", name="instructiontype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("is_written", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_files")),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -98,6 +113,51 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_refreshed_at"), "auth_sessions", ["refreshed_at"], unique=False
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "bank_instructions",
+        sa.Column("end_to_end_id", sa.Text(), nullable=False),
+        sa.Column("batch_id", sa.Text(), nullable=False),
+        sa.Column("file_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "debit", "refund", "payout", name="instructiontype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "exported",
+                "booked",
+                "returned",
+                name="instructionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["bank_files.id"], name=op.f("fk_bank_instructions_file_id")
+        ),
+        sa.PrimaryKeyConstraint("end_to_end_id", name=op.f("pk_bank_instructions")),
+        sa.UniqueConstraint("batch_id", name=op.f("uq_bank_instructions_batch_id")),
+    )
+    op.create_index(
+        op.f("ix_bank_instructions_file_id"), "bank_instructions", ["file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bank_instructions_source_id"), "bank_instructions", ["source_id"], unique=False
+    )
+    op.create_index(
+        "uq_bank_instructions_source_id",
+        "bank_instructions",
+        ["source_id"],
+        unique=True,
+        postgresql_where=sa.text("status != 'returned'"),
+    )
     op.create_table(
         "images",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -424,6 +484,80 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_payments_status_expires_at"), "payments", ["status", "expires_at"], unique=False
+    )
+    op.create_table(
+        "payout_accounts",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("destination", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_payout_accounts_shop_id")),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_payout_accounts")),
+    )
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "paid", "failed", name="payoutstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("destination", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("bank", "paypal", name="payoutmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("paypal_batch_id", sa.Text(), nullable=True),
+        sa.Column("paypal_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_payouts_amount_is_positive")),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_payouts_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint("number", name=op.f("uq_payouts_number")),
+        sa.UniqueConstraint("paypal_batch_id", name=op.f("uq_payouts_paypal_batch_id")),
+    )
+    op.create_index(
+        op.f("ix_payouts_method"),
+        "payouts",
+        ["method"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_payouts_shop_id_number"), "payouts", ["shop_id", "number"], unique=False
     )
     op.create_table(
         "products",
@@ -1323,6 +1457,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
     op.drop_index(op.f("ix_products_shop_id_created_at_id"), table_name="products")
     op.drop_table("products")
+    op.drop_index(op.f("ix_payouts_shop_id_number"), table_name="payouts")
+    op.drop_index(
+        op.f("ix_payouts_method"),
+        table_name="payouts",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("payouts")
+    op.drop_table("payout_accounts")
     op.drop_index(op.f("ix_payments_status_expires_at"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(op.f("ix_inbound_shipments_shop_id"), table_name="inbound_shipments")
@@ -1345,6 +1487,14 @@ def downgrade() -> None:
     op.drop_table("shops")
     op.drop_index(op.f("ix_images_owner_id"), table_name="images")
     op.drop_table("images")
+    op.drop_index(
+        "uq_bank_instructions_source_id",
+        table_name="bank_instructions",
+        postgresql_where=sa.text("status != 'returned'"),
+    )
+    op.drop_index(op.f("ix_bank_instructions_source_id"), table_name="bank_instructions")
+    op.drop_index(op.f("ix_bank_instructions_file_id"), table_name="bank_instructions")
+    op.drop_table("bank_instructions")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_refreshed_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
@@ -1360,3 +1510,4 @@ def downgrade() -> None:
     op.drop_table("imported_exchange_rates")
     op.drop_index(op.f("ix_email_codes_email_created_at"), table_name="email_codes")
     op.drop_table("email_codes")
+    op.drop_table("bank_files")
