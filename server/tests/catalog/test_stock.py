@@ -1,4 +1,5 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -26,6 +27,26 @@ def test_reserve_stock_names_the_available_quantity(session, shop):
 
     with pytest.raises(InsufficientStockError, match="Only 1 left"):
         reserve_stock(session, {StockKey(variant.id, Tier.BASIC): 2})
+
+
+def test_reserve_stock_refuses_a_deleted_variant(session):
+    with pytest.raises(InsufficientStockError, match="Sold out"):
+        reserve_stock(session, {StockKey(uuid4(), Tier.BASIC): 1})
+
+
+def test_reserve_stock_refuses_an_archived_variant(session, shop):
+    variant = create_variant(session, shop, stock=5)
+    variant.is_archived = True
+
+    with pytest.raises(InsufficientStockError, match="Sold out"):
+        reserve_stock(session, {StockKey(variant.id, Tier.BASIC): 1})
+
+
+def test_reserve_stock_refuses_the_stock_of_a_previous_tier(session, shop):
+    variant = create_variant(session, shop, stock=5, tier=Tier.PREMIUM)
+
+    with pytest.raises(InsufficientStockError, match="Sold out"):
+        reserve_stock(session, {StockKey(variant.id, Tier.BASIC): 1})
 
 
 def test_concurrent_reservations_do_not_exceed_stock(session, shop):

@@ -4,14 +4,18 @@ from fanfold.media.models import Image
 from tests.support.database import save_entity
 
 
+def create_image(session, owner_id):
+    """Create the row of an image, without its files."""
+    return save_entity(session, Image(owner_id=owner_id))
+
+
 def create_product(session, shop, **overrides):
     """Create a published product. By default it has one variant with a stock of 10."""
-    image = save_entity(session, Image(owner_id=shop.owner_id))
     defaults = {
         "shop_id": shop.id,
         "title": "Sunrise Tee",
         "description": "",
-        "image_ids": [image.id],
+        "image_ids": [create_image(session, shop.owner_id).id],
         "price_minor": 2000,
         "currency": Currency.EUR,
         "weight_grams": 200,

@@ -56,7 +56,9 @@ def edit_product(
 ) -> None:
     check_locked_fields(session, product, request)
     sold_out_variants = [
-        variant for variant in product.active_variants if not get_available_stock(product, variant)
+        variant
+        for variant in product.variants
+        if variant.is_archived or not get_available_stock(product, variant)
     ]
     _save_product(session, shop, product, request)
     for variant in product.active_variants:

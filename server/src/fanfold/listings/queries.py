@@ -1,5 +1,6 @@
 """Reads a shop's products for its creator."""
 
+from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
@@ -16,6 +17,7 @@ from fanfold.listings.schemas import (
     CreatorProductQuery,
     CreatorProductSummary,
     CreatorVariant,
+    VariantStockLevel,
 )
 from fanfold.listings.usage import CAN_CHANGE_EDITION_SIZE, CAN_CHANGE_TIER, CAN_DELETE
 from fanfold.media.schemas import UploadedImage
@@ -25,9 +27,7 @@ from fanfold.shops.service import build_share_links
 from fanfold.shops.urls import build_product_url
 
 NEWEST_FIRST = Keyset(Product.created_at, Product.id)
-
-IS_ACTIVE_VARIANT = (Variant.product_id == Product.id) & ~Variant.is_archived
-HAS_LOW_STOCK = exists().where(IS_ACTIVE_VARIANT, IS_LOW_STOCK)
+HAS_LOW_STOCK = exists().where(Variant.product_id == Product.id, IS_LOW_STOCK)
 SUMMARY_COLUMNS = (
     Product.id,
     Product.status,
@@ -40,9 +40,6 @@ SUMMARY_COLUMNS = (
     Product.created_at,
     # PostgreSQL arrays start at index 1.
     Product.image_ids[1].label("cover_image_id"),
-    select(func.count()).where(IS_ACTIVE_VARIANT).label("variant_count"),
-    select(func.sum(AVAILABLE_STOCK)).where(IS_ACTIVE_VARIANT).label("available_stock"),
-    HAS_LOW_STOCK.label("is_low_stock"),
     CAN_DELETE.label("can_delete"),
 )
 
@@ -56,11 +53,14 @@ def fetch_product_page(
     if query.is_low_stock:
         statement = statement.where(HAS_LOW_STOCK)
     rows, next_cursor = NEWEST_FIRST.fetch_rows(session, statement, query)
+    stock_levels = _fetch_stock_levels(session, [row.id for row in rows])
     items = [
         CreatorProductSummary(
             **row._asdict(),
             url=build_product_url(shop.slug, row.id),
             thumbnail_url=build_optional_image_url(row.cover_image_id, ImageSize.THUMBNAIL),
+            variants=stock_levels[row.id],
+            available_stock=sum(level.available_stock for level in stock_levels[row.id]),
         )
         for row in rows
     ]
@@ -92,6 +92,26 @@ def fetch_creator_product(session: Session, shop: Shop, product_id: UUID) -> Cre
         images=[UploadedImage.from_id(image_id) for image_id in row.image_ids],
         variants=[CreatorVariant.model_validate(variant) for variant in variants],
     )
+
+
+def _fetch_stock_levels(
+    session: Session, product_ids: list[UUID]
+) -> dict[UUID, list[VariantStockLevel]]:
+    rows = session.execute(
+        select(
+            Variant.product_id,
+            Variant.label,
+            AVAILABLE_STOCK.label("available_stock"),
+            IS_LOW_STOCK.label("is_low_stock"),
+        )
+        .join_from(Variant, Product)
+        .where(Variant.product_id.in_(product_ids), ~Variant.is_archived)
+        .order_by(Variant.position)
+    )
+    levels_by_product_id = defaultdict(list)
+    for row in rows:
+        levels_by_product_id[row.product_id].append(VariantStockLevel.model_validate(row))
+    return levels_by_product_id
 
 
 def _count_products(session: Session, shop: Shop) -> CreatorProductCounts:

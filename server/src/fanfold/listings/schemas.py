@@ -130,6 +130,12 @@ class CreatorProductQuery(PageQuery):
     is_low_stock: bool = False
 
 
+class VariantStockLevel(Schema):
+    label: str
+    available_stock: int
+    is_low_stock: bool
+
+
 class CreatorProductSummary(Schema):
     """A row of the creator's product list. `availableStock` is the sum over its variants."""
 
@@ -141,9 +147,8 @@ class CreatorProductSummary(Schema):
     price_minor: int
     currency: Currency
     tier: Tier
-    variant_count: int
+    variants: list[VariantStockLevel]
     available_stock: int
-    is_low_stock: bool
     release_at: datetime | None
     takedown_reason: str | None
     can_delete: bool

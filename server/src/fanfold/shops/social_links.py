@@ -1,6 +1,7 @@
 """Links from a shop to the creator's profiles elsewhere."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
@@ -62,7 +63,7 @@ def parse_social_url(link_type: SocialLinkType, text: str) -> str:
     network = NETWORK_BY_LINK_TYPE.get(link_type)
     if network is None:
         return str(_parse_https_url(text))
-    handle_match = HANDLE_PATTERN.fullmatch(text)
+    handle_match = HANDLE_PATTERN.fullmatch(unicodedata.normalize("NFKC", text))
     if handle_match and not network.has_host(text):
         text = network.profile_url_prefix + handle_match[1]
     url = _parse_https_url(text)

@@ -1,0 +1,18 @@
+from tests.factories.addresses import build_address
+
+
+def put_shop(client, slug="run-with-me", **overrides):
+    """Submit the Shop Setup form."""
+    defaults = {
+        "displayName": "Run With Me",
+        "bio": "",
+        "avatarImageId": None,
+        "bannerImageId": None,
+        "accentColor": "#C2410C",
+        "layout": "grid",
+        "defaultCurrency": "EUR",
+        "socialLinks": [],
+        "returnAddress": build_address().model_dump(),
+        "timeZone": "Europe/Berlin",
+    }
+    return client.put(f"/shops/{slug}", json=defaults | overrides)
