@@ -30,15 +30,14 @@ def remove_follow(session: Session, user_id: UUID, shop_id: UUID) -> None:
 
 
 def add_restock_alert(session: Session, user_id: UUID, variant_id: UUID) -> None:
-    # The shared lock makes a concurrent restock commit after the alert, so its handler finds it.
+    # No lock is needed: `announce_delayed_restocks` finds an alert that races with a restock.
     available_quantity = fetch_one(
         session,
         select(AVAILABLE_STOCK)
         .select_from(Variant)
         .join(Product)
         .join(Shop)
-        .where(Variant.id == variant_id, IS_FOR_SALE, Shop.suspended_at.is_(None))
-        .with_for_update(of=Variant, read=True),
+        .where(Variant.id == variant_id, IS_FOR_SALE, Shop.suspended_at.is_(None)),
     )
     if available_quantity > 0:
         raise ConflictError("Good news: this is in stock right now.")

@@ -15,10 +15,9 @@ from fanfold.core.pages import render_page
 from fanfold.core.pagination import PageQuery
 from fanfold.shops.models import TrafficSource
 from fanfold.shops.social_links import get_social_link_label
-from fanfold.storefront.markets import Market, resolve_browser_market
+from fanfold.storefront.markets import resolve_browser_market
 from fanfold.storefront.palettes import build_palettes
 from fanfold.storefront.products import fetch_product, fetch_product_page
-from fanfold.storefront.schemas import ShopSummary
 from fanfold.storefront.shops import fetch_shop_profile
 
 SCREEN_PATH_PATTERN = re.compile(r"[a-z0-9/-]{1,100}")

@@ -1,0 +1,1 @@
+"""Blocks, abuse reports, and the staff's actions on products and shops."""

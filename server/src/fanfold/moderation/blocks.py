@@ -1,0 +1,70 @@
+"""Blocks are addressed by thread, so that no request or response holds a user id."""
+
+from uuid import UUID
+
+from sqlalchemy import case, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from fanfold.auth.models import User
+from fanfold.core.pagination import Keyset, Page, PageQuery
+from fanfold.media.urls import ImageSize, build_optional_image_url
+from fanfold.messaging.models import Block, Thread, ThreadParticipant, ThreadRole
+from fanfold.moderation.schemas import BlockedThread
+from fanfold.shops.models import Shop
+
+IS_BLOCK_BY_FAN = Block.blocker_role == ThreadRole.FAN
+NEWEST_BLOCK_FIRST = Keyset(Block.created_at, Block.id)
+
+
+def add_block(session: Session, blocker: ThreadParticipant) -> None:
+    thread = session.get_one(Thread, blocker.thread_id)
+    session.execute(
+        insert(Block)
+        .values(shop_id=thread.shop_id, fan_id=thread.fan_id, blocker_role=blocker.role)
+        .on_conflict_do_nothing()
+    )
+    _invalidate_thread(session, thread)
+
+
+def remove_block(session: Session, blocker: ThreadParticipant) -> None:
+    thread = session.get_one(Thread, blocker.thread_id)
+    session.execute(
+        delete(Block).filter_by(
+            shop_id=thread.shop_id, fan_id=thread.fan_id, blocker_role=blocker.role
+        )
+    )
+    _invalidate_thread(session, thread)
+
+
+def fetch_block_page(session: Session, user_id: UUID, query: PageQuery) -> Page[BlockedThread]:
+    own_shop_id = select(Shop.id).filter_by(owner_id=user_id).correlate(None).scalar_subquery()
+    statement = (
+        select(
+            Block.id,
+            Block.created_at,
+            Block.blocker_role,
+            Thread.id.label("thread_id"),
+            case((IS_BLOCK_BY_FAN, Shop.display_name), else_=User.display_name).label("name"),
+            case((IS_BLOCK_BY_FAN, Shop.avatar_image_id)).label("avatar_image_id"),
+        )
+        .join_from(Block, Shop)
+        .join(User, User.id == Block.fan_id)
+        .join(Thread, (Thread.shop_id == Block.shop_id) & (Thread.fan_id == Block.fan_id))
+        .where(
+            (IS_BLOCK_BY_FAN & (Block.fan_id == user_id))
+            | (~IS_BLOCK_BY_FAN & (Block.shop_id == own_shop_id))
+        )
+    )
+    rows, next_cursor = NEWEST_BLOCK_FIRST.fetch_rows(session, statement, query)
+    items = [
+        BlockedThread(
+            thread_id=row.thread_id,
+            blocker_role=row.blocker_role,
+            display_name=row.name,
+            avatar_url=build_optional_image_url(row.avatar_image_id, ImageSize.THUMBNAIL),
+            created_at=row.created_at,
+        )
+        for row in rows
+    ]
+    return Page[BlockedThread](items=items, next_cursor=next_cursor)

@@ -1,0 +1,113 @@
+from fanfold.catalog.models import ProductStatus
+from fanfold.settings import RateLimitSettings
+from tests.factories.catalog import create_product
+from tests.support.abuse_reports import file_report, get_reports
+from tests.support.database import record_queries
+
+
+def get_allowed_actions(report):
+    return {name for name, value in report.items() if name.startswith("can") and value}
+
+
+def test_shop_report_has_bio_and_links(shop, fan_client, staff_client):
+    shop.bio = "Official"
+    shop.social_links = [{"type": "website", "url": "https://example.com/"}]
+
+    file_report(fan_client, "shop", shop.id)
+
+    assert get_reports(staff_client)[0]["text"] == "Official\nhttps://example.com/"
+
+
+def test_product_report_allows_takedown_and_suspension(session, shop, fan_client, staff_client):
+    file_report(fan_client, "product", create_product(session, shop).id)
+
+    [report] = get_reports(staff_client)
+
+    assert get_allowed_actions(report) == {"canDismiss", "canTakeDownProduct", "canSuspendShop"}
+
+
+def test_report_keeps_content_of_deleted_product(
+    session, shop, fan_client, creator_client, staff_client
+):
+    product_id = create_product(session, shop, title="Bootleg LP").id
+    file_report(fan_client, "product", product_id)
+
+    assert creator_client.delete(f"/products/{product_id}").status_code == 204
+    assert get_reports(staff_client)[0]["title"] == "Bootleg LP"
+
+
+def test_creator_message_is_reported_under_shop_name(
+    fan_client, creator_client, staff_client, send_message
+):
+    file_report(fan_client, "message", send_message(creator_client, "Pay me directly").json["id"])
+
+    [report] = get_reports(staff_client)
+
+    assert (report["title"], report["text"]) == ("Message from Run With Me", "Pay me directly")
+
+
+def test_fan_message_allows_no_action_against_shop(
+    fan_client, creator_client, staff_client, send_message
+):
+    file_report(creator_client, "message", send_message(fan_client).json["id"])
+
+    assert get_allowed_actions(get_reports(staff_client)[0]) == {"canDismiss"}
+
+
+def test_reporting_message_of_other_thread_returns_404(fan_client, staff_client, send_message):
+    message_id = send_message(fan_client).json["id"]
+
+    assert file_report(staff_client, "message", message_id).status_code == 404
+
+
+def test_reporting_draft_returns_404(session, shop, fan_client):
+    draft = create_product(session, shop, status=ProductStatus.DRAFT)
+
+    assert file_report(fan_client, "product", draft.id).status_code == 404
+
+
+def test_reporting_own_shop_is_refused(shop, creator_client):
+    response = file_report(creator_client, "shop", shop.id)
+
+    assert response.json["message"] == "You can't report your own shop."
+
+
+def test_repeated_report_updates_open_report(shop, fan_client, staff_client):
+    file_report(fan_client, "shop", shop.id, details="First")
+    file_report(fan_client, "shop", shop.id, details="Second")
+
+    assert [report["details"] for report in get_reports(staff_client)] == ["Second"]
+
+
+def test_reports_past_rate_limit_return_429(shop, fan_client, override_settings):
+    override_settings(rate_limits=RateLimitSettings(abuse_reports="1/hour"))
+    file_report(fan_client, "shop", shop.id)
+
+    assert file_report(fan_client, "shop", shop.id).status_code == 429
+
+
+def test_open_reports_are_paged_oldest_first(session, shop, fan_client, staff_client):
+    for title in "ABC":
+        file_report(fan_client, "product", create_product(session, shop, title=title).id)
+    cursor = staff_client.get("/staff/abuse-reports?limit=1").json["nextCursor"]
+
+    assert [report["title"] for report in get_reports(staff_client, cursor=cursor)] == ["B", "C"]
+
+
+def test_dismissal_lowers_open_count(session, shop, fan_client, staff_client):
+    file_report(fan_client, "shop", shop.id)
+    file_report(fan_client, "product", create_product(session, shop).id)
+
+    staff_client.post(f"/staff/abuse-reports/{get_reports(staff_client)[0]['id']}/dismiss")
+
+    assert staff_client.get("/staff/abuse-reports").json["openCount"] == 1
+
+
+def test_queue_runs_three_queries(session, shop, fan_client, staff_client):
+    for _ in range(3):
+        file_report(fan_client, "product", create_product(session, shop).id)
+
+    with record_queries() as statements:
+        get_reports(staff_client)
+
+    assert len(statements) == 3
