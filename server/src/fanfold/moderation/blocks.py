@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import User
+from fanfold.core.live_updates import get_shop_room, get_user_room, invalidate_resources
 from fanfold.core.pagination import Keyset, Page, PageQuery
 from fanfold.media.urls import ImageSize, build_optional_image_url
 from fanfold.messaging.models import Block, Thread, ThreadParticipant, ThreadRole
@@ -68,3 +69,8 @@ def fetch_block_page(session: Session, user_id: UUID, query: PageQuery) -> Page[
         for row in rows
     ]
     return Page[BlockedThread](items=items, next_cursor=next_cursor)
+
+
+def _invalidate_thread(session: Session, thread: Thread) -> None:
+    rooms = [get_user_room(thread.fan_id), get_shop_room(thread.shop_id)]
+    invalidate_resources(session, rooms, ["threads"])

@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from email.policy import EmailPolicy
 
 import flask_mail
 from jinja2 import Environment, PackageLoader, select_autoescape
@@ -45,6 +46,18 @@ class VerifiedConnection(flask_mail.Connection):
         return host
 
 
+class UnsubscribeHeader(str):
+    """A header object, as `email.policy` defines it, that is written on one line.
+
+    The default folding encodes a long URL as RFC 2047 words, which this header does not allow.
+    """
+
+    name = "List-Unsubscribe"
+
+    def fold(self, *, policy: EmailPolicy) -> str:
+        return f"{self.name}: {self}{policy.linesep}"
+
+
 class Mailer:
     def __init__(self, settings: SmtpSettings, company: CompanySettings) -> None:
         self._settings = settings
@@ -68,7 +81,7 @@ class Mailer:
         )
         if email.unsubscribe_url:
             message.extra_headers = {
-                "List-Unsubscribe": f"<{email.unsubscribe_url}>",
+                "List-Unsubscribe": UnsubscribeHeader(f"<{email.unsubscribe_url}>"),
                 "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
             }
         for attachment in email.attachments:

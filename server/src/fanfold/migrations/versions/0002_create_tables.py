@@ -244,6 +244,82 @@ def upgrade() -> None:
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.create_table(
+        "abuse_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "impersonation",
+                "intellectual_property",
+                "harassment",
+                "illegal_content",
+                "spam",
+                "other",
+                name="abusereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "shop", "product", "message", name="abusetargettype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "author_role",
+            sa.Enum("creator", "fan", name="threadrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "actioned",
+                "dismissed",
+                name="abusereportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolver_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_abuse_reports_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolver_id"], ["users.id"], name=op.f("fk_abuse_reports_resolver_id")
+        ),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_abuse_reports_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_abuse_reports")),
+    )
+    op.create_index(
+        op.f("ix_abuse_reports_reporter_id"), "abuse_reports", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_abuse_reports_status_created_at_id"),
+        "abuse_reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_abuse_reports_target_id_reporter_id"),
+        "abuse_reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -1478,6 +1554,14 @@ def downgrade() -> None:
     op.drop_table("daily_message_stats")
     op.drop_index(op.f("ix_blocks_fan_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(
+        op.f("ix_abuse_reports_target_id_reporter_id"),
+        table_name="abuse_reports",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(op.f("ix_abuse_reports_status_created_at_id"), table_name="abuse_reports")
+    op.drop_index(op.f("ix_abuse_reports_reporter_id"), table_name="abuse_reports")
+    op.drop_table("abuse_reports")
     op.drop_index(
         op.f("ix_shops_search_name"),
         table_name="shops",
