@@ -63,13 +63,30 @@ def create_pending_order(
 
 def create_paid_order(session, variant, **options):
     order = create_pending_order(session, variant, **options)
-    payment = session.get_one(Payment, order.payment_id)
+    _collect_payment(session, session.get_one(Payment, order.payment_id))
+    return order
+
+
+def create_paid_orders(session, variants):
+    """Create one order for each variant, all covered by one payment."""
+    buyer = create_user(session)
+    orders = [create_pending_order(session, variant, buyer=buyer) for variant in variants]
+    payment, *unused_payments = [session.get_one(Payment, order.payment_id) for order in orders]
+    payment.total_minor = sum(order.total_minor for order in orders)
+    for order in orders:
+        order.payment_id = payment.id
+    for unused_payment in unused_payments:
+        session.delete(unused_payment)
+    _collect_payment(session, payment)
+    return orders
+
+
+def _collect_payment(session, payment):
     payment.status = PaymentStatus.PAID
     payment.collected_at = get_current_time()
     payment.paypal_capture_id = uuid4().hex[:17].upper()
     mark_orders_paid(session, payment.id)
     session.commit()
-    return order
 
 
 def create_shipped_order(session, variant, *, tracking_number=TRACKING_NUMBER, **options):

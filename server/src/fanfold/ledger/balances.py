@@ -75,7 +75,8 @@ def build_clearing_status_column() -> ColumnElement[ClearingStatus]:
         (EarningsHold.clears_at > get_current_time(), ClearingStatus.IN_RETURN_WINDOW.value),
         else_=ClearingStatus.CLEARED.value,
     )
-    return type_coerce(status, create_enum_type(ClearingStatus))
+    # SQLAlchemy types the values of every Enum column as `str`.
+    return type_coerce(status, create_enum_type(ClearingStatus))  # type: ignore[arg-type]
 
 
 def _build_balance(

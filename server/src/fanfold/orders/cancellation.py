@@ -19,7 +19,7 @@ def cancel_and_refund_order(session: Session, order: Order, source: Cancellation
     if source is CancellationSource.BUYER and has_personalized_item(order):
         raise PersonalizedOrderError
     mark_order_cancelled(session, order, source)
-    refund_items(session, order, {item.id: item.quantity for item in order.items})
+    refund_items(session, order, order.quantity_by_item_id)
     add_stock(session, sum_quantities([order]))
 
 

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from fanfold.core.outbox import Event
+from fanfold.orders.models import CancellationSource
 
 
 class OrderPaid(Event):
@@ -21,6 +22,7 @@ class OrderCancelled(Event):
     """Accompanies the OrderRefunded or OrderReversed event that accounts for the money."""
 
     order_id: UUID
+    source: CancellationSource
 
 
 class OrderRefunded(Event):

@@ -11,7 +11,8 @@ from fanfold.core.addresses import Address
 from fanfold.core.database import AmountMinor, Base, CreatedAt, UuidPrimaryKey
 from fanfold.core.encryption import Encrypted
 from fanfold.core.money import Currency
-from fanfold.orders.carriers import Carrier
+from fanfold.media.urls import ImageSize, build_image_url
+from fanfold.orders.carriers import Carrier, Tracking, build_tracking
 from fanfold.payments.models import Payment, Refund
 from fanfold.shops.models import Shop, TrafficSource
 
@@ -23,6 +24,10 @@ class OrderStatus(StrEnum):
     DELIVERED = auto()
     CANCELLED = auto()
     FAILED = auto()
+
+
+# The statuses of orders that are paid and not cancelled.
+ACTIVE_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
 
 
 class CancellationSource(StrEnum):
@@ -91,6 +96,8 @@ class Order(Base):
     paid_at: Mapped[datetime | None]
     shipped_at: Mapped[datetime | None]
     delivered_at: Mapped[datetime | None]
+    # Fixed at delivery, so that changing the setting never reopens or shortens a window.
+    return_deadline: Mapped[datetime | None]
     # When a chargeback or a returned debit took back what was not yet refunded.
     reversed_at: Mapped[datetime | None]
     cancellation_source: Mapped[CancellationSource | None]
@@ -99,6 +106,14 @@ class Order(Base):
     payment: Mapped[Payment] = relationship(lazy="raise")
     items: Mapped[list["OrderItem"]] = relationship(lazy="raise", order_by="OrderItem.position")
     events: Mapped[list["OrderEvent"]] = relationship(lazy="raise", viewonly=True)
+
+    @property
+    def quantity_by_item_id(self) -> dict[UUID, int]:
+        return {item.id: item.quantity for item in self.items}
+
+    @property
+    def tracking(self) -> Tracking | None:
+        return build_tracking(self.carrier, self.tracking_number)
 
 
 class OrderItem(Base):
@@ -130,6 +145,14 @@ class OrderItem(Base):
         lazy="raise", order_by="EditionNumber.number"
     )
     edition_size: Mapped[int | None]
+
+    @property
+    def display_name(self) -> str:
+        return f"{self.title} ({self.variant_label})" if self.variant_label else self.title
+
+    @property
+    def image_url(self) -> str:
+        return build_image_url(self.image_id, ImageSize.THUMBNAIL)
 
 
 class EditionNumber(Base):

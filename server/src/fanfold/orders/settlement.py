@@ -14,10 +14,8 @@ from fanfold.orders.earnings import credit_sale, debit_reversal
 from fanfold.orders.editions import assign_edition_numbers, release_edition_numbers
 from fanfold.orders.events import OrderCancelled, OrderPaid, OrderReversed
 from fanfold.orders.locks import lock_orders
-from fanfold.orders.models import CancellationSource, Order, OrderStatus
+from fanfold.orders.models import ACTIVE_STATUSES, CancellationSource, Order, OrderStatus
 from fanfold.orders.transitions import invalidate_order, transition_order
-
-REVERSIBLE_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
 
 
 def mark_orders_paid(session: Session, payment_id: UUID) -> Sequence[Order]:
@@ -43,7 +41,7 @@ def reverse_orders(session: Session, payment_id: UUID) -> Sequence[Order]:
     orders = [
         order
         for order in lock_payment_orders(session, payment_id)
-        if order.status in REVERSIBLE_STATUSES and order.reversed_at is None
+        if order.status in ACTIVE_STATUSES and order.reversed_at is None
     ]
     for order in orders:
         order.reversed_at = get_current_time()
@@ -63,7 +61,7 @@ def mark_order_cancelled(session: Session, order: Order, source: CancellationSou
     order.cancellation_source = source
     release_edition_numbers(session, order)
     set_clearing_time(session, order.id, get_current_time())
-    publish_event(session, OrderCancelled(order_id=order.id))
+    publish_event(session, OrderCancelled(order_id=order.id, source=source))
 
 
 def lock_payment_orders(session: Session, payment_id: UUID) -> Sequence[Order]:

@@ -1,6 +1,6 @@
 """Ships and delivers locked orders."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlalchemy.orm import Session
 
@@ -38,7 +38,8 @@ def correct_tracking(
 
 def mark_order_delivered(session: Session, order: Order) -> None:
     delivered_at = transition_order(session, order, OrderStatus.DELIVERED)
-    set_clearing_time(session, order.id, _calculate_return_deadline(delivered_at))
+    order.return_deadline = delivered_at + timedelta(days=get_settings().return_window_days)
+    set_clearing_time(session, order.id, order.return_deadline)
 
 
 def mark_parcel_delivered(session: Session, carrier: Carrier, tracking_number: str) -> None:
@@ -51,7 +52,3 @@ def mark_parcel_delivered(session: Session, carrier: Carrier, tracking_number: s
     )
     for order in orders:
         mark_order_delivered(session, order)
-
-
-def _calculate_return_deadline(delivered_at: datetime) -> datetime:
-    return delivered_at + timedelta(days=get_settings().return_window_days)

@@ -960,6 +960,7 @@ def upgrade() -> None:
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("return_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "cancellation_source",
@@ -1446,9 +1447,112 @@ def upgrade() -> None:
             "order_refund_id", "order_item_id", name=op.f("pk_order_refund_items")
         ),
     )
+    op.create_table(
+        "order_returns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "refunded",
+                "rejected",
+                name="orderreturnstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_refund_id", sa.Uuid(), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("is_awaiting_forwarding", sa.Boolean(), nullable=False),
+        sa.Column(
+            "forwarding_carrier",
+            sa.Enum(
+                "dhl",
+                "dhl_express",
+                "dpd",
+                "gls",
+                "hermes",
+                "ups",
+                "fedex",
+                "usps",
+                "royal_mail",
+                "la_poste",
+                "canada_post",
+                "australia_post",
+                "japan_post",
+                "other",
+                name="carrier",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("forwarding_tracking_number", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'refunded') = (order_refund_id IS NOT NULL)",
+            name=op.f("ck_order_returns_refunded_has_refund"),
+        ),
+        sa.CheckConstraint(
+            "(status = 'rejected') = (rejection_reason IS NOT NULL)",
+            name=op.f("ck_order_returns_rejected_has_reason"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_returns_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_refund_id"], ["order_refunds.id"], name=op.f("fk_order_returns_order_refund_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_returns")),
+        sa.UniqueConstraint("order_refund_id", name=op.f("uq_order_returns_order_refund_id")),
+    )
+    op.create_index(
+        op.f("ix_order_returns_created_at_id"),
+        "order_returns",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_awaiting_forwarding"),
+    )
+    op.create_index(op.f("ix_order_returns_order_id"), "order_returns", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_order_returns_status_created_at_id"),
+        "order_returns",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "order_return_items",
+        sa.Column("order_return_id", sa.Uuid(), nullable=False),
+        sa.Column("order_item_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_order_return_items_quantity_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["order_item_id"], ["order_items.id"], name=op.f("fk_order_return_items_order_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_return_id"],
+            ["order_returns.id"],
+            name=op.f("fk_order_return_items_order_return_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "order_return_id", "order_item_id", name=op.f("pk_order_return_items")
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("order_return_items")
+    op.drop_index(op.f("ix_order_returns_status_created_at_id"), table_name="order_returns")
+    op.drop_index(op.f("ix_order_returns_order_id"), table_name="order_returns")
+    op.drop_index(
+        op.f("ix_order_returns_created_at_id"),
+        table_name="order_returns",
+        postgresql_where=sa.text("is_awaiting_forwarding"),
+    )
+    op.drop_table("order_returns")
     op.drop_table("order_refund_items")
     op.drop_index(op.f("ix_edition_numbers_order_item_id"), table_name="edition_numbers")
     op.drop_table("edition_numbers")

@@ -1,0 +1,1 @@
+"""Withdrawals by fans, and the parcels that they send back to the warehouse."""
