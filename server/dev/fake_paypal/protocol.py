@@ -1,12 +1,17 @@
-"""Identifiers and errors in PayPal's format."""
+"""Identifiers, amounts and errors in PayPal's format."""
 
+from collections.abc import Mapping
+from decimal import Decimal
 from http import HTTPStatus
-from typing import Any
+from typing import Any, TypeVar
 from uuid import uuid4
 
 # The stand-in reads and echoes PayPal's nested JSON. Tests validate it against PayPal's schemas.
 JsonObject = dict[str, Any]
 
+T = TypeVar("T")
+
+CURRENCIES_WITHOUT_DECIMALS = ("HUF", "JPY", "TWD")
 NAME_AND_MESSAGE_BY_STATUS = {
     HTTPStatus.BAD_REQUEST: ("INVALID_REQUEST", "The request is malformed."),
     HTTPStatus.UNAUTHORIZED: ("AUTHENTICATION_FAILURE", "The access token is invalid."),
@@ -32,3 +37,15 @@ class FakePayPalError(Exception):
         name, message = NAME_AND_MESSAGE_BY_STATUS[self.status]
         body = {"name": name, "message": message, "debug_id": generate_id()}
         return {**body, "details": [{"issue": self.issue}]}, self.status
+
+
+def get_resource(resource_by_id: Mapping[str, T], resource_id: str) -> T:
+    if resource_id not in resource_by_id:
+        raise FakePayPalError("INVALID_RESOURCE_ID", HTTPStatus.NOT_FOUND)
+    return resource_by_id[resource_id]
+
+
+def parse_amount(amount: JsonObject) -> Decimal:
+    if amount["currency_code"] in CURRENCIES_WITHOUT_DECIMALS and "." in amount["value"]:
+        raise FakePayPalError("DECIMALS_NOT_SUPPORTED")
+    return Decimal(amount["value"])

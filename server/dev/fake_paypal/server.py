@@ -6,6 +6,10 @@ from http import HTTPStatus
 
 from flask import Flask, Response, request
 
+from dev.fake_paypal.captures import FakeCaptures
+from dev.fake_paypal.controls import create_controls_blueprint
+from dev.fake_paypal.orders import FakeOrders
+from dev.fake_paypal.pages import create_pages_blueprint
 from dev.fake_paypal.faults import FakeFaults, get_operation_name
 from dev.fake_paypal.protocol import FakePayPalError, JsonObject, generate_id
 from dev.fake_paypal.webhooks import FakeWebhooks
@@ -32,6 +36,8 @@ class FakePayPalServer:
         self._access_token = generate_id()
         self.faults = FakeFaults()
         self.webhooks = FakeWebhooks(webhook_url)
+        self.captures = FakeCaptures(self.webhooks)
+        self.orders = FakeOrders(self.captures, self.webhooks, self.faults)
 
         self.app = Flask(__name__)
         self.app.register_error_handler(FakePayPalError, FakePayPalError.to_response)
@@ -40,12 +46,18 @@ class FakePayPalServer:
         self.app.post("/v1/oauth2/token")(self.create_token)
         self.app.register_blueprint(self.faults.blueprint)
         self.app.register_blueprint(self.webhooks.blueprint)
+        self.app.register_blueprint(self.captures.blueprint)
+        self.app.register_blueprint(self.orders.blueprint)
+        self.app.register_blueprint(create_pages_blueprint(self.orders))
+        self.app.register_blueprint(create_controls_blueprint(self.orders, self.captures, self.faults))
 
     def reset_state(self) -> None:
         """Forget everything that earlier requests created."""
         self.calls.clear()
         self.faults.reset_state()
         self.webhooks.reset_state()
+        self.captures.reset_state()
+        self.orders.reset_state()
 
     def get_calls(self, operation: str) -> list[ApiCall]:
         return [call for call in list(self.calls) if call.operation == operation]

@@ -1,9 +1,11 @@
 """Applies what happened to a payment's money. Repeating any of these calls changes nothing."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from fanfold.checkout import failure_reasons
 from fanfold.core.clock import get_current_time
 from fanfold.core.database import select_for_update
 from fanfold.core.outbox import publish_event
@@ -15,7 +17,7 @@ from fanfold.orders.settlement import (
     reverse_orders,
 )
 from fanfold.payments.events import PaymentCollectedLate, PaymentFailed, PaymentSucceeded
-from fanfold.payments.models import UNSETTLED_STATUSES, Payment, PaymentReversal, PaymentStatus
+from fanfold.payments.models import UNSETTLED_STATUSES, Payment, PaymentMethod, PaymentReversal, PaymentStatus
 from fanfold.payments.refunds import request_refund
 
 
@@ -30,6 +32,15 @@ def fail_payment(session: Session, payment_id: UUID, reason: str) -> None:
     if payment.status in UNSETTLED_STATUSES:
         release_locked_payment(session, payment, reason)
         publish_event(session, PaymentFailed(payment_id=payment.id))
+
+
+def expire_payment(session: Session, payment_id: UUID, now: datetime) -> None:
+    """Fail the payment if it has expired by `now` and no capture of it has started."""
+    payment = lock_payment(session, payment_id)
+    if payment.status is PaymentStatus.PENDING and payment.expires_at <= now:
+        is_sepa = payment.method is PaymentMethod.SEPA
+        reason = failure_reasons.DEBIT_TIMED_OUT if is_sepa else failure_reasons.EXPIRED
+        fail_payment(session, payment_id, reason)
 
 
 def reverse_payment(

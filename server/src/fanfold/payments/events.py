@@ -21,6 +21,13 @@ class PaymentCollectedLate(Event):
     payment_id: UUID
 
 
+class PaymentNeedsReview(Event):
+    """Money is not where the records say, and the operator has to act."""
+
+    payment_id: UUID
+    description: str
+
+
 class SepaMandateSigned(Event):
     payment_id: UUID
 

@@ -6,6 +6,7 @@ from pydantic import BaseModel
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from fanfold.core.clock import get_current_time
 from fanfold.core.database import AmountMinor, Base, CreatedAt, UuidPrimaryKey
 from fanfold.core.encryption import Encrypted
 from fanfold.core.money import Currency
@@ -52,6 +53,8 @@ class Payment(Base):
     buyer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
     idempotency_key: Mapped[str]
+    # Detects a second use of the key with another request body.
+    request_digest: Mapped[str | None]
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.PENDING)
     currency: Mapped[Currency]
@@ -68,6 +71,14 @@ class Payment(Base):
     reconcile_at: Mapped[datetime | None]
     # When the money arrived. A failed payment has it too if the money arrived late.
     collected_at: Mapped[datetime | None]
+
+    @property
+    def is_approvable(self) -> bool:
+        return (
+            self.status is PaymentStatus.PENDING
+            and self.method is not PaymentMethod.SEPA
+            and self.expires_at > get_current_time()
+        )
 
 
 # A payment whose money nobody has asked for yet. A SEPA payment is approved by its mandate.

@@ -6,12 +6,8 @@ from fanfold.core.money import Currency, to_major_units
 
 
 class Amount(BaseModel):
-    currency_code: Currency
+    currency_code: str
     value: Decimal
-
-    @property
-    def amount_minor(self) -> int:
-        return int(self.value.scaleb(self.currency_code.exponent))
 
 
 def format_amount_value(amount_minor: int, currency: Currency) -> str:

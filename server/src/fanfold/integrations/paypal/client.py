@@ -48,11 +48,15 @@ class TokenResponse(BaseModel):
     expires_in: int
 
 
-class PayPalUnavailableError(Exception):
+class PayPalError(Exception):
+    """A request did not succeed."""
+
+
+class PayPalUnavailableError(PayPalError):
     """The result is unknown: the request may have taken effect. Retry with the same request id."""
 
 
-class PayPalRefusalError(Exception):
+class PayPalRefusalError(PayPalError):
     """PayPal refused the request, which had no effect."""
 
     def __init__(self, status_code: int, body: ErrorBody) -> None:

@@ -1,0 +1,27 @@
+import pytest
+
+from tests.factories.catalog import create_variant
+from tests.support.checkout import build_line, start_payment
+
+
+@pytest.fixture
+def variant(session, shop):
+    """EUR 20.00 with a stock of 10. One unit costs EUR 29.75 with shipping and German VAT."""
+    return create_variant(session, shop)
+
+
+@pytest.fixture
+def payment(fan_client, variant):
+    """The state of an unapproved PayPal payment for one unit."""
+    return start_payment(fan_client, build_line(variant))
+
+
+@pytest.fixture
+def approved_payment(payment, fake_paypal):
+    fake_paypal.orders.approve_order(payment["paypalOrderId"])
+    return payment
+
+
+@pytest.fixture
+def card_payment(fan_client, variant):
+    return start_payment(fan_client, build_line(variant), paymentMethod="card")
