@@ -8,9 +8,10 @@ from flask import Flask, Response, request
 
 from dev.fake_paypal.captures import FakeCaptures
 from dev.fake_paypal.controls import create_controls_blueprint
+from dev.fake_paypal.faults import FakeFaults, get_operation_name
 from dev.fake_paypal.orders import FakeOrders
 from dev.fake_paypal.pages import create_pages_blueprint
-from dev.fake_paypal.faults import FakeFaults, get_operation_name
+from dev.fake_paypal.payouts import FakePayouts
 from dev.fake_paypal.protocol import FakePayPalError, JsonObject, generate_id
 from dev.fake_paypal.webhooks import FakeWebhooks
 
@@ -38,26 +39,26 @@ class FakePayPalServer:
         self.webhooks = FakeWebhooks(webhook_url)
         self.captures = FakeCaptures(self.webhooks)
         self.orders = FakeOrders(self.captures, self.webhooks, self.faults)
+        self.payouts = FakePayouts(self.webhooks)
+        self._components = (self.faults, self.webhooks, self.captures, self.orders, self.payouts)
 
         self.app = Flask(__name__)
         self.app.register_error_handler(FakePayPalError, FakePayPalError.to_response)
         self.app.before_request(self._check_access_token)
         self.app.after_request(self._record_call)
         self.app.post("/v1/oauth2/token")(self.create_token)
-        self.app.register_blueprint(self.faults.blueprint)
-        self.app.register_blueprint(self.webhooks.blueprint)
-        self.app.register_blueprint(self.captures.blueprint)
-        self.app.register_blueprint(self.orders.blueprint)
+        for component in self._components:
+            self.app.register_blueprint(component.blueprint)
         self.app.register_blueprint(create_pages_blueprint(self.orders))
-        self.app.register_blueprint(create_controls_blueprint(self.orders, self.captures, self.faults))
+        self.app.register_blueprint(
+            create_controls_blueprint(self.orders, self.captures, self.faults)
+        )
 
     def reset_state(self) -> None:
         """Forget everything that earlier requests created."""
         self.calls.clear()
-        self.faults.reset_state()
-        self.webhooks.reset_state()
-        self.captures.reset_state()
-        self.orders.reset_state()
+        for component in self._components:
+            component.reset_state()
 
     def get_calls(self, operation: str) -> list[ApiCall]:
         return [call for call in list(self.calls) if call.operation == operation]

@@ -6,7 +6,6 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import User
@@ -26,6 +25,7 @@ from fanfold.core.database import select_for_update
 from fanfold.core.errors import UnauthorizedError
 from fanfold.discounts.models import DiscountCode
 from fanfold.discounts.service import claim_discount_use
+from fanfold.orders.models import Order
 from fanfold.orders.settlement import lock_payment_orders, sum_quantities
 from fanfold.payments.models import IS_UNAPPROVED, Payment, PaymentMethod
 from fanfold.pricing.shipping import Destination
@@ -149,7 +149,9 @@ def _release_replaced_payment(session: Session, payment: Payment, cart: PricedCa
     # Releasing and then reserving would take these locks out of id order, and could deadlock.
     code_ids = [orders[0].discount_code_id, cart.discount.code_id]
     session.execute(
-        select_for_update(DiscountCode).where(DiscountCode.id.in_(code_ids)).order_by(DiscountCode.id)
+        select_for_update(DiscountCode)
+        .where(DiscountCode.id.in_(code_ids))
+        .order_by(DiscountCode.id)
     )
     variant_ids = [item.variant_id for order in orders for item in order.items]
     variant_ids += [line.variant.id for line in cart.priced_lines]

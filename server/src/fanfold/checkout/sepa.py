@@ -101,7 +101,9 @@ def add_sepa_payment(
             collection_date=add_business_days(signing_date, COLLECTION_BUSINESS_DAYS),
         )
     )
-    publish_event(session, SepaMandateSigned(payment_id=payment.id))
+    publish_event(
+        session, SepaMandateSigned(payment_id=payment.id, creditor_id=sepa_settings.creditor_id)
+    )
 
 
 def _count_pending_payments(session: Session, buyer_id: UUID) -> int:

@@ -17,7 +17,13 @@ from fanfold.orders.settlement import (
     reverse_orders,
 )
 from fanfold.payments.events import PaymentCollectedLate, PaymentFailed, PaymentSucceeded
-from fanfold.payments.models import UNSETTLED_STATUSES, Payment, PaymentMethod, PaymentReversal, PaymentStatus
+from fanfold.payments.models import (
+    UNSETTLED_STATUSES,
+    Payment,
+    PaymentMethod,
+    PaymentReversal,
+    PaymentStatus,
+)
 from fanfold.payments.refunds import request_refund
 
 
@@ -31,7 +37,7 @@ def fail_payment(session: Session, payment_id: UUID, reason: str) -> None:
     payment = lock_payment(session, payment_id)
     if payment.status in UNSETTLED_STATUSES:
         release_locked_payment(session, payment, reason)
-        publish_event(session, PaymentFailed(payment_id=payment.id))
+        publish_event(session, PaymentFailed(payment_id=payment.id, reason=reason))
 
 
 def expire_payment(session: Session, payment_id: UUID, now: datetime) -> None:

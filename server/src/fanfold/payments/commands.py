@@ -7,7 +7,7 @@ from sqlalchemy import select
 from fanfold.core.database import create_session, select_for_update
 from fanfold.core.money import format_money
 from fanfold.core.outbox import publish_event
-from fanfold.payments.models import Payment, PaymentMethod, Refund, RefundStatus
+from fanfold.payments.models import Payment, Refund, RefundStatus
 from fanfold.payments.refunds import RefundRequested
 
 commands = AppGroup("refunds", help="Follow up refunds that buyers are still owed.")
@@ -34,16 +34,15 @@ def list_open_refunds() -> None:
 @commands.command("retry")
 @click.argument("refund_id", type=click.UUID)
 def retry_refund(refund_id: UUID) -> None:
-    """Send a failed card or PayPal refund again."""
+    """Send a failed refund again."""
     with create_session() as session, session.begin():
         refund = session.scalar(
-            select_for_update(Refund)
-            .join(Payment)
-            .where(Refund.id == refund_id, Refund.status == RefundStatus.FAILED)
-            .where(Payment.method != PaymentMethod.SEPA)
+            select_for_update(Refund).where(
+                Refund.id == refund_id, Refund.status == RefundStatus.FAILED
+            )
         )
         if refund is None:
-            raise click.ClickException(f"{refund_id} is not a failed card or PayPal refund")
+            raise click.ClickException(f"{refund_id} is not a failed refund")
         refund.status = RefundStatus.PENDING
         refund.retry_count += 1
         refund.paypal_refund_id = None

@@ -13,6 +13,7 @@ class PaymentFailed(Event):
     """Not published for a payment that the buyer abandoned or replaced."""
 
     payment_id: UUID
+    reason: str
 
 
 class PaymentCollectedLate(Event):
@@ -30,6 +31,7 @@ class PaymentNeedsReview(Event):
 
 class SepaMandateSigned(Event):
     payment_id: UUID
+    creditor_id: str
 
 
 class PayoutWebhookReceived(Event):

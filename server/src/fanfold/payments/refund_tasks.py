@@ -51,7 +51,9 @@ def reconcile_refund(session: Session, refund_id: UUID) -> None:
     retry_count = refund.retry_count
     client = get_services().paypal
     if refund.paypal_refund_id is not None:
-        _record_result(session, refund_id, retry_count, fetch_refund(client, refund.paypal_refund_id))
+        _record_result(
+            session, refund_id, retry_count, fetch_refund(client, refund.paypal_refund_id)
+        )
     elif refund.status is RefundStatus.PENDING and payment.paypal_capture_id is not None:
         body = {
             "amount": build_amount(refund.amount_minor, payment.currency),
@@ -95,6 +97,6 @@ def _fail_refund(session: Session, refund: Refund, reason: str) -> None:
     payment = session.get_one(Payment, refund.payment_id)
     description = (
         f"A refund of {format_money(refund.amount_minor, payment.currency)} failed with {reason}, "
-        f"so the buyer is still owed it. Remove the cause and run: fanfold refunds retry {refund.id}"
+        f"so the buyer is still owed it. Fix the cause and run: fanfold refunds retry {refund.id}"
     )
     publish_event(session, PaymentNeedsReview(payment_id=payment.id, description=description))
