@@ -77,6 +77,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("failed_at IS NULL"),
     )
     op.create_table(
+        "paypal_webhook_receipts",
+        sa.Column("event_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_paypal_webhook_receipts")),
+    )
+    op.create_index(
+        op.f("ix_paypal_webhook_receipts_created_at"),
+        "paypal_webhook_receipts",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
         "shop_visits",
         sa.Column("visit_hash", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -493,6 +505,7 @@ def upgrade() -> None:
         sa.Column("buyer_id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("request_digest", sa.Text(), nullable=True),
         sa.Column(
             "method",
             sa.Enum("card", "sepa", "paypal", name="paymentmethod", native_enum=False, length=40),
@@ -1689,6 +1702,10 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_shop_visits_created_at"), table_name="shop_visits")
     op.drop_table("shop_visits")
+    op.drop_index(
+        op.f("ix_paypal_webhook_receipts_created_at"), table_name="paypal_webhook_receipts"
+    )
+    op.drop_table("paypal_webhook_receipts")
     op.drop_index(
         op.f("ix_outbox_messages_due_at_id"),
         table_name="outbox_messages",
