@@ -5,9 +5,19 @@ from pathlib import Path
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
+import limits
+from cryptography.fernet import Fernet
 from flask import current_app
-from pydantic import AfterValidator, BaseModel, Field, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    DirectoryPath,
+    Field,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 from fanfold.core.addresses import Address
 
@@ -78,14 +88,25 @@ class RateLimitSettings(BaseModel):
     uploads: str = "200/hour"
     messages: str = "30/minute"
     abuse_reports: str = "20/hour"
+    account_exports: str = "10/hour"
     views: str = "300/minute"
+
+    @field_validator("*")
+    @classmethod
+    def check_notation(cls, limit: str) -> str:
+        # Flask-Limiter would ignore an invalid limit and leave its routes unlimited.
+        try:
+            limits.parse_many(limit)
+        except ValueError:
+            raise ValueError('expected a limit such as "60/hour"') from None
+        return limit
 
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
 
     public_url: BaseUrl
-    database_url: str
+    database_url: Annotated[str, Field(pattern=r"^postgres[\w+]*://")]
     redis_url: str
     redis_key_prefix: str = "fanfold"
     secret_key: Annotated[SecretStr, Field(min_length=32)]
@@ -98,7 +119,7 @@ class Settings(BaseSettings):
     basic_fee_percent: Percentage = Decimal(0)
     premium_fee_percent: Percentage = Decimal(10)
     return_window_days: Annotated[int, Field(ge=0)] = 14
-    rate_table_directory: Path | None = None
+    rate_table_directory: DirectoryPath | None = None
 
     company: CompanySettings
     links: LinkSettings
@@ -107,6 +128,27 @@ class Settings(BaseSettings):
     sepa: SepaSettings | None = None
     storage: StorageSettings = StorageSettings()
     rate_limits: RateLimitSettings = RateLimitSettings()
+
+    @field_validator("encryption_keys")
+    @classmethod
+    def check_key_format(cls, keys: tuple[SecretStr, ...]) -> tuple[SecretStr, ...]:
+        for key in keys:
+            Fernet(key.get_secret_value())
+        return keys
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with a message that names each invalid variable."""
+    try:
+        return Settings()
+    except SettingsError as error:
+        raise SystemExit(f"Invalid JSON in an environment variable: {error}") from None
+    except ValidationError as error:
+        lines = [
+            f"  {'__'.join(map(str, details['loc'])).upper()}: {details['msg']}"
+            for details in error.errors()
+        ]
+        raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None
 
 
 def get_settings() -> Settings:

@@ -3,8 +3,8 @@
 from fanfold.app import create_app
 from fanfold.core.request_logging import configure_logging
 from fanfold.integrations.services import create_services
-from fanfold.settings import Settings
+from fanfold.settings import load_settings
 
 configure_logging()
-settings = Settings()
+settings = load_settings()
 app = create_app(settings, create_services(settings))

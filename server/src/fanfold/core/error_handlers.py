@@ -7,7 +7,7 @@ from flask import Flask, Response, request
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, InternalServerError, MethodNotAllowed
 
 from fanfold.core.errors import (
     ApiError,
@@ -42,6 +42,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
     app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(Exception, _handle_unexpected_error)
 
 
 def reject_nul_in_path() -> None:
@@ -70,11 +71,19 @@ def _handle_api_error(error: ApiError) -> Response:
 
 
 def _handle_http_exception(error: HTTPException) -> Response:
-    # Flask logs an unhandled exception and passes it here as InternalServerError.
     status = HTTPStatus(error.code or HTTPStatus.INTERNAL_SERVER_ERROR)
     message = MESSAGE_BY_STATUS.get(status) or error.description or status.phrase
     code = error.name.lower().replace(" ", "_")
-    return _build_response(status, ErrorResponse(code=code, message=message, field_errors={}))
+    response = _build_response(status, ErrorResponse(code=code, message=message, field_errors={}))
+    if isinstance(error, MethodNotAllowed):
+        response.allow.update(error.valid_methods or [])
+    return response
+
+
+def _handle_unexpected_error(error: Exception) -> Response:
+    # Flask's own log message contains the path, which can hold a token.
+    logger.error("unexpected_error", exc_info=error)
+    return _handle_http_exception(InternalServerError())
 
 
 def _handle_database_outage(error: OperationalError) -> Response:

@@ -134,7 +134,9 @@ def _process_message(session: Session, message: OutboxMessage) -> None:
 
 def _record_failure(session: Session, message: OutboxMessage, error: Exception) -> None:
     now = get_current_time()
-    retry_delay = min(INITIAL_RETRY_DELAY * 2 ** (message.attempt_count - 1), MAX_RETRY_DELAY)
+    # Expired leases can raise `attempt_count` until the delay overflows a timedelta.
+    exponent = min(message.attempt_count, MAX_ATTEMPT_COUNT) - 1
+    retry_delay = min(INITIAL_RETRY_DELAY * 2**exponent, MAX_RETRY_DELAY)
     session.execute(
         update(OutboxMessage)
         .where(OutboxMessage.id == message.id)

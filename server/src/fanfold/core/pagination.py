@@ -6,7 +6,7 @@ from typing import Annotated, Generic, TypeVar, TypeVarTuple
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import BigInteger, Integer, Row, Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from fanfold.core.errors import InvalidInputError
@@ -37,7 +37,7 @@ class Keyset:
 
     def __init__(self, *columns: InstrumentedAttribute[object], is_descending: bool = True) -> None:
         self._columns = columns
-        self._adapters = [TypeAdapter(column.type.python_type) for column in columns]
+        self._adapters = [_create_value_adapter(column) for column in columns]
         self._is_descending = is_descending
 
     def fetch_entities(
@@ -71,3 +71,13 @@ class Keyset:
             return tuple(adapter.validate_python(value) for adapter, value in pairs)
         except (TypeError, ValueError) as error:
             raise InvalidInputError(field_errors={"cursor": "This cursor is invalid."}) from error
+
+
+def _create_value_adapter(column: InstrumentedAttribute[object]) -> TypeAdapter[object]:
+    """Return an adapter that accepts only values that PostgreSQL can compare with `column`."""
+    if isinstance(column.type, Integer):
+        limit = 2**63 if isinstance(column.type, BigInteger) else 2**31
+        return TypeAdapter(Annotated[int, Field(ge=-limit, lt=limit)])
+    if column.type.python_type is str:
+        return TypeAdapter(Annotated[str, Field(pattern=r"^[^\x00]*$")])
+    return TypeAdapter(column.type.python_type)

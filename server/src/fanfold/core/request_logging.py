@@ -1,12 +1,24 @@
 """JSON logs, with one line and one id per request and no personal data."""
 
 import logging
+import smtplib
 import time
+import traceback
 from uuid import uuid4
 
+import psycopg
 import structlog
 from flask import Flask, Response, g, request
-from structlog.typing import Processor
+from pydantic import ValidationError
+from structlog.typing import ExcInfo, Processor
+
+# The messages of these exceptions quote values, such as a row or a recipient.
+REDACTED_ERROR_TYPES = (
+    psycopg.DataError,
+    smtplib.SMTPRecipientsRefused,
+    smtplib.SMTPDataError,
+    ValidationError,
+)
 
 logger = structlog.get_logger()
 
@@ -16,7 +28,7 @@ def configure_logging() -> None:
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
+        structlog.processors.ExceptionRenderer(format_exception),
     ]
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
@@ -29,6 +41,19 @@ def configure_logging() -> None:
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
     logging.basicConfig(handlers=[library_handler], level=logging.WARNING)
+
+
+def format_exception(exc_info: ExcInfo) -> str:
+    """Return the traceback without the personal data that libraries put in their messages."""
+    text = "".join(traceback.format_exception(*exc_info))
+    error: BaseException | None = exc_info[1]
+    while error is not None:
+        if isinstance(error, psycopg.IntegrityError) and error.diag.message_detail:
+            text = text.replace(error.diag.message_detail, "[redacted]")
+        elif isinstance(error, REDACTED_ERROR_TYPES):
+            text = text.replace(str(error), "[redacted]")
+        error = error.__cause__ or error.__context__
+    return text
 
 
 def register_request_logging(app: Flask) -> None:

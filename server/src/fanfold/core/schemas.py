@@ -26,7 +26,8 @@ class RequestSchema(Schema):
     @classmethod
     def reject_nul_character(cls, value: object) -> object:
         # PostgreSQL cannot store U+0000 in text.
-        if isinstance(value, str) and "\0" in value:
+        items = value if isinstance(value, list) else [value]
+        if any(isinstance(item, str) and "\0" in item for item in items):
             raise ValueError("Remove the invisible NUL character from this text.")
         return value
 

@@ -1,6 +1,7 @@
 import smtplib
 import ssl
-from email.policy import EmailPolicy
+from email import encoders, message_from_bytes, policy
+from email.header import Header
 
 import flask_mail
 from jinja2 import Environment, PackageLoader, select_autoescape
@@ -46,16 +47,27 @@ class VerifiedConnection(flask_mail.Connection):
         return host
 
 
-class UnsubscribeHeader(str):
-    """A header object, as `email.policy` defines it, that is written on one line.
+class EncodedMessage(flask_mail.Message):
+    """Encodes the subject and the body, and leaves the extra headers unencoded.
 
-    The default folding encodes a long URL as RFC 2047 words, which this header does not allow.
+    Flask-Mail sends body lines longer than SMTP's limit, and turns a long List-Unsubscribe URL
+    into encoded words, which RFC 2047 forbids there.
     """
 
-    name = "List-Unsubscribe"
-
-    def fold(self, *, policy: EmailPolicy) -> str:
-        return f"{self.name}: {self}{policy.linesep}"
+    def as_bytes(self) -> bytes:
+        message = message_from_bytes(
+            super().as_bytes(), policy=policy.compat32.clone(linesep="\r\n")
+        )
+        for part in message.walk():
+            if part.get_content_maintype() == "text" and not part.get_filename():
+                del part["Content-Transfer-Encoding"]
+                encoders.encode_quopri(part)
+        message.replace_header(
+            "Subject", Header(self.subject, "utf-8", header_name="Subject").encode()
+        )
+        for name, value in (self.extra_headers or {}).items():
+            message.replace_header(name, value)
+        return message.as_bytes()
 
 
 class Mailer:
@@ -71,7 +83,7 @@ class Mailer:
 
     def _build_message(self, recipient: str, email: Email) -> flask_mail.Message:
         footer = ", ".join(format_address_lines(self._company.legal_address))
-        message = flask_mail.Message(
+        message = EncodedMessage(
             subject=collapse_whitespace(email.subject),
             sender=("Fanfold", self._settings.sender_email),
             reply_to=self._company.support_email,
@@ -81,7 +93,7 @@ class Mailer:
         )
         if email.unsubscribe_url:
             message.extra_headers = {
-                "List-Unsubscribe": UnsubscribeHeader(f"<{email.unsubscribe_url}>"),
+                "List-Unsubscribe": f"<{email.unsubscribe_url}>",
                 "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
             }
         for attachment in email.attachments:
