@@ -1,0 +1,1 @@
+"""Premium stock on its way to and in the warehouse, and the documents of every parcel."""

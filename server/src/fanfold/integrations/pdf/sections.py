@@ -97,4 +97,12 @@ class InvoiceSheet(BaseModel):
     footer: str
 
 
-Section = AddressLabel | PackingSlip | CustomsDeclaration | InvoiceSheet
+class Notice(BaseModel):
+    """A message to the person who prints the file, on a page of AddressLabel's size."""
+
+    template: Literal["notice"] = "notice"
+    heading: str
+    text: str
+
+
+Section = AddressLabel | PackingSlip | CustomsDeclaration | InvoiceSheet | Notice

@@ -1,12 +1,14 @@
 #import "address_label.typ": render-address-label
 #import "customs_declaration.typ": render-customs-declaration
 #import "invoice_sheet.typ": render-invoice-sheet
+#import "notice.typ": render-notice
 #import "packing_slip.typ": render-packing-slip
 
 #let renderer-by-template = (
   address_label: render-address-label,
   customs_declaration: render-customs-declaration,
   invoice_sheet: render-invoice-sheet,
+  notice: render-notice,
   packing_slip: render-packing-slip,
 )
 #let input = json(bytes(sys.inputs.document))

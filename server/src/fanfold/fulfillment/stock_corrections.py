@@ -1,0 +1,66 @@
+"""Corrections only lower the warehouse stock, and each one records who made it and why."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
+
+from fanfold.catalog.models import Product, Tier, Variant
+from fanfold.catalog.stock import StockKey, reserve_stock
+from fanfold.core.database import fetch_one
+from fanfold.core.outbox import publish_event
+from fanfold.core.pagination import Keyset, Page, PageQuery
+from fanfold.fulfillment.events import StockCorrected
+from fanfold.fulfillment.models import StockCorrection
+from fanfold.fulfillment.warehouse_schemas import StockCorrectionRequest, StockCorrectionSummary
+from fanfold.fulfillment.warehouse_stock import IS_PREMIUM, invalidate_warehouse
+
+NEWEST_FIRST = Keyset(StockCorrection.created_at, StockCorrection.id)
+SUMMARY_STATEMENT = (
+    select(
+        StockCorrection.id,
+        StockCorrection.variant_id,
+        StockCorrection.quantity,
+        StockCorrection.reason,
+        StockCorrection.note,
+        StockCorrection.created_at,
+        Product.title,
+        Variant.label.label("variant_label"),
+    )
+    .join_from(StockCorrection, Variant)
+    .join(Product)
+)
+
+
+def record_stock_correction(
+    session: Session, staff_id: UUID, variant_id: UUID, request: StockCorrectionRequest
+) -> StockCorrectionSummary:
+    """Remove units from the warehouse stock, or raise InsufficientStockError."""
+    shop_id = fetch_one(
+        session, select(Product.shop_id).join(Variant).where(Variant.id == variant_id, IS_PREMIUM)
+    )
+    reserve_stock(session, {StockKey(variant_id, Tier.PREMIUM): request.quantity})
+    correction = StockCorrection(
+        shop_id=shop_id,
+        variant_id=variant_id,
+        staff_id=staff_id,
+        quantity=request.quantity,
+        reason=request.reason,
+        note=request.note,
+    )
+    session.add(correction)
+    session.flush()
+    row = session.execute(SUMMARY_STATEMENT.where(StockCorrection.id == correction.id)).one()
+    summary = StockCorrectionSummary.model_validate(row)
+    publish_event(session, StockCorrected(shop_id=shop_id, correction=summary))
+    invalidate_warehouse(session, shop_id)
+    return summary
+
+
+def fetch_stock_corrections(
+    session: Session, condition: ColumnElement[bool], query: PageQuery
+) -> Page[StockCorrectionSummary]:
+    rows, next_cursor = NEWEST_FIRST.fetch_rows(session, SUMMARY_STATEMENT.where(condition), query)
+    return Page[StockCorrectionSummary](
+        items=[StockCorrectionSummary.model_validate(row) for row in rows], next_cursor=next_cursor
+    )

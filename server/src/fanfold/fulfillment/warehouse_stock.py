@@ -1,0 +1,119 @@
+"""Lists what the warehouse holds and expects, by product and variant."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from fanfold.catalog.models import Product, ProductStatus, Tier, Variant
+from fanfold.catalog.stock import IS_LOW_STOCK
+from fanfold.core.live_updates import STAFF_ROOM, get_shop_room, invalidate_resources
+from fanfold.core.pagination import Keyset, Page, PageQuery
+from fanfold.fulfillment.models import InboundShipmentLine
+from fanfold.fulfillment.warehouse_schemas import (
+    CreatorWarehouseProduct,
+    StaffWarehouseProduct,
+    WarehouseStockQuery,
+    WarehouseVariant,
+)
+from fanfold.media.urls import ImageSize, build_image_url
+from fanfold.shops.models import Shop
+
+NEWEST_FIRST = Keyset(Product.created_at, Product.id)
+PRODUCT_COLUMNS = (Product.id, Product.title, Product.image_ids, Product.created_at)
+
+# SQL expressions for queries that join Variant and Product.
+IS_PREMIUM = Product.tier == Tier.PREMIUM
+IS_IN_WAREHOUSE = Variant.fulfillment_stock > 0
+CAN_REQUEST_KIT = IS_PREMIUM & (Product.status != ProductStatus.ARCHIVED) & ~Variant.is_archived
+INCOMING_QUANTITY = (
+    select(func.coalesce(func.sum(InboundShipmentLine.quantity), 0))
+    .where(
+        InboundShipmentLine.variant_id == Variant.id,
+        InboundShipmentLine.received_quantity.is_(None),
+    )
+    .scalar_subquery()
+)
+
+
+def fetch_creator_stock(
+    session: Session, shop_id: UUID, query: PageQuery
+) -> Page[CreatorWarehouseProduct]:
+    statement = select(*PRODUCT_COLUMNS).where(
+        Product.shop_id == shop_id, Product.variants.any(CAN_REQUEST_KIT | IS_IN_WAREHOUSE)
+    )
+    rows, next_cursor = NEWEST_FIRST.fetch_rows(session, statement, query)
+    variants_by_product_id = _fetch_variants(session, [row.id for row in rows])
+    products = [
+        CreatorWarehouseProduct(
+            id=row.id,
+            title=row.title,
+            thumbnail_url=build_thumbnail_url(row.image_ids),
+            variants=variants_by_product_id[row.id],
+        )
+        for row in rows
+    ]
+    return Page[CreatorWarehouseProduct](items=products, next_cursor=next_cursor)
+
+
+def fetch_staff_stock(session: Session, query: WarehouseStockQuery) -> Page[StaffWarehouseProduct]:
+    statement = (
+        select(*PRODUCT_COLUMNS, Shop.display_name)
+        .join(Shop)
+        .where(IS_PREMIUM, Product.variants.any(IS_IN_WAREHOUSE))
+    )
+    for word in query.search.split():
+        statement = statement.where(
+            build_text_match(Product.title, word) | build_text_match(Shop.display_name, word)
+        )
+    rows, next_cursor = NEWEST_FIRST.fetch_rows(session, statement, query)
+    variants_by_product_id = _fetch_variants(session, [row.id for row in rows])
+    products = [
+        StaffWarehouseProduct(
+            id=row.id,
+            title=row.title,
+            shop_name=row.display_name,
+            thumbnail_url=build_thumbnail_url(row.image_ids),
+            variants=variants_by_product_id[row.id],
+        )
+        for row in rows
+    ]
+    return Page[StaffWarehouseProduct](items=products, next_cursor=next_cursor)
+
+
+def invalidate_warehouse(session: Session, shop_id: UUID) -> None:
+    rooms = [get_shop_room(shop_id), STAFF_ROOM]
+    invalidate_resources(session, rooms, ["inboundShipments", "products", "stats"])
+
+
+def build_text_match(column: InstrumentedAttribute[str], text: str) -> ColumnElement[bool]:
+    """Return whether `column` contains `text`, ignoring case and accents."""
+    return func.strpos(func.normalize_search_text(column), func.normalize_search_text(text)) > 0
+
+
+def build_thumbnail_url(image_ids: list[UUID]) -> str | None:
+    return build_image_url(image_ids[0], ImageSize.THUMBNAIL) if image_ids else None
+
+
+def _fetch_variants(
+    session: Session, product_ids: list[UUID]
+) -> dict[UUID, list[WarehouseVariant]]:
+    rows = session.execute(
+        select(
+            Variant.id,
+            Variant.product_id,
+            Variant.label,
+            Variant.fulfillment_stock,
+            INCOMING_QUANTITY.label("incoming_quantity"),
+            IS_LOW_STOCK.label("is_low_stock"),
+            CAN_REQUEST_KIT.label("can_request_kit"),
+        )
+        .join_from(Variant, Product)
+        .where(Product.id.in_(product_ids), CAN_REQUEST_KIT | IS_IN_WAREHOUSE)
+        .order_by(Variant.position)
+    )
+    variants_by_product_id = defaultdict(list)
+    for row in rows:
+        variants_by_product_id[row.product_id].append(WarehouseVariant.model_validate(row))
+    return variants_by_product_id
