@@ -58,6 +58,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("effective_date", name=op.f("pk_imported_exchange_rates")),
     )
     op.create_table(
+        "invoice_series",
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column("issued_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("prefix", name=op.f("pk_invoice_series")),
+    )
+    op.create_table(
         "outbox_messages",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("handler_name", sa.Text(), nullable=False),
@@ -488,8 +494,59 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "kit_carrier",
+            sa.Enum(
+                "dhl",
+                "dhl_express",
+                "dpd",
+                "gls",
+                "hermes",
+                "ups",
+                "fedex",
+                "usps",
+                "royal_mail",
+                "la_poste",
+                "canada_post",
+                "australia_post",
+                "japan_post",
+                "other",
+                name="carrier",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("kit_tracking_number", sa.Text(), nullable=True),
+        sa.Column(
+            "inbound_carrier",
+            sa.Enum(
+                "dhl",
+                "dhl_express",
+                "dpd",
+                "gls",
+                "hermes",
+                "ups",
+                "fedex",
+                "usps",
+                "royal_mail",
+                "la_poste",
+                "canada_post",
+                "australia_post",
+                "japan_post",
+                "other",
+                name="carrier",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("inbound_tracking_number", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kit_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["shop_id"], ["shops.id"], name=op.f("fk_inbound_shipments_shop_id")
         ),
@@ -497,7 +554,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("number", name=op.f("uq_inbound_shipments_number")),
     )
     op.create_index(
-        op.f("ix_inbound_shipments_shop_id"), "inbound_shipments", ["shop_id"], unique=False
+        op.f("ix_inbound_shipments_shop_id_number"),
+        "inbound_shipments",
+        ["shop_id", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inbound_shipments_status_number"),
+        "inbound_shipments",
+        ["status", "number"],
+        unique=False,
     )
     op.create_table(
         "payments",
@@ -1197,6 +1263,10 @@ def upgrade() -> None:
         sa.Column("variant_id", sa.Uuid(), nullable=False),
         sa.Column("quantity", sa.Integer(), nullable=False),
         sa.Column("received_quantity", sa.Integer(), nullable=True),
+        sa.CheckConstraint(
+            "quantity > 0 AND received_quantity >= 0",
+            name=op.f("ck_inbound_shipment_lines_quantities_are_valid"),
+        ),
         sa.ForeignKeyConstraint(
             ["inbound_shipment_id"],
             ["inbound_shipments.id"],
@@ -1215,6 +1285,95 @@ def upgrade() -> None:
         ["variant_id"],
         unique=False,
     )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("invoice", "credit_note", name="invoicetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tax_date", sa.Date(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("net_minor", sa.BigInteger(), nullable=False),
+        sa.Column("vat_minor", sa.BigInteger(), nullable=False),
+        sa.Column("duties_minor", sa.BigInteger(), nullable=False),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column("vat_rate", sa.Numeric(), nullable=False),
+        sa.Column("vat_country", sa.Text(), nullable=True),
+        sa.Column(
+            "vat_currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("vat_fx_rate", sa.Numeric(), nullable=False),
+        sa.CheckConstraint(
+            "total_minor = net_minor + vat_minor + duties_minor",
+            name=op.f("ck_invoices_total_is_sum"),
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_invoices_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("number", name=op.f("uq_invoices_number")),
+        sa.UniqueConstraint("type", "source_id", name=op.f("uq_invoices_type_source_id")),
+    )
+    op.create_index(op.f("ix_invoices_order_id"), "invoices", ["order_id"], unique=False)
+    op.create_index(op.f("ix_invoices_tax_date"), "invoices", ["tax_date"], unique=False)
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1415,6 +1574,55 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "stock_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "damaged",
+                "lost",
+                "miscounted",
+                "other",
+                name="stockcorrectionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_stock_corrections_quantity_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_stock_corrections_shop_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["users.id"], name=op.f("fk_stock_corrections_staff_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id"],
+            ["variants.id"],
+            name=op.f("fk_stock_corrections_variant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_corrections")),
+    )
+    op.create_index(
+        op.f("ix_stock_corrections_shop_id_created_at_id"),
+        "stock_corrections",
+        ["shop_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_corrections_variant_id_created_at_id"),
+        "stock_corrections",
+        ["variant_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "counted_order_items",
         sa.Column("order_item_id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -1570,6 +1778,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_edition_numbers_order_item_id"), table_name="edition_numbers")
     op.drop_table("edition_numbers")
     op.drop_table("counted_order_items")
+    op.drop_index(
+        op.f("ix_stock_corrections_variant_id_created_at_id"), table_name="stock_corrections"
+    )
+    op.drop_index(
+        op.f("ix_stock_corrections_shop_id_created_at_id"), table_name="stock_corrections"
+    )
+    op.drop_table("stock_corrections")
     op.drop_index(op.f("ix_restock_alerts_variant_id_created_at"), table_name="restock_alerts")
     op.drop_index(op.f("ix_restock_alerts_user_id"), table_name="restock_alerts")
     op.drop_table("restock_alerts")
@@ -1589,6 +1804,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_ledger_entries_order_id"), table_name="ledger_entries")
     op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_invoices_tax_date"), table_name="invoices")
+    op.drop_index(op.f("ix_invoices_order_id"), table_name="invoices")
+    op.drop_table("invoices")
     op.drop_index(op.f("ix_inbound_shipment_lines_variant_id"), table_name="inbound_shipment_lines")
     op.drop_table("inbound_shipment_lines")
     op.drop_index(op.f("ix_earnings_holds_shop_id_open_return_count"), table_name="earnings_holds")
@@ -1660,7 +1878,8 @@ def downgrade() -> None:
     op.drop_table("payout_accounts")
     op.drop_index(op.f("ix_payments_status_expires_at"), table_name="payments")
     op.drop_table("payments")
-    op.drop_index(op.f("ix_inbound_shipments_shop_id"), table_name="inbound_shipments")
+    op.drop_index(op.f("ix_inbound_shipments_status_number"), table_name="inbound_shipments")
+    op.drop_index(op.f("ix_inbound_shipments_shop_id_number"), table_name="inbound_shipments")
     op.drop_table("inbound_shipments")
     op.drop_index(op.f("ix_follows_user_id_created_at_shop_id"), table_name="follows")
     op.drop_table("follows")
@@ -1712,6 +1931,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("failed_at IS NULL"),
     )
     op.drop_table("outbox_messages")
+    op.drop_table("invoice_series")
     op.drop_table("imported_exchange_rates")
     op.drop_index(op.f("ix_email_codes_email_created_at"), table_name="email_codes")
     op.drop_table("email_codes")

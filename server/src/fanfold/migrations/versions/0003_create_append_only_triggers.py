@@ -5,7 +5,7 @@ from alembic import op
 revision = "0003"
 down_revision = "0002"
 
-TABLE_NAMES = ["ledger_entries"]
+TABLE_NAMES = ["invoices", "ledger_entries"]
 
 
 def upgrade() -> None:

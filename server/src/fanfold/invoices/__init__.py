@@ -1,0 +1,1 @@
+"""Invoices and credit notes from the platform company to buyers."""

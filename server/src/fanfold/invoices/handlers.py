@@ -1,0 +1,74 @@
+"""Issuing, storing and emailing are separate messages, so a retry repeats only the failed step."""
+
+from sqlalchemy.orm import Session, selectinload
+
+from fanfold.auth.notifications import send_user_email
+from fanfold.core.app_links import build_app_link
+from fanfold.core.money import format_money
+from fanfold.core.outbox import publish_event, subscribe_to
+from fanfold.integrations.mail.email import Email, EmailAttachment, EmailButton
+from fanfold.integrations.pdf.renderer import render_pdf
+from fanfold.integrations.pdf.responses import PDF_CONTENT_TYPE
+from fanfold.integrations.services import get_services
+from fanfold.invoices.events import InvoiceIssued, InvoiceStored
+from fanfold.invoices.issuing import (
+    credit_refund,
+    credit_reversal,
+    issue_invoice,
+    lock_order_for_invoicing,
+)
+from fanfold.invoices.models import Invoice
+from fanfold.invoices.sheets import HEADING_BY_TYPE, TOTAL_LABEL_BY_TYPE
+from fanfold.orders.events import OrderPaid, OrderRefunded, OrderReversed
+from fanfold.orders.models import Order, OrderRefund
+
+
+@subscribe_to(OrderPaid)
+def invoice_paid_order(session: Session, event: OrderPaid) -> None:
+    issue_invoice(session, lock_order_for_invoicing(session, event.order_id))
+
+
+@subscribe_to(OrderRefunded)
+def credit_refunded_order(session: Session, event: OrderRefunded) -> None:
+    refund = session.get_one(
+        OrderRefund, event.order_refund_id, options=[selectinload(OrderRefund.items)]
+    )
+    credit_refund(session, lock_order_for_invoicing(session, refund.order_id), refund)
+
+
+@subscribe_to(OrderReversed)
+def credit_reversed_order(session: Session, event: OrderReversed) -> None:
+    credit_reversal(session, lock_order_for_invoicing(session, event.order_id))
+
+
+@subscribe_to(InvoiceIssued)
+def store_invoice_pdf(session: Session, event: InvoiceIssued) -> None:
+    invoice = session.get_one(Invoice, event.invoice_id)
+    # No transaction stays open during the upload.
+    session.commit()
+    content = render_pdf(f"{event.sheet.heading} {invoice.number}", [event.sheet])
+    get_services().file_store.write_file(invoice.file_key, content)
+    publish_event(session, InvoiceStored(invoice_id=invoice.id))
+
+
+@subscribe_to(InvoiceStored)
+def send_invoice_email(session: Session, event: InvoiceStored) -> None:
+    invoice = session.get_one(Invoice, event.invoice_id)
+    order = session.get_one(Order, invoice.order_id)
+    # No transaction stays open during the download.
+    session.commit()
+    content = get_services().file_store.read_file(invoice.file_key)
+    send_user_email(session, order.buyer_id, _build_email(invoice, order, content))
+
+
+def _build_email(invoice: Invoice, order: Order, pdf_content: bytes) -> Email:
+    document_name = HEADING_BY_TYPE[invoice.type].lower()
+    total = format_money(abs(invoice.total_minor), invoice.currency)
+    return Email(
+        subject=f"Your {document_name} for order #{order.number}",
+        heading=f"Your {document_name}",
+        paragraphs=[f"Your {document_name} is attached. It's for your records: nothing is due."],
+        rows=[("Number", invoice.number), (TOTAL_LABEL_BY_TYPE[invoice.type], total)],
+        button=EmailButton("View order", build_app_link(f"orders/{order.id}")),
+        attachments=[EmailAttachment(invoice.file_name, PDF_CONTENT_TYPE, pdf_content)],
+    )
