@@ -63,10 +63,11 @@ def test_owner_does_not_count(shop, creator_client, fetch_stats):
 def test_concurrent_views_count_each_visitor_once(session, shop, guest_client, fetch_stats):
     visitor_ids = ["first", "second", "third"] * 2
 
-    run_concurrently(
+    responses = run_concurrently(
         session, [partial(record_view, guest_client, shop.slug, item) for item in visitor_ids]
     )
 
+    assert {response.status_code for response in responses} == {204}
     assert fetch_stats()["currentPeriod"]["viewCount"] == 3
 
 

@@ -12,7 +12,8 @@ from fanfold.core.live_updates import invalidate_resources
 from fanfold.core.socket_emitter import get_socket_channel
 from fanfold.settings import get_settings
 
-TIMEOUT_SECONDS = 60
+# Shorter than the server's ping interval of 25 seconds, since this client answers no ping.
+TIMEOUT_SECONDS = 20
 # Prefixes of Socket.IO packets inside Engine.IO messages.
 CONNECT, DISCONNECT, EVENT, CONNECT_ERROR = "40", "41", "42", "44"
 
