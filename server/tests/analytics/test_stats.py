@@ -13,7 +13,7 @@ from tests.support.database import record_queries
 
 def record_views(client, shop, traffic_source, view_count):
     for index in range(view_count):
-        body = {"visitorId": f"{traffic_source}-{index}", "trafficSource": traffic_source}
+        body = {"visitorId": f"{traffic_source}-{index}", "ref": traffic_source}
         client.post(f"/shops/{shop.slug}/views", json=body)
 
 

@@ -9,7 +9,8 @@ from fanfold.analytics.models import DailyStat, ShopLinkShare
 from fanfold.analytics.periods import get_current_period
 from fanfold.analytics.sales_queries import fetch_daily_sales
 from fanfold.analytics.schemas import Dashboard, ShopChecklist, SuspensionNotice
-from fanfold.catalog.models import Product, ProductStatus
+from fanfold.catalog.models import Product
+from fanfold.catalog.visibility import IS_PUBLISHED
 from fanfold.core.live_updates import get_shop_room, invalidate_resources
 from fanfold.messaging.models import ThreadRole
 from fanfold.messaging.unread import select_unread_count
@@ -25,13 +26,12 @@ def fetch_dashboard(session: Session, shop: Shop) -> Dashboard:
         Order.shop_id == shop.id, Order.status == OrderStatus.PAID
     )
     has_products = exists().where(Product.shop_id == shop.id)
-    has_published_product = has_products.where(Product.status == ProductStatus.PUBLISHED)
     summary = session.execute(
         select(
             open_order_count.label("open_order_count"),
             select_unread_count(shop.owner_id, ThreadRole.CREATOR).label("unread_message_count"),
             has_products.label("has_products"),
-            has_published_product.label("has_published_product"),
+            has_products.where(IS_PUBLISHED).label("has_published_product"),
             exists().where(ShopLinkShare.shop_id == shop.id).label("has_shared_link"),
             exists().where(DailyStat.shop_id == shop.id).label("has_sale"),
         )

@@ -3,8 +3,8 @@ from sqlalchemy.orm import Session
 
 from fanfold.analytics.dashboard import fetch_dashboard, mark_link_shared
 from fanfold.analytics.schemas import Dashboard, RecordShopViewRequest, ShopStats, StatsQuery
+from fanfold.analytics.shop_views import count_view
 from fanfold.analytics.stats import fetch_stats
-from fanfold.analytics.views import count_view
 from fanfold.auth.access import find_current_user
 from fanfold.core.api import api_route
 from fanfold.core.rate_limits import limit_per_ip_address

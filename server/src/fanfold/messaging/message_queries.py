@@ -6,12 +6,12 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
 from fanfold.catalog.models import Product
+from fanfold.catalog.visibility import IS_PUBLISHED
 from fanfold.core.database import fetch_one
 from fanfold.core.pagination import Keyset, Page, PageQuery
 from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.messaging.models import Message, ThreadParticipant
 from fanfold.messaging.schemas import MessageOrder, MessageProduct, ThreadMessage
-from fanfold.messaging.threads import IS_PUBLISHED
 from fanfold.orders.models import Order
 
 MESSAGE_KEYSET = Keyset(Message.sequence_number)

@@ -7,7 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import User
-from fanfold.catalog.models import Product, ProductStatus
+from fanfold.catalog.models import Product
+from fanfold.catalog.visibility import IS_PUBLISHED
 from fanfold.core.database import fetch_one, select_for_update
 from fanfold.core.errors import ConflictError
 from fanfold.messaging.models import Block, Thread, ThreadParticipant, ThreadRole
@@ -16,8 +17,6 @@ from fanfold.orders.models import Order
 from fanfold.orders.privacy import SALE_STATUSES
 from fanfold.shops.access import get_public_shop
 from fanfold.shops.models import Shop
-
-IS_PUBLISHED = Product.status == ProductStatus.PUBLISHED
 
 
 class OwnShopThreadError(ConflictError):

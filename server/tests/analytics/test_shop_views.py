@@ -71,6 +71,12 @@ def test_concurrent_views_count_each_visitor_once(session, shop, guest_client, f
     assert fetch_stats()["currentPeriod"]["viewCount"] == 3
 
 
+def test_unknown_ref_counts_as_direct(shop, guest_client, fetch_stats):
+    guest_client.post(f"/shops/{shop.slug}/views", json={"visitorId": "phone", "ref": "poster"})
+
+    assert [source["trafficSource"] for source in fetch_stats()["trafficSources"]] == ["direct"]
+
+
 def test_view_of_an_unknown_shop_is_not_found(guest_client):
     assert record_view(guest_client, "no-such-shop").status_code == 404
 

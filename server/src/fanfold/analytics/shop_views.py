@@ -12,6 +12,7 @@ from fanfold.analytics.schemas import RecordShopViewRequest
 from fanfold.core.clock import get_current_time
 from fanfold.core.encryption import calculate_keyed_hash
 from fanfold.shops.models import Shop
+from fanfold.shops.urls import parse_traffic_source
 
 
 def count_view(
@@ -30,5 +31,5 @@ def count_view(
         insert(ShopVisit).on_conflict_do_nothing().returning(ShopVisit.visit_hash), visits
     ).all()
     if len(new_hashes) == len(visits) and user_id != shop.owner_id:
-        key = {"shop_id": shop.id, "day": day, "traffic_source": view.traffic_source}
+        key = {"shop_id": shop.id, "day": day, "traffic_source": parse_traffic_source(view.ref)}
         increment_counters(session, DailyViewStat, [{**key, "view_count": 1}])
