@@ -25,7 +25,7 @@ class RecordShopViewRequest(RequestSchema):
     # A random value that the app creates once per installation.
     visitor_id: Annotated[str, Field(min_length=1, max_length=64)]
     # The `ref` parameter of the link that opened the shop.
-    ref: Annotated[str, Field(max_length=100)] | None = None
+    ref: Annotated[str, Field(max_length=2000)] | None = None
 
 
 class DailySales(Schema):
