@@ -1,0 +1,1 @@
+"""Exports and deletes everything that belongs to one user."""

@@ -1,0 +1,88 @@
+"""Open obligations that need an account's address or payout details."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy.orm import Session
+
+from fanfold.accounts.schemas import DeletionBlocker, DeletionBlockerCode
+from fanfold.catalog.models import Product, Variant
+from fanfold.fulfillment.models import InboundShipment, InboundShipmentStatus
+from fanfold.ledger.models import LedgerEntry
+from fanfold.order_returns.models import OrderReturn, OrderReturnStatus
+from fanfold.orders.models import Order, OrderStatus
+from fanfold.payments.models import Payment, Refund, RefundStatus
+from fanfold.payouts.models import Payout, PayoutStatus
+from fanfold.shops.models import Shop
+
+MESSAGE_BY_CODE = {
+    DeletionBlockerCode.OPEN_PURCHASE: "You have an order that hasn't arrived yet.",
+    DeletionBlockerCode.PENDING_REFUND: "You have a return or refund that isn't finished yet.",
+    DeletionBlockerCode.OPEN_SALE: "Your shop has orders that haven't been delivered yet.",
+    DeletionBlockerCode.OPEN_RETURN: "Your shop has a return that isn't finished yet.",
+    DeletionBlockerCode.BALANCE: "Your shop still has earnings. Pay them out first.",
+    DeletionBlockerCode.NEGATIVE_BALANCE: "Your shop's balance is negative. Contact support.",
+    DeletionBlockerCode.PENDING_PAYOUT: "A payout is still on its way to you.",
+    DeletionBlockerCode.WAREHOUSE_STOCK: (
+        "You have stock at our warehouse or on its way there. Sell it first, or contact support."
+    ),
+}
+IS_ORDER_IN_PROGRESS = Order.status.in_(
+    [OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.SHIPPED]
+)
+IS_RETURN_REQUESTED = OrderReturn.status == OrderReturnStatus.REQUESTED
+HAS_RETURN = exists().where(OrderReturn.order_id == Order.id)
+
+ConditionByCode = dict[DeletionBlockerCode, ColumnElement[bool]]
+
+
+def find_deletion_blockers(session: Session, user_id: UUID) -> list[DeletionBlocker]:
+    condition_by_code = _build_buyer_conditions(user_id)
+    if shop_id := session.scalar(select(Shop.id).filter_by(owner_id=user_id)):
+        condition_by_code |= _build_shop_conditions(shop_id)
+    # One statement reads one snapshot, so a balance that is becoming a payout is seen as either.
+    results = session.execute(select(*condition_by_code.values())).one()
+    return [
+        DeletionBlocker(code=code, message=MESSAGE_BY_CODE[code])
+        for code, is_blocking in zip(condition_by_code, results, strict=True)
+        if is_blocking
+    ]
+
+
+def _build_buyer_conditions(user_id: UUID) -> ConditionByCode:
+    is_purchase = Order.buyer_id == user_id
+    has_open_return = HAS_RETURN.where(is_purchase, IS_RETURN_REQUESTED)
+    has_unpaid_refund = exists().where(
+        Refund.payment_id == Payment.id,
+        Payment.buyer_id == user_id,
+        Refund.status != RefundStatus.COMPLETED,
+    )
+    return {
+        DeletionBlockerCode.OPEN_PURCHASE: exists().where(is_purchase, IS_ORDER_IN_PROGRESS),
+        DeletionBlockerCode.PENDING_REFUND: has_open_return | has_unpaid_refund,
+    }
+
+
+def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
+    is_sale = Order.shop_id == shop_id
+    is_return_open = IS_RETURN_REQUESTED | OrderReturn.is_awaiting_forwarding
+    currencies = (
+        select(LedgerEntry.currency).filter_by(shop_id=shop_id).group_by(LedgerEntry.currency)
+    )
+    balance_minor = func.sum(LedgerEntry.amount_minor)
+    pending_payouts = select(Payout.id).filter_by(shop_id=shop_id, status=PayoutStatus.PENDING)
+    has_warehouse_stock = exists().where(
+        Variant.product_id == Product.id, Product.shop_id == shop_id, Variant.fulfillment_stock > 0
+    )
+    has_open_shipment = exists().where(
+        InboundShipment.shop_id == shop_id,
+        InboundShipment.status != InboundShipmentStatus.RECEIVED,
+    )
+    return {
+        DeletionBlockerCode.OPEN_SALE: exists().where(is_sale, IS_ORDER_IN_PROGRESS),
+        DeletionBlockerCode.OPEN_RETURN: HAS_RETURN.where(is_sale, is_return_open),
+        DeletionBlockerCode.BALANCE: currencies.having(balance_minor > 0).exists(),
+        DeletionBlockerCode.NEGATIVE_BALANCE: currencies.having(balance_minor < 0).exists(),
+        DeletionBlockerCode.PENDING_PAYOUT: pending_payouts.exists(),
+        DeletionBlockerCode.WAREHOUSE_STOCK: has_warehouse_stock | has_open_shipment,
+    }

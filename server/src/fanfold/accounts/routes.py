@@ -1,0 +1,32 @@
+from flask import Blueprint
+from sqlalchemy.orm import Session
+
+from fanfold.accounts.blockers import find_deletion_blockers
+from fanfold.accounts.deletion import erase_account
+from fanfold.accounts.export import build_account_export
+from fanfold.accounts.export_schemas import AccountExport
+from fanfold.accounts.schemas import DeletionBlockerList
+from fanfold.auth.access import require_user
+from fanfold.core.api import api_route
+from fanfold.core.rate_limits import limit_per_user
+
+blueprint = Blueprint("accounts", __name__)
+
+
+@api_route(blueprint, "GET", "/me/export")
+@limit_per_user(lambda limits: limits.account_exports)
+def export_account(session: Session) -> AccountExport:
+    """Return the personal data that is stored about the user."""
+    return build_account_export(session, require_user(session).id)
+
+
+@api_route(blueprint, "GET", "/me/deletion-blockers")
+def list_deletion_blockers(session: Session) -> DeletionBlockerList:
+    """List what must be settled before the account can be deleted."""
+    return DeletionBlockerList(items=find_deletion_blockers(session, require_user(session).id))
+
+
+@api_route(blueprint, "DELETE", "/me")
+def delete_account(session: Session) -> None:
+    """Erase the account and close its shop, or answer 409 with what blocks that."""
+    erase_account(session, require_user(session).id)
