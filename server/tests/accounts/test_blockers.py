@@ -1,6 +1,7 @@
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 
+from fanfold.orders.models import Order
 from fanfold.orders.settlement import reverse_orders
 from fanfold.payments.models import Refund, RefundStatus
 from fanfold.payouts.models import PayoutStatus
@@ -16,8 +17,6 @@ from tests.factories.orders import (
 )
 from tests.factories.payouts import create_cleared_order, create_pending_payout
 from tests.factories.shops import create_shop
-from sqlalchemy import select
-from fanfold.orders.models import Order
 
 
 @pytest.fixture

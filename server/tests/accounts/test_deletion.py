@@ -1,15 +1,15 @@
 import pytest
 from sqlalchemy import func, select
 
-from fanfold.auth.models import Role, User
+from fanfold.auth.models import Role
 from fanfold.core.database import Base
 from fanfold.followers.models import Follow, RestockAlert
 from fanfold.integrations.services import get_services
 from fanfold.invoices.models import Invoice
-from fanfold.orders.models import Order
 from fanfold.media.service import build_image_key
 from fanfold.media.urls import ImageSize, build_image_url
-from fanfold.messaging.models import Block, Message, ThreadParticipant, ThreadRole
+from fanfold.messaging.models import Block, Message, ThreadRole
+from fanfold.orders.models import Order
 from fanfold.payouts.models import PayoutStatus
 from tests.factories.addresses import build_address
 from tests.factories.catalog import create_image, create_product, create_variant

@@ -1,5 +1,7 @@
 from datetime import date
 
+import pytest
+
 from fanfold.core.clock import get_current_time
 from fanfold.messaging.models import ThreadRole
 from fanfold.payments.models import BankAccount, SepaMandate
@@ -10,7 +12,6 @@ from tests.factories.orders import create_paid_order
 from tests.factories.payouts import create_pending_payout
 from tests.support.abuse_reports import file_report
 from tests.support.database import save_entity
-import pytest
 
 
 @pytest.fixture(autouse=True)

@@ -27,11 +27,14 @@ RETENTION_REASON_BY_TABLE = {
     "sepa_mandates": "proof that a debit was authorized",
     "shop_link_shares": "no personal data",
     "shop_slugs": "reserved, so that nobody takes over a printed link",
+    "stock_corrections": "inventory record",
 }
 
 
 def can_hold_personal_data(table):
-    references_owner = any(key.column.table.name in {"users", "shops"} for key in table.foreign_keys)
+    references_owner = any(
+        key.column.table.name in {"users", "shops"} for key in table.foreign_keys
+    )
     is_encrypted = any(isinstance(column.type, Encrypted) for column in table.columns)
     return references_owner or is_encrypted or "email" in table.columns
 

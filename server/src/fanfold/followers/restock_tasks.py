@@ -14,6 +14,7 @@ from fanfold.catalog.visibility import IS_PUBLIC, IS_RELEASED
 from fanfold.core.background import run_periodically
 from fanfold.core.database import select_for_update
 from fanfold.core.outbox import Event, publish_event, subscribe_to
+from fanfold.core.variant_names import format_variant_name
 from fanfold.followers.batches import EMAIL_BATCH_SIZE
 from fanfold.followers.models import RestockAlert
 from fanfold.followers.unsubscribe import EmailTopic, build_unsubscribe_url
@@ -81,7 +82,7 @@ def send_restock_email(session: Session, event: RestockEmailDue) -> None:
 
 
 def _build_email(user_id: UUID, variant_label: str, product: Product, shop: Shop) -> Email:
-    name = f"{product.title} ({variant_label})" if variant_label else product.title
+    name = format_variant_name(product.title, variant_label)
     return Email(
         subject=f"Back in stock: {name}",
         heading=f"{name} is back in stock",

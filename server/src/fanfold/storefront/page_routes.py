@@ -40,7 +40,7 @@ def build_template_context() -> dict[str, object]:
 @blueprint.get("/s/<slug>", strict_slashes=False)
 def show_shop_page(slug: str) -> Response:
     market = resolve_browser_market(request.accept_languages)
-    with create_session() as session:
+    with create_session() as session, session.begin():
         shop = fetch_shop_profile(session, slug)
         products = fetch_product_page(session, slug, market, _parse_page_query())
     return render_page("storefront/shop.html", shop=shop, products=products, market=market)
@@ -49,7 +49,7 @@ def show_shop_page(slug: str) -> Response:
 @blueprint.get("/s/<slug>/p/<uuid:product_id>", strict_slashes=False)
 def show_product_page(slug: str, product_id: UUID) -> Response:
     market = resolve_browser_market(request.accept_languages)
-    with create_session() as session:
+    with create_session() as session, session.begin():
         product = fetch_product(session, slug, product_id, market)
     return render_page("storefront/product.html", shop=product.shop, product=product, market=market)
 
