@@ -156,6 +156,10 @@ def test_normalize_address_rejects_text_after_a_postal_code():
     assert "address.postalCode" in get_field_errors(country="GB", postal_code="SW1A 1AA London")
 
 
+def test_normalize_address_does_not_complete_a_short_eircode_with_the_country_code():
+    assert "address.postalCode" in get_field_errors(country="IE", postal_code="D02X2")
+
+
 def test_normalize_address_rejects_an_unknown_region():
     assert get_field_errors(country="US", region="Bavaria", postal_code="95014") == {
         "address.region": "Choose one from the list."
@@ -204,6 +208,18 @@ def test_format_address_lines_uses_the_latin_order_and_region_for_latin_script()
         "154-0023",
         "JAPAN",
     ]
+
+
+def test_format_address_lines_prints_the_name_of_a_spanish_province():
+    address = build_address(city="Getafe", region="M", postal_code="28901", country="ES")
+
+    assert format_address_lines(address)[2] == "28901 GETAFE MADRID"
+
+
+def test_format_address_lines_omits_the_prefix_of_an_empty_postal_code():
+    address = build_address(city="Zagreb", postal_code="", country="HR")
+
+    assert format_address_lines(address)[2] == "ZAGREB"
 
 
 def test_format_address_lines_prints_a_placeholder_in_a_name_as_text():

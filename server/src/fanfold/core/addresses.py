@@ -67,13 +67,14 @@ def format_address_lines(address: Address) -> list[str]:
     rules = get_address_rules(address.country)
     is_latin = is_latin_text(address.line1)
     region = rules.find_region(address.region)
-    needs_latin_region = is_latin and not is_latin_text(address.region)
+    # Spanish mail names the province, although the library identifies it by a code.
+    needs_region_name = address.country == "ES" or (is_latin and not is_latin_text(address.region))
     text_by_field_code = {
         "n": "\n",
         "N": address.name,
         "A": "\n".join(filter(None, [address.line1, address.line2])),
         "C": address.city,
-        "S": region.latin_name if region and needs_latin_region else address.region,
+        "S": region.latin_name if region and needs_region_name else address.region,
         "Z": address.postal_code,
     }
 
@@ -82,6 +83,8 @@ def format_address_lines(address: Address) -> list[str]:
         return text.upper() if placeholder[1] in rules.uppercase_field_codes else text
 
     template = rules.latin_template if is_latin else rules.local_template
+    if not address.postal_code:
+        template = template.replace(f"{address.country}-%Z", "")
     lines = re.sub("%(.)", get_field_text, template).splitlines()
     # An empty field leaves its separator behind.
     trimmed_lines = (collapse_whitespace(line).strip(" ,-/") for line in lines)
@@ -130,7 +133,8 @@ def _generate_postal_code_candidates(country: str, rules: AddressRules, text: st
     )
     unprefixed_code = re.sub(r"^[A-Z]{1,2}(?=\d+$)", "", compact_code)
     usual_separators = re.findall("[ -]", "".join(rules.postal_code_examples))[:1]
-    for code in (compact_code, unprefixed_code, country + compact_code):
+    usual_prefix = country if rules.postal_code_examples[0].startswith(country) else ""
+    for code in (compact_code, unprefixed_code, usual_prefix + compact_code):
         for separator in (*usual_separators, "", "-", " "):
             for index in range(1, len(code)):
                 yield code[:index] + separator + code[index:]
