@@ -1,7 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor, wait
-
 import pytest
-from sqlalchemy import text
 
 from fanfold.catalog.models import Tier
 from fanfold.catalog.stock import InsufficientStockError, StockKey, reserve_stock
@@ -9,21 +6,7 @@ from fanfold.checkout.reservations import Checkout, reserve_checkout
 from fanfold.checkout.schemas import CreateOrderRequest
 from tests.factories.catalog import create_variant
 from tests.support.checkout import build_line, build_order_body
-
-IS_BLOCKING_ANOTHER_CONNECTION = text(
-    "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-)
-
-
-def commit_during_request(session, send_request):
-    """Commit `session` once the request waits for one of its locks, and return the response."""
-    session.flush()
-    with ThreadPoolExecutor(1) as executor:
-        future = executor.submit(send_request)
-        while not future.done() and not session.scalar(IS_BLOCKING_ANOTHER_CONNECTION):
-            wait([future], timeout=0.01)
-        session.commit()
-        return future.result()
+from tests.support.concurrency import run_during_transaction
 
 
 @pytest.mark.parametrize("client_fixture", ["fan_client", "creator_client"])
@@ -37,7 +20,7 @@ def test_uncommitted_checkout_blocks_deletion(
     )
     reserve_checkout(session, checkout)
 
-    response = commit_during_request(session, lambda: client.delete("/me"))
+    response = run_during_transaction(session, lambda: client.delete("/me"))
 
     assert response.status_code == 409
 

@@ -71,6 +71,7 @@ def test_suspended_shop_is_omitted(session, guest_client, search):
         ("Zoe", "zoë"),
         ("Zoë", "zoe\u0308"),
         ("Straße", "strasse"),
+        ("𝓜𝓪𝔂𝓪", "maya"),
         ("Москва", "МОС"),
         ("東京レコード", "東京"),
         ("東京レコード", "ﾚｺｰﾄﾞ"),

@@ -1,6 +1,5 @@
 """Shop search on the trigram index of `Shop.search_name`."""
 
-import unicodedata
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement, UnaryExpression, func, select
@@ -10,7 +9,7 @@ from fanfold.shops.models import Shop
 from fanfold.storefront.schemas import ShopSummary
 from fanfold.storefront.shops import SHOP_SUMMARIES, build_shop_summary
 
-# pg_trgm's default of 0.6 rejects one typo in most words of fewer than 11 letters.
+# pg_trgm's default of 0.6 rejects a typo in a short word: "lumne" scores 0.5 for "lumen".
 MIN_WORD_SIMILARITY = "0.3"
 # A shorter term is similar to every name that has a word with the same initial.
 MIN_FUZZY_TERM_LENGTH = 4
@@ -32,7 +31,7 @@ def _prepare_search(session: Session, text: str) -> str:
     """Set the transaction's similarity threshold, and return `text` normalized like the names."""
     term: str = session.scalars(
         select(
-            func.normalize_search_text(unicodedata.normalize("NFKC", text)),
+            func.normalize_search_text(text),
             func.set_config("pg_trgm.word_similarity_threshold", MIN_WORD_SIMILARITY, True),
         )
     ).one()

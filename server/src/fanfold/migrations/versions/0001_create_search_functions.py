@@ -14,7 +14,7 @@ def upgrade() -> None:
         """
         CREATE FUNCTION normalize_search_text(value text) RETURNS text
         LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-        RETURN lower(unaccent('unaccent', value))
+        RETURN lower(unaccent('unaccent', normalize(value, NFKC)))
         """
     )
 
