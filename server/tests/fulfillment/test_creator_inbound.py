@@ -3,7 +3,7 @@ from functools import partial
 
 import pytest
 
-from fanfold.catalog.models import ProductStatus
+from fanfold.catalog.models import Product, ProductStatus, Tier
 from fanfold.fulfillment.models import InboundShipmentStatus
 from tests.factories.catalog import create_variant
 from tests.factories.fulfillment import (
@@ -12,7 +12,7 @@ from tests.factories.fulfillment import (
     create_sent_kit,
 )
 from tests.factories.shops import create_shop
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.database import record_queries
 from tests.support.pdf import extract_page_texts
 
@@ -56,6 +56,16 @@ def test_request_kit_rejects_archived_product(session, shop, creator_client):
     variant = create_premium_variant(session, shop, status=ProductStatus.ARCHIVED)
 
     assert request_kit(creator_client, variant).status_code == 422
+
+
+def test_request_kit_waits_for_concurrent_tier_change(session, creator_client, variant):
+    body = {"lines": [{"variantId": str(variant.id), "quantity": 10}]}
+    session.get_one(Product, variant.product_id).tier = Tier.BASIC
+    session.flush()
+
+    response = run_during_transaction(session, partial(creator_client.post, "/inbound", json=body))
+
+    assert response.status_code == 422
 
 
 def test_request_kit_accepts_draft_without_image(session, shop, creator_client):

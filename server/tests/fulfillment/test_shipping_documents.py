@@ -78,6 +78,14 @@ def test_packing_slip_prints_personalization(session, creator_client, basic_vari
     assert "Sunrise Tee (M) PERSONALIZATION For Anna, *always*" in extract_pdf_text(response.data)
 
 
+def test_long_personalization_continues_on_next_page(session, creator_client, basic_variant):
+    order = create_paid_order(session, basic_variant, personalization_text="x\n" * 30 + "Love, Jo")
+
+    response = download_documents(creator_client, order, type="packing_slip")
+
+    assert "Love, Jo" in extract_page_texts(response.data)[1]
+
+
 def test_packing_slip_prints_edition_numbers(session, shop, creator_client):
     order = create_paid_order(session, create_variant(session, shop, edition_size=50), quantity=2)
 

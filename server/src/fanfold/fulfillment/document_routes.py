@@ -22,13 +22,12 @@ from fanfold.fulfillment.shipping_documents import (
 from fanfold.integrations.pdf.renderer import render_pdf
 from fanfold.integrations.pdf.responses import build_pdf_response
 from fanfold.integrations.pdf.sections import Notice, Section
-from fanfold.orders.models import Order, OrderItem, OrderStatus
+from fanfold.orders.models import ACTIVE_STATUSES, Order, OrderItem, OrderStatus
 from fanfold.orders.privacy import can_creator_see_address
 from fanfold.shops.access import require_own_shop
 
-# Keeps rendering within the app's request timeout.
-MAX_ORDERS_PER_FILE = 200
-STAFF_DOCUMENT_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
+# Bounds the time and memory of a request, since Typst lays out the whole file at once.
+MAX_ORDERS_PER_FILE = 100
 ORDER_STATEMENT = select(Order).options(
     undefer(Order.shipping_address),
     joinedload(Order.shop),
@@ -72,7 +71,7 @@ def download_staff_order_documents(
     """Return a PDF of a Premium order's documents."""
     require_role(session, Role.STAFF)
     statement = ORDER_STATEMENT.where(
-        Order.id == order_id, Order.tier == Tier.PREMIUM, Order.status.in_(STAFF_DOCUMENT_STATUSES)
+        Order.id == order_id, Order.tier == Tier.PREMIUM, Order.status.in_(ACTIVE_STATUSES)
     )
     return _render_order(fetch_one(session, statement), query)
 

@@ -118,7 +118,7 @@ def _fetch_contents_by_id(
                 difference=None if received_quantity is None else received_quantity - line.quantity,
             )
         )
-    return {shipment_id: _build_contents(lines) for shipment_id, lines in lines_by_id.items()}
+    return {shipment.id: _build_contents(lines_by_id[shipment.id]) for shipment in shipments}
 
 
 def _build_contents(lines: list[InboundLine]) -> InboundContents:

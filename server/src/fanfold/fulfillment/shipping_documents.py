@@ -9,7 +9,6 @@ from fanfold.core.company_calendar import format_document_date, get_company_date
 from fanfold.core.countries import COUNTRY_NAMES
 from fanfold.core.errors import NotFoundError
 from fanfold.core.money import Currency, to_major_units
-from fanfold.core.variant_names import format_variant_name
 from fanfold.integrations.pdf.sections import (
     AddressLabel,
     CustomsDeclaration,
@@ -93,11 +92,7 @@ def _build_packing_slip_line(item: OrderItem) -> PackingSlipLine:
         details.append(("Edition", f"No. {numbers} of {item.edition_size}"))
     if item.personalization_text:
         details.append(("Personalization", item.personalization_text))
-    return PackingSlipLine(
-        quantity=item.quantity,
-        title=format_variant_name(item.title, item.variant_label),
-        details=details,
-    )
+    return PackingSlipLine(quantity=item.quantity, title=item.display_name, details=details)
 
 
 def _build_customs_declaration(order: Order, address: Address) -> CustomsDeclaration:
@@ -130,8 +125,7 @@ def _build_customs_line(item: OrderItem, currency: Currency) -> CustomsLine:
 def _describe_goods(item: OrderItem) -> str:
     # A title such as "First Light" does not tell a customs officer what the item is.
     goods_type = GOODS_TYPE_BY_HS_CODE.get((item.tariff_code or "")[:HS_CODE_LENGTH])
-    name = format_variant_name(item.title, item.variant_label)
-    return f"{goods_type}: {name}" if goods_type else name
+    return f"{goods_type}: {item.display_name}" if goods_type else item.display_name
 
 
 def _format_customs_value(amount_minor: int, currency: Currency) -> str:

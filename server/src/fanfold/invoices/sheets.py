@@ -3,8 +3,7 @@
 from fanfold.core.addresses import format_address_lines
 from fanfold.core.company_calendar import format_document_date, get_company_date
 from fanfold.core.countries import COUNTRY_NAMES
-from fanfold.core.money import Currency, convert_amount, format_money
-from fanfold.core.variant_names import format_variant_name
+from fanfold.core.money import Currency, convert_amount, format_money, to_major_units
 from fanfold.integrations.pdf.sections import InvoiceLine, InvoiceSheet, LabeledValues
 from fanfold.integrations.services import get_services
 from fanfold.invoices.charges import Charges, ItemCharge
@@ -72,7 +71,7 @@ def _build_sheet(
         subtotals=_build_subtotals(invoice),
         total_label=TOTAL_LABEL_BY_TYPE[invoice.type],
         total=format_money(invoice.total_minor, invoice.currency),
-        notes=[note, *_build_vat_notes(invoice, order)],
+        notes=[note, f"Amounts are in {invoice.currency}.", *_build_vat_notes(invoice, order)],
         footer=f"{company.legal_address.name} · {vat_id_line} · {company.support_email}",
     )
 
@@ -94,7 +93,7 @@ def _build_lines(charges: Charges, currency: Currency) -> list[InvoiceLine]:
 def _build_item_line(charge: ItemCharge, currency: Currency) -> InvoiceLine:
     discount_minor = abs(charge.discount_minor)
     return InvoiceLine(
-        description=format_variant_name(charge.item.title, charge.item.variant_label),
+        description=charge.item.display_name,
         quantity=abs(charge.quantity),
         unit_price=format_money(charge.item.unit_price_minor, currency),
         discount=format_money(discount_minor, currency) if discount_minor else None,
@@ -118,7 +117,7 @@ def _build_vat_notes(invoice: Invoice, order: Order) -> list[str]:
     notes = [f"VAT is due in the country of delivery: {COUNTRY_NAMES[invoice.vat_country]}."]
     if invoice.vat_currency is not invoice.currency:
         source, target, rate = invoice.currency, invoice.vat_currency, invoice.vat_fx_rate
-        vat = format_money(convert_amount(invoice.vat_minor, source, target, rate), target)
+        vat = to_major_units(convert_amount(invoice.vat_minor, source, target, rate), target)
         notes.append(f"VAT in {target}: {vat}, at 1 {source} = {rate.normalize():f} {target}.")
     return notes
 

@@ -30,14 +30,15 @@
   // Scanners need a quiet zone of 10 modules on each side.
   let module-count = barcode.modules.len()
   let module-width = calc.min(module-width, container.width / (module-count + 20))
-  let bars = for bar in barcode.modules.matches(regex("1+")) {
-    let width = bar.text.len() * module-width
-    place(left, dx: bar.start * module-width, rect(width: width, height: height, fill: black))
+  let outlines = for bar in barcode.modules.matches(regex("1+")) {
+    let (start-x, end-x) = (bar.start * module-width, bar.end * module-width)
+    let corners = ((end-x, 0pt), (end-x, height), (start-x, height))
+    (curve.move((start-x, 0pt)), ..corners.map(curve.line))
   }
   set align(center)
   block(width: 100%, stack(
     spacing: 5pt,
-    box(width: module-count * module-width, height: height, bars),
+    curve(fill: black, ..outlines),
     text(weight: "bold", barcode.text),
   ))
 })

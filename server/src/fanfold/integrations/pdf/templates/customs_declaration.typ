@@ -23,10 +23,7 @@
   render-barcode(section.barcode, module-width: 1.5pt, height: 22pt),
 )
 
-#let render-address(caption, lines) = render-field(
-  caption,
-  block(width: 100%, height: 58pt, shrink-to-fit(render-lines(lines), 9pt)),
-)
+#let render-address(caption, lines) = render-field(caption, text(size: 9pt, render-lines(lines)))
 
 #let render-parties(section) = table(
   columns: (3fr, 4fr, 150pt),
@@ -94,14 +91,21 @@
   render-caption("Date and signature for the sender"),
 )
 
-#let render-customs-declaration(section) = page(paper: "a5", flipped: true, margin: 22pt, {
-  set text(size: 8pt)
-  set block(spacing: 8pt)
-  set table(stroke: 0.5pt, inset: 6pt)
-  set table.cell(breakable: false)
+#let render-customs-declaration(section) = page(
+  paper: "a5",
+  flipped: true,
+  margin: (rest: 22pt, bottom: 32pt),
+  // Identifies each further page of a long declaration.
+  footer: text(size: 7pt)[CN23 · #section.barcode.text],
+  {
+    set text(size: 8pt)
+    set block(spacing: 8pt)
+    set table(stroke: 0.5pt, inset: 6pt)
+    set table.cell(breakable: false)
 
-  render-header(section)
-  render-parties(section)
-  render-contents(section)
-  block(breakable: false, render-particulars(section))
-})
+    render-header(section)
+    render-parties(section)
+    render-contents(section)
+    block(breakable: false, render-particulars(section))
+  },
+)

@@ -24,7 +24,6 @@
   {
     set text(size: 9pt)
     set block(spacing: 16pt)
-    set table.cell(breakable: false)
 
     grid(
       columns: (auto, 1fr),
