@@ -4,12 +4,14 @@ from functools import partial
 import pytest
 from sqlalchemy import select
 
+from fanfold.catalog.models import Product
 from fanfold.ledger.balances import ClearingStatus, PendingAmount, get_balances
 from fanfold.orders.models import OrderItem
 from fanfold.orders.settlement import reverse_orders
 from fanfold.payments.models import Refund
 from tests.factories.order_returns import create_order_return
 from tests.factories.orders import (
+    build_order_item,
     create_cancelled_order,
     create_delivered_order,
     create_paid_order,
@@ -179,3 +181,28 @@ def test_creator_is_told_about_the_return(session, inbox, shop, order_return):
     (email,) = read_user_emails(session, inbox, shop.owner_id, "return was requested")
 
     assert "Sunrise Tee (M): Quantity 1" in email.text
+
+
+@pytest.fixture
+def mixed_order(session, fan, variant):
+    """A delivered order of one plain unit, followed by one personalized unit."""
+    product = session.get_one(Product, variant.product_id)
+    items = [build_order_item(product, variant, 1, text) for text in (None, "For Sam")]
+    items[1].position = 1
+    return create_delivered_order(session, variant, buyer=fan, quantity=2, items=items)
+
+
+def test_overview_offers_only_the_plain_item_of_a_mixed_order(fan_client, mixed_order):
+    plain_item, _ = fan_client.get(f"/orders/{mixed_order.id}").json["items"]
+
+    body = fan_client.get(f"/orders/{mixed_order.id}/returns").json
+
+    assert [item["id"] for item in body["returnableItems"]] == [plain_item["id"]]
+
+
+def test_return_from_a_mixed_order_refunds_only_its_item(session, staff_client, mixed_order):
+    order_return = create_order_return(session, mixed_order)
+
+    staff_client.post(f"/staff/returns/{order_return.id}/refund")
+
+    assert session.scalars(select(Refund.amount_minor)).all() == [2380]
