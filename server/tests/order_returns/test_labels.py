@@ -1,15 +1,8 @@
-from io import BytesIO
-
-from pypdf import PdfReader
-
-
-def extract_text(response):
-    (page,) = PdfReader(BytesIO(response.data)).pages
-    return page.extract_text()
+from tests.support.pdf import extract_pdf_text
 
 
 def test_return_label_goes_to_the_warehouse_and_names_no_person(fan_client, order_return):
-    text = extract_text(fan_client.get(f"/returns/{order_return.id}/label"))
+    text = extract_pdf_text(fan_client.get(f"/returns/{order_return.id}/label").data)
 
     assert "Lagerweg 8" in text
     assert [word for word in ("Lindner", "Privatweg", "Mustermann") if word in text] == []
@@ -30,7 +23,7 @@ def test_forwarding_label_goes_to_the_creator(staff_client, order_return):
 
     response = staff_client.get(f"/staff/returns/{order_return.id}/forwarding-label")
 
-    assert "Privatweg 3" in extract_text(response)
+    assert "Privatweg 3" in extract_pdf_text(response.data)
 
 
 def test_open_return_has_no_forwarding_label(staff_client, order_return):

@@ -30,7 +30,7 @@ class LedgerEntry(Base):
     __tablename__ = "ledger_entries"
     __table_args__ = (
         UniqueConstraint("type", "source_id"),
-        # With the included columns, a shop's total is an index-only scan.
+        # With the included columns, an index-only scan can sum a shop's entries.
         Index(None, "shop_id", "id", postgresql_include=["currency", "amount_minor"]),
     )
 

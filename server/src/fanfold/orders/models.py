@@ -11,6 +11,7 @@ from fanfold.core.addresses import Address
 from fanfold.core.database import AmountMinor, Base, CreatedAt, UuidPrimaryKey
 from fanfold.core.encryption import Encrypted
 from fanfold.core.money import Currency
+from fanfold.core.variant_names import format_variant_name
 from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.orders.carriers import Carrier, Tracking, build_tracking
 from fanfold.payments.models import Payment, Refund
@@ -45,6 +46,7 @@ class Order(Base):
         Index(None, "shop_id", "status", "number"),
         Index(None, "shop_id", "number"),
         Index(None, "buyer_id", "number"),
+        Index(None, "discount_code_id", postgresql_where=text("discount_code_id IS NOT NULL")),
         Index(None, "status", "number", postgresql_where=text("tier = 'premium'")),
         Index(None, "shipped_at", postgresql_where=text("status = 'shipped'")),
         Index(None, "tracking_number", postgresql_where=text("status = 'shipped'")),
@@ -148,7 +150,11 @@ class OrderItem(Base):
 
     @property
     def display_name(self) -> str:
-        return f"{self.title} ({self.variant_label})" if self.variant_label else self.title
+        return format_variant_name(self.title, self.variant_label)
+
+    @property
+    def subtotal_minor(self) -> int:
+        return self.unit_price_minor * self.quantity - self.discount_minor
 
     @property
     def image_url(self) -> str:

@@ -131,9 +131,8 @@ def _calculate_order_share(order: Order, quantities: Counter[UUID]) -> OrderShar
 def _calculate_item_share(order: Order, item: OrderItem, quantity: int) -> ItemShare:
     if quantity > item.quantity:
         raise ValueError(f"quantity must be at most {item.quantity}, got {quantity}")
-    subtotal_minor = item.unit_price_minor * item.quantity - item.discount_minor
     return ItemShare(
-        _prorate_amount(subtotal_minor, quantity, item.quantity, order.currency),
+        _prorate_amount(item.subtotal_minor, quantity, item.quantity, order.currency),
         _prorate_amount(item.revenue_minor, quantity, item.quantity, order.listing_currency),
     )
 

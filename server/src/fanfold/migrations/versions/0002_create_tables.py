@@ -1070,6 +1070,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_orders_buyer_id_number"), "orders", ["buyer_id", "number"], unique=False
     )
+    op.create_index(
+        op.f("ix_orders_discount_code_id"),
+        "orders",
+        ["discount_code_id"],
+        unique=False,
+        postgresql_where=sa.text("discount_code_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_orders_payment_id"), "orders", ["payment_id"], unique=False)
     op.create_index(
         op.f("ix_orders_shipped_at"),
@@ -1858,6 +1865,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'shipped'"),
     )
     op.drop_index(op.f("ix_orders_payment_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_discount_code_id"),
+        table_name="orders",
+        postgresql_where=sa.text("discount_code_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_orders_buyer_id_number"), table_name="orders")
     op.drop_table("orders")
     op.drop_table("threads")
