@@ -18,6 +18,7 @@ from dev.databases import (
     prepare_database,
 )
 from dev.environment import DATABASE_URL, LocalEnvironment
+from dev.fake_bank import run_fake_bank
 from dev.fake_paypal.server import FakePayPalServer
 from dev.local_servers import LOOPBACK_HOST, find_free_port, serve_in_thread
 from dev.mail_inbox import MailInbox, ReceivedEmail
@@ -63,6 +64,8 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_se
         if should_seed:
             with app.app_context(), create_session() as session:
                 seed_empty_database(session)
+        if settings.sepa:
+            stack.enter_context(run_fake_bank(app, settings.sepa, data_directory / "bank"))
 
         processes = start_processes(stack, environment, host, api_port)
         wait_until_ready(api_url)

@@ -1,6 +1,6 @@
 """Builds pain.008 direct debit files and pain.001 credit transfer files."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 
@@ -41,7 +41,7 @@ class PaymentFile:
 
 
 def build_debit_file(
-    settings: SepaSettings, company_name: str, debits: Sequence[DirectDebit]
+    settings: SepaSettings, company_name: str, debits: Iterable[DirectDebit]
 ) -> PaymentFile:
     document = SepaDD(_build_config(settings, company_name), schema=DEBIT_SCHEMA)
     for debit in debits:
@@ -58,7 +58,7 @@ def build_debit_file(
 
 
 def build_transfer_file(
-    settings: SepaSettings, company_name: str, transfers: Sequence[SepaPayment]
+    settings: SepaSettings, company_name: str, transfers: Iterable[SepaPayment]
 ) -> PaymentFile:
     document = SepaTransfer(_build_config(settings, company_name), schema=TRANSFER_SCHEMA)
     for transfer in transfers:

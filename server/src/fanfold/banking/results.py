@@ -1,0 +1,54 @@
+"""Applies the bank's result for an instruction. The caller holds `lock_bank_instructions`."""
+
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from fanfold.banking.due_payments import is_exported
+from fanfold.banking.models import BankInstruction, InstructionStatus, InstructionType
+from fanfold.checkout.settlement import record_collection, reverse_payment
+from fanfold.integrations.sepa.return_reasons import get_return_reason
+from fanfold.payments.models import Refund, RefundStatus
+from fanfold.payouts.service import mark_payout_failed, mark_payout_paid
+
+
+def record_booking(session: Session, instruction: BankInstruction) -> None:
+    instruction.status = InstructionStatus.BOOKED
+    match instruction.type:
+        case InstructionType.DEBIT:
+            record_collection(session, instruction.source_id)
+        case InstructionType.REFUND:
+            session.get_one(Refund, instruction.source_id).status = RefundStatus.COMPLETED
+        case InstructionType.PAYOUT:
+            mark_payout_paid(session, instruction.source_id)
+
+
+def record_return(session: Session, instruction: BankInstruction, return_code: str | None) -> None:
+    instruction.status = InstructionStatus.RETURNED
+    match instruction.type:
+        case InstructionType.DEBIT:
+            reverse_payment(session, instruction.source_id, get_return_reason(return_code))
+            _complete_unsent_refunds(session, instruction.source_id)
+        case InstructionType.REFUND:
+            refund = session.get_one(Refund, instruction.source_id)
+            refund.status = RefundStatus.FAILED
+            refund.failure_reason = return_code
+        case InstructionType.PAYOUT:
+            mark_payout_failed(session, instruction.source_id, get_return_reason(return_code))
+
+
+def sum_exported_refunds(session: Session, payment_id: UUID) -> int:
+    statement = select(Refund.amount_minor).where(
+        Refund.payment_id == payment_id, is_exported(Refund.id)
+    )
+    return sum(session.scalars(statement))
+
+
+def _complete_unsent_refunds(session: Session, payment_id: UUID) -> None:
+    """A returned debit gives the buyer the whole payment, including what these refunds owed."""
+    session.execute(
+        update(Refund)
+        .where(Refund.payment_id == payment_id, ~is_exported(Refund.id))
+        .values(status=RefundStatus.COMPLETED)
+    )
