@@ -1,0 +1,42 @@
+import pytest
+
+from dev.fake_bank import CLOSED_ACCOUNT_IBAN, NO_RESPONSE_IBAN, exchange_files, render_statement
+from fanfold.integrations.sepa.accounts import parse_iban
+from fanfold.settings import get_settings
+from tests.factories.banking import BUYER_IBAN, create_sepa_order
+from tests.factories.payouts import build_bank_destination, create_pending_payout
+
+
+def poll_twice(session, directory):
+    session.commit()
+    for _ in range(2):
+        exchange_files(get_settings().sepa, directory)
+
+
+@pytest.mark.parametrize(
+    ("iban", "expected_status"),
+    [(BUYER_IBAN, "paid"), (CLOSED_ACCOUNT_IBAN, "failed"), (NO_RESPONSE_IBAN, "pending_payment")],
+)
+def test_iban_selects_result_of_debit(session, shop, tmp_path, iban, expected_status):
+    order = create_sepa_order(session, shop, iban=parse_iban(iban))
+
+    poll_twice(session, tmp_path)
+
+    assert order.status == expected_status
+
+
+@pytest.mark.parametrize(
+    ("iban", "expected_status"), [(BUYER_IBAN, "paid"), (CLOSED_ACCOUNT_IBAN, "failed")]
+)
+def test_iban_selects_result_of_payout(session, shop, tmp_path, iban, expected_status):
+    payout = create_pending_payout(session, shop, build_bank_destination(iban))
+
+    poll_twice(session, tmp_path)
+
+    assert payout.status == expected_status
+
+
+def test_statement_matches_iso_schema(collection, find_schema_errors):
+    statement = render_statement(BUYER_IBAN, [collection, collection.build_return("AC04")])
+
+    assert find_schema_errors(statement, "camt.054.001.08") == []
