@@ -1,7 +1,9 @@
 from datetime import UTC, datetime
+from functools import cache
 
 import pytest
 import xmlschema
+from sqlalchemy import select
 
 from dev.fake_bank import read_payment_file, render_statement
 from fanfold.orders.cancellation import cancel_and_refund_order
@@ -9,11 +11,18 @@ from fanfold.orders.locks import lock_order
 from fanfold.orders.models import CancellationSource
 from fanfold.payments.models import Refund
 from fanfold.settings import get_settings
-from sqlalchemy import select
 from tests.factories.banking import create_sepa_order
 from tests.support.commands import run_command
 
 MONDAY = datetime(2027, 3, 1, 10, tzinfo=UTC)
+
+load_cached_schema = cache(xmlschema.XMLSchema)
+
+
+@pytest.fixture(autouse=True)
+def schema_cache(monkeypatch):
+    """sepaxml compiles its XSD for every file, which takes longer than the rest of a test."""
+    monkeypatch.setattr(xmlschema, "XMLSchema", load_cached_schema)
 
 
 @pytest.fixture(autouse=True)
