@@ -1,16 +1,10 @@
 import pytest
 
-from dev.fake_bank import CLOSED_ACCOUNT_IBAN, NO_RESPONSE_IBAN, exchange_files, render_statement
+from dev.fake_bank import CLOSED_ACCOUNT_IBAN, NO_RESPONSE_IBAN, render_statement
 from fanfold.integrations.sepa.accounts import parse_iban
-from fanfold.settings import get_settings
 from tests.factories.banking import BUYER_IBAN, create_sepa_order
 from tests.factories.payouts import build_bank_destination, create_pending_payout
-
-
-def poll_twice(session, directory):
-    session.commit()
-    for _ in range(2):
-        exchange_files(get_settings().sepa, directory)
+from tests.support.accounting import settle_bank_instructions
 
 
 @pytest.mark.parametrize(
@@ -20,7 +14,7 @@ def poll_twice(session, directory):
 def test_iban_selects_result_of_debit(session, shop, tmp_path, iban, expected_status):
     order = create_sepa_order(session, shop, iban=parse_iban(iban))
 
-    poll_twice(session, tmp_path)
+    settle_bank_instructions(session, tmp_path)
 
     assert order.status == expected_status
 
@@ -31,7 +25,7 @@ def test_iban_selects_result_of_debit(session, shop, tmp_path, iban, expected_st
 def test_iban_selects_result_of_payout(session, shop, tmp_path, iban, expected_status):
     payout = create_pending_payout(session, shop, build_bank_destination(iban))
 
-    poll_twice(session, tmp_path)
+    settle_bank_instructions(session, tmp_path)
 
     assert payout.status == expected_status
 
