@@ -25,7 +25,7 @@ from fanfold.ledger.balances import get_balances
 from fanfold.ledger.models import LedgerEntry, LedgerEntryType
 from fanfold.order_returns.models import OrderReturn, OrderReturnStatus
 from fanfold.order_returns.processing import refund_return, reject_return
-from fanfold.order_returns.queries import lock_order_return
+from fanfold.order_returns.queries import lock_return
 from fanfold.order_returns.withdrawal import withdraw_items
 from fanfold.orders.cancellation import cancel_and_refund_order
 from fanfold.orders.carriers import Carrier
@@ -137,7 +137,7 @@ class LedgerStateMachine(RuleBasedStateMachine):
     @precondition(lambda self: self.list_returns())
     @rule(index=INDEXES, is_rejected=st.booleans())
     def resolve_return(self, index, is_rejected):
-        order_return = lock_order_return(self.session, pick_element(self.list_returns(), index).id)
+        order_return = lock_return(self.session, pick_element(self.list_returns(), index).id)
         with suppress(ConflictError):
             if is_rejected:
                 reject_return(self.session, order_return, "Worn")
