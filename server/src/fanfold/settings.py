@@ -18,6 +18,7 @@ from pydantic import (
     field_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
+from schwifty import BIC, IBAN
 
 from fanfold.core.addresses import Address
 
@@ -56,8 +57,8 @@ class PayPalSettings(BaseModel):
 
 class SepaSettings(BaseModel):
     creditor_id: str
-    iban: str
-    bic: str
+    iban: IBAN
+    bic: BIC
     # Replaces the built-in wording with the one that the bank approved.
     mandate_text: str | None = None
 

@@ -1,14 +1,15 @@
 from datetime import timedelta
 
 import pytest
-from tests.support.checkout import deliver_webhook
 
 from dev.fake_paypal.faults import Fault
+from fanfold.core.clock import get_current_time
 from fanfold.core.money import Currency
 from fanfold.core.outbox import process_outbox
 from fanfold.payouts.paypal_tasks import schedule_paypal_payout_checks
 from tests.factories.payouts import build_paypal_destination, create_pending_payout
 from tests.support.background import run_outbox, run_task
+from tests.support.checkout import deliver_webhook
 from tests.support.commands import run_command
 from tests.support.payouts import get_available_minor
 
@@ -20,7 +21,7 @@ def send_payout(session, shop, email="maya@example.com", currency=Currency.EUR):
 
 
 def retry_outbox(session, time_machine):
-    time_machine.shift(timedelta(minutes=1))
+    time_machine.move_to(get_current_time() + timedelta(minutes=1))
     run_task(session, process_outbox)
 
 

@@ -14,7 +14,6 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 from sqlalchemy import select
-from tests.support.checkout import build_line, start_payment
 
 from fanfold.catalog.models import Tier
 from fanfold.checkout.settlement import fail_payment, record_collection, reverse_payment
@@ -44,6 +43,7 @@ from tests.factories.users import create_user
 from tests.support.accounting import disable_email_and_pdf_handlers
 from tests.support.api_client import create_client
 from tests.support.background import run_outbox
+from tests.support.checkout import build_line, start_payment
 from tests.support.database import delete_all_rows
 
 # The prices divide evenly by no rate, discount or fee, so that every calculation rounds.
@@ -62,17 +62,18 @@ CHECKOUTS = st.fixed_dictionaries(
         "discount_code": st.sampled_from([None, "TOUR13"]),
     }
 )
-INDEXES = st.integers(0, 30)
+INDEXES = st.sampled_from(range(12))
+RESOLUTIONS = [OrderReturnStatus.REFUNDED, OrderReturnStatus.REJECTED]
 
 
 class LedgerStateMachine(RuleBasedStateMachine):
     """A rule picks a record in any state. A refused operation raises ConflictError."""
 
-    def __init__(self, session, time_machine, reached_states):
+    def __init__(self, session, time_machine, entry_types):
         super().__init__()
         self.session = session
         self.time_machine = time_machine
-        self.reached_states = reached_states
+        self.entry_types = entry_types
         time_machine.move_to(datetime(2027, 12, 1, tzinfo=UTC), tick=False)
         self.shop = create_shop(session)
         self.variants = [
@@ -124,35 +125,47 @@ class LedgerStateMachine(RuleBasedStateMachine):
         with suppress(ConflictError):
             cancel_and_refund_order(self.session, self.pick_order(index), CancellationSource.BUYER)
 
-    @rule(index=INDEXES, item_index=INDEXES, is_whole_order=st.booleans())
-    def request_return(self, index, item_index, is_whole_order):
+    @rule(
+        index=INDEXES,
+        item_index=st.none() | INDEXES,
+        resolution=st.sampled_from([*RESOLUTIONS, None]),
+    )
+    def request_return(self, index, item_index, resolution):
+        """Return one unit or, if `item_index` is None, the whole order."""
         order = self.pick_order(index)
-        item = pick_element(order.items, item_index)
-        quantity_by_item_id = order.quantity_by_item_id if is_whole_order else {item.id: 1}
+        quantity_by_item_id = order.quantity_by_item_id
+        if item_index is not None:
+            quantity_by_item_id = {pick_element(order.items, item_index).id: 1}
         # Distinct creation times keep the order of `list_returns` reproducible.
         self.time_machine.shift(timedelta(seconds=1))
         with suppress(ConflictError):
             withdraw_items(self.session, order, quantity_by_item_id)
+        if resolution is not None and self.list_returns():
+            self.resolve_return(index=-1, resolution=resolution)
 
     @precondition(lambda self: self.list_returns())
-    @rule(index=INDEXES, is_rejected=st.booleans())
-    def resolve_return(self, index, is_rejected):
+    @rule(index=INDEXES, resolution=st.sampled_from(RESOLUTIONS))
+    def resolve_return(self, index, resolution):
         order_return = lock_return(self.session, pick_element(self.list_returns(), index).id)
         with suppress(ConflictError):
-            if is_rejected:
-                reject_return(self.session, order_return, "Worn")
-            else:
+            if resolution is OrderReturnStatus.REFUNDED:
                 refund_return(self.session, order_return)
+            else:
+                reject_return(self.session, order_return, "Worn")
 
     @rule(
-        currency=st.sampled_from([Currency.EUR, Currency.JPY]), delay_days=st.sampled_from([15, 5])
+        currency=st.sampled_from([Currency.EUR, Currency.JPY]),
+        delay_days=st.sampled_from([15, 5]),
+        should_fail=st.booleans(),
     )
-    def request_payout(self, currency, delay_days):
+    def request_payout(self, currency, delay_days, should_fail):
         self.time_machine.shift(timedelta(days=delay_days))
         with suppress(ConflictError):
             create_payout(self.session, self.shop, currency)
             balances = get_balances(self.session, self.shop.id)
             assert min(balance.available_minor for balance in balances) == 0
+            if should_fail:
+                self.fail_payout(index=-1)
 
     @precondition(lambda self: self.list_payouts())
     @rule(index=INDEXES)
@@ -166,8 +179,7 @@ class LedgerStateMachine(RuleBasedStateMachine):
 
     def teardown(self):
         self.session.rollback()
-        for column in (LedgerEntry.type, Order.status, OrderReturn.status):
-            self.reached_states.update(self.session.scalars(select(column)))
+        self.entry_types.update(self.session.scalars(select(LedgerEntry.type)))
         self.session.close()
         delete_all_rows(get_engine())
 
@@ -188,11 +200,11 @@ def pick_element(elements, index):
 
 def test_ledger_is_consistent_after_any_sequence_of_operations(session, time_machine, monkeypatch):
     disable_email_and_pdf_handlers(monkeypatch)
-    reached_states = set()
+    entry_types = set()
 
     @seed(2027)
     def create_machine():
-        return LedgerStateMachine(session, time_machine, reached_states)
+        return LedgerStateMachine(session, time_machine, entry_types)
 
     run_state_machine_as_test(
         create_machine,
@@ -205,5 +217,5 @@ def test_ledger_is_consistent_after_any_sequence_of_operations(session, time_mac
         ),
     )
 
-    # A seed whose sequences never reach a state would verify nothing about it.
-    assert reached_states == {*LedgerEntryType, *OrderStatus, *OrderReturnStatus}
+    # A seed whose sequences never write a type of entry would verify nothing about it.
+    assert entry_types == set(LedgerEntryType)

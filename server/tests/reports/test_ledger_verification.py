@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from fanfold.checkout.settlement import reverse_payment
+from fanfold.core.clock import get_current_time
 from fanfold.payouts.service import mark_payout_failed
 from fanfold.reports.ledger_checks import QUERY_BY_CHECK_NAME
 from fanfold.reports.ledger_verification import verify_ledger
@@ -92,7 +93,7 @@ def test_verify_command_allows_15_minutes_for_invoice(
     session, shop, time_machine, age_minutes, expected_exit_code
 ):
     create_paid_order(session, create_variant(session, shop))
-    time_machine.shift(timedelta(minutes=age_minutes))
+    time_machine.move_to(get_current_time() + timedelta(minutes=age_minutes))
 
     assert run_command(session, "ledger", "verify").exit_code == expected_exit_code
 

@@ -14,7 +14,7 @@ from fanfold.core.countries import COUNTRY_NAMES
 from fanfold.core.database import create_session
 from fanfold.core.money import to_major_units
 from fanfold.ledger.models import LedgerEntry
-from fanfold.orders.models import Order, OrderItem
+from fanfold.orders.models import Order
 from fanfold.payouts.statement import SHIPPING_AND_DUTIES_COLUMN
 
 BATCH_SIZE = 500
@@ -72,6 +72,7 @@ def _fetch_batch(
 def _build_cells(
     order: Order, paid_date: date, shipping_and_duties_minor: int, net_earnings_minor: int
 ) -> list[object]:
+    items_text = " | ".join(f"{item.display_name} x {item.quantity}" for item in order.items)
     amounts_minor = [
         order.revenue_minor,
         -order.fee_minor,
@@ -85,16 +86,11 @@ def _build_cells(
         order.status.capitalize(),
         order.tier.capitalize(),
         COUNTRY_NAMES[order.ship_to_country],
-        _escape_formulas(" | ".join(_describe_item(item) for item in order.items)),
+        _escape_formulas(items_text),
         sum(item.quantity for item in order.items),
         order.listing_currency,
         *(to_major_units(amount_minor, order.listing_currency) for amount_minor in amounts_minor),
     ]
-
-
-def _describe_item(item: OrderItem) -> str:
-    label = f" ({item.variant_label})" if item.variant_label else ""
-    return f"{item.title}{label} x {item.quantity}"
 
 
 def _escape_formulas(text: str) -> str:
