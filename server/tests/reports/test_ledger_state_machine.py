@@ -37,7 +37,11 @@ from fanfold.reports.ledger_verification import verify_ledger
 from tests.factories.catalog import create_variant
 from tests.factories.discounts import create_discount_code
 from tests.factories.orders import TRACKING_NUMBER
-from tests.factories.payouts import build_paypal_destination, set_payout_account
+from tests.factories.payouts import (
+    build_paypal_destination,
+    create_cleared_order,
+    set_payout_account,
+)
 from tests.factories.shops import create_shop
 from tests.factories.users import create_user
 from tests.support.accounting import disable_email_and_pdf_handlers
@@ -84,13 +88,14 @@ class LedgerStateMachine(RuleBasedStateMachine):
         set_payout_account(session, self.shop, build_paypal_destination())
 
     @initialize(checkout=CHECKOUTS)
-    def deliver_first_order(self, checkout):
-        """Start where returns and payouts are possible, which few random sequences reach."""
-        self.place_order(checkout)
-        self.advance_order(index=0, step_count=3)
+    def create_history(self, checkout):
+        """Start with a payout and a returnable order, which few random sequences reach."""
+        create_cleared_order(self.session, self.shop)
+        create_payout(self.session, self.shop, Currency.EUR)
+        self.place_order(checkout, step_count=3)
 
-    @rule(checkout=CHECKOUTS)
-    def place_order(self, checkout):
+    @rule(checkout=CHECKOUTS, step_count=st.integers(0, 3))
+    def place_order(self, checkout, step_count):
         lines = [
             build_line(self.variants[index], quantity)
             for index, quantity in checkout["quantity_by_index"].items()
@@ -99,6 +104,7 @@ class LedgerStateMachine(RuleBasedStateMachine):
         start_payment(
             client, *lines, currency=checkout["currency"], discountCode=checkout["discount_code"]
         )
+        self.advance_order(index=0, step_count=step_count)
 
     @rule(index=INDEXES, step_count=st.integers(1, 3))
     def advance_order(self, index, step_count):
@@ -141,7 +147,7 @@ class LedgerStateMachine(RuleBasedStateMachine):
         with suppress(ConflictError):
             withdraw_items(self.session, order, quantity_by_item_id)
         if resolution is not None and self.list_returns():
-            self.resolve_return(index=-1, resolution=resolution)
+            self.resolve_return(index=0, resolution=resolution)
 
     @precondition(lambda self: self.list_returns())
     @rule(index=INDEXES, resolution=st.sampled_from(RESOLUTIONS))
@@ -156,16 +162,13 @@ class LedgerStateMachine(RuleBasedStateMachine):
     @rule(
         currency=st.sampled_from([Currency.EUR, Currency.JPY]),
         delay_days=st.sampled_from([15, 5]),
-        should_fail=st.booleans(),
     )
-    def request_payout(self, currency, delay_days, should_fail):
+    def request_payout(self, currency, delay_days):
         self.time_machine.shift(timedelta(days=delay_days))
         with suppress(ConflictError):
             create_payout(self.session, self.shop, currency)
             balances = get_balances(self.session, self.shop.id)
             assert min(balance.available_minor for balance in balances) == 0
-            if should_fail:
-                self.fail_payout(index=-1)
 
     @precondition(lambda self: self.list_payouts())
     @rule(index=INDEXES)
@@ -195,7 +198,8 @@ class LedgerStateMachine(RuleBasedStateMachine):
 
 
 def pick_element(elements, index):
-    return elements[index % len(elements)]
+    """Count from the end, so that index 0 is the newest record."""
+    return elements[-1 - index % len(elements)]
 
 
 def test_ledger_is_consistent_after_any_sequence_of_operations(session, time_machine, monkeypatch):
