@@ -65,6 +65,18 @@ def test_orientation_tag_is_applied(image_format):
     assert encode_full_image(content).size == (20, 40)
 
 
+def test_orientation_tag_is_applied_despite_another_malformed_tag():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Software] = "text"
+    software_tag, resolution_tag = b"\x01\x31", b"\x01\x1a"
+    exif_with_text_as_resolution = exif.tobytes().replace(software_tag, resolution_tag)
+
+    content = build_image_file("WEBP", size=(40, 20), exif=exif_with_text_as_resolution)
+
+    assert encode_full_image(content).size == (20, 40)
+
+
 @pytest.mark.parametrize("size", ImageSize)
 def test_output_has_no_metadata(size):
     exif = Image.Exif()
@@ -134,6 +146,14 @@ def test_truncated_file_is_refused(image_format):
 
     with pytest.raises(CorruptImageError):
         encode_image(content[: len(content) // 2])
+
+
+def test_image_without_pixels_is_refused():
+    height_and_width = b"\x00\x14\x00\x28"
+    content = build_image_file(size=(40, 20)).replace(height_and_width, bytes(4))
+
+    with pytest.raises(CorruptImageError):
+        encode_image(content)
 
 
 def test_sample_phone_photo_loses_its_gps_tags(sample_data_directory):

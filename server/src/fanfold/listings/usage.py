@@ -41,10 +41,16 @@ USES_WAREHOUSE = (Variant.fulfillment_stock > 0) | exists().where(
     InboundShipmentLine.inbound_shipment_id == InboundShipment.id,
     InboundShipment.status.in_(OPEN_INBOUND_STATUSES),
 )
-CAN_DELETE = ~(
-    exists().where(OrderItem.product_id == Product.id)
-    | _has_variant(InboundShipmentLine.variant_id == Variant.id)
+# The first value of an ordered range is one index lookup. For EXISTS, PostgreSQL expects an early
+# match and plans a sequential scan, which reads the whole table for a product without orders.
+HAS_ORDERS = Product.id.is_not_distinct_from(
+    select(OrderItem.product_id)
+    .where(OrderItem.product_id >= Product.id)
+    .order_by(OrderItem.product_id)
+    .limit(1)
+    .scalar_subquery()
 )
+CAN_DELETE = ~(HAS_ORDERS | _has_variant(InboundShipmentLine.variant_id == Variant.id))
 CAN_CHANGE_TIER = ~(
     _has_variant(USES_WAREHOUSE) | _has_order_item(Order.status.in_(UNSHIPPED_STATUSES))
 )

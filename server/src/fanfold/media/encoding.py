@@ -1,10 +1,11 @@
 """Converts an uploaded file to upright sRGB JPEGs that hold nothing but pixels."""
 
+import struct
 from contextlib import suppress
 from http import HTTPStatus
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from fanfold.core.errors import ApiError
 from fanfold.media.urls import ImageSize
@@ -17,6 +18,26 @@ JPEG_QUALITY = 85
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "GIF")
 # Bytes 4 to 11 of a file: the type of its first box, and its major brand.
 HEIC_SIGNATURES = (b"ftypheic", b"ftypheix", b"ftyphevc", b"ftypmif1", b"ftypmsf1")
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+# Pillow has no common exception class for a corrupt file.
+DECODING_ERRORS = (
+    AttributeError,
+    LookupError,
+    OSError,
+    RuntimeError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    struct.error,
+)
 
 
 class ImageFileTooLargeError(ApiError):
@@ -65,8 +86,7 @@ def _decode_image(content: bytes) -> Image.Image:
         raise ImageResolutionTooHighError from error
     except UnidentifiedImageError as error:
         raise UnsupportedImageError from error
-    except (OSError, RuntimeError, SyntaxError, ValueError) as error:
-        # Pillow's decoders have no common exception class.
+    except DECODING_ERRORS as error:
         raise CorruptImageError from error
 
 
@@ -74,12 +94,22 @@ def _load_pixels(image: Image.Image) -> Image.Image:
     # Only the header has been read, so this refusal costs no memory.
     if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
         raise ImageResolutionTooHighError
+    if 0 in image.size:
+        raise CorruptImageError
     edge_pixels = MAX_EDGE_PIXELS_BY_SIZE[ImageSize.FULL]
     # Lets the JPEG decoder skip detail that resizing would discard.
     image.draft(None, (edge_pixels, edge_pixels))
+    image.load()
     image = _convert_to_8_bit_channels(image)
     image.thumbnail((edge_pixels, edge_pixels))
-    return ImageOps.exif_transpose(image)
+    return _apply_orientation(image)
+
+
+def _apply_orientation(image: Image.Image) -> Image.Image:
+    # `ImageOps.exif_transpose` also rewrites the other tags, and fails on a malformed one.
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def _convert_to_8_bit_channels(image: Image.Image) -> Image.Image:
