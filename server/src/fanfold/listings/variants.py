@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from pydantic import ConfigDict, Field
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -13,9 +14,11 @@ from fanfold.listings.validation import FieldLockedError
 
 
 class ProductConflictResponse(ErrorResponse):
-    """With the code `stock_changed`, it has the values to send as `loadedStock` next time."""
+    """Only the code `stock_changed` has the current stock, to send as the next `loadedStock`."""
 
-    current_stock_by_variant_id: dict[UUID, int] | None = None
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
+    current_stock_by_variant_id: dict[UUID, int] = Field(default_factory=dict)
 
 
 class StockChangedError(ConflictError):

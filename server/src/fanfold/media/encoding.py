@@ -94,15 +94,16 @@ def _load_pixels(image: Image.Image) -> Image.Image:
     # Only the header has been read, so this refusal costs no memory.
     if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
         raise ImageResolutionTooHighError
-    if 0 in image.size:
-        raise CorruptImageError
-    edge_pixels = MAX_EDGE_PIXELS_BY_SIZE[ImageSize.FULL]
+    dimensions = _calculate_dimensions(image, ImageSize.FULL)
     # Lets the JPEG decoder skip detail that resizing would discard.
-    image.draft(None, (edge_pixels, edge_pixels))
-    image.load()
-    image = _convert_to_8_bit_channels(image)
-    image.thumbnail((edge_pixels, edge_pixels))
-    return _apply_orientation(image)
+    image.draft(None, dimensions)
+    return _apply_orientation(_convert_to_8_bit_channels(image).resize(dimensions))
+
+
+def _calculate_dimensions(image: Image.Image, size: ImageSize) -> tuple[int, int]:
+    """Return the width and height that fit `size` without enlarging the image."""
+    scale = min(1, MAX_EDGE_PIXELS_BY_SIZE[size] / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
 def _apply_orientation(image: Image.Image) -> Image.Image:
@@ -141,9 +142,7 @@ def _convert_to_srgb(image: Image.Image, color_profile: bytes | None) -> Image.I
 
 
 def _encode_jpeg(image: Image.Image, size: ImageSize) -> bytes:
-    edge_pixels = MAX_EDGE_PIXELS_BY_SIZE[size]
-    resized_image = image.copy()
-    resized_image.thumbnail((edge_pixels, edge_pixels))
+    resized_image = image.resize(_calculate_dimensions(image, size))
     output = BytesIO()
     # Chroma subsampling blurs the colored edges of printed artwork.
     resized_image.save(output, "JPEG", quality=JPEG_QUALITY, subsampling="4:4:4")
