@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -27,6 +27,7 @@ class Product(Base):
     __table_args__ = (
         Index(None, "shop_id", "created_at", "id"),
         Index(None, "shop_id", "status", "created_at", "id"),
+        Index(None, "created_at", "id", postgresql_where=text("tier = 'premium'")),
         CheckConstraint(
             "status <> 'published' OR "
             "(cardinality(image_ids) > 0 AND price_minor > 0 AND weight_grams > 0)",

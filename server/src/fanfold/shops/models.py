@@ -33,6 +33,7 @@ class TrafficSource(StrEnum):
 class Shop(Base):
     __tablename__ = "shops"
     __table_args__ = (
+        Index(None, "created_at", "id"),
         Index(
             None,
             "search_name",

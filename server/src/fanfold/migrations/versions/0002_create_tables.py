@@ -253,6 +253,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_shops_owner_id")),
         sa.UniqueConstraint("slug", name=op.f("uq_shops_slug")),
     )
+    op.create_index(op.f("ix_shops_created_at_id"), "shops", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_shops_search_name"),
         "shops",
@@ -780,6 +781,13 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_products_shop_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_created_at_id"),
+        "products",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("tier = 'premium'"),
     )
     op.create_index(
         op.f("ix_products_shop_id_created_at_id"),
@@ -1879,6 +1887,11 @@ def downgrade() -> None:
     op.drop_table("segment_stats")
     op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
     op.drop_index(op.f("ix_products_shop_id_created_at_id"), table_name="products")
+    op.drop_index(
+        op.f("ix_products_created_at_id"),
+        table_name="products",
+        postgresql_where=sa.text("tier = 'premium'"),
+    )
     op.drop_table("products")
     op.drop_index(op.f("ix_payouts_shop_id_number"), table_name="payouts")
     op.drop_index(
@@ -1916,6 +1929,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.drop_index(op.f("ix_shops_created_at_id"), table_name="shops")
     op.drop_table("shops")
     op.drop_index(op.f("ix_images_owner_id"), table_name="images")
     op.drop_table("images")
