@@ -32,7 +32,8 @@ def send_takedown_email(session: Session, event: ProductTakenDown) -> None:
 def send_suspension_email(session: Session, event: ShopSuspended) -> None:
     email = _build_restriction_email(
         "We suspended your shop",
-        "Fans can no longer see it, buy from it or message it. Please ship or cancel open orders.",
+        "Fans can no longer see it, buy from it or message it, and payouts are paused. "
+        "Please ship or cancel your open orders.",
         event.reason,
     )
     _send_owner_email(session, event.shop_id, email)

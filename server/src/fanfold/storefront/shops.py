@@ -18,8 +18,7 @@ from fanfold.storefront.schemas import PublicShop, ShopSummary
 
 Ts = TypeVarTuple("Ts")
 
-# Statements are built once, because building one costs about as much as running it. The
-# `user_id` parameter is None for a guest.
+# These statements are built once and not for each request. `user_id` is None for a guest.
 IS_LISTED_PRODUCT = (Product.shop_id == Shop.id) & IS_PUBLISHED
 SHOP_SUMMARIES = select(
     Shop.id,
