@@ -1,16 +1,17 @@
 from fanfold.catalog.models import Product, Tier
-from fanfold.fulfillment.inbound_schemas import RequestedKitLine
-from fanfold.fulfillment.inbound_service import create_shipment, mark_kit_sent
+from fanfold.fulfillment.inbound_service import mark_kit_sent
 from fanfold.fulfillment.models import InboundShipment, InboundShipmentLine
 from fanfold.orders.carriers import Carrier, TrackingRequest
 from tests.factories.catalog import create_variant
 from tests.support.database import save_entity
 
 
-def create_inbound_shipment(session, variant, *, quantity=10, **overrides):
+def create_inbound_shipment(session, *variants, quantity=10, **overrides):
     defaults = {
-        "shop_id": session.get_one(Product, variant.product_id).shop_id,
-        "lines": [InboundShipmentLine(variant_id=variant.id, quantity=quantity)],
+        "shop_id": session.get_one(Product, variants[0].product_id).shop_id,
+        "lines": [
+            InboundShipmentLine(variant_id=variant.id, quantity=quantity) for variant in variants
+        ],
     }
     return save_entity(session, InboundShipment(**defaults | overrides))
 
@@ -19,16 +20,8 @@ def create_premium_variant(session, shop, **options):
     return create_variant(session, shop, tier=Tier.PREMIUM, stock=0, **options)
 
 
-def create_requested_kit(session, *variants, quantity=10):
-    shop_id = session.get_one(Product, variants[0].product_id).shop_id
-    lines = [RequestedKitLine(variant_id=variant.id, quantity=quantity) for variant in variants]
-    shipment = create_shipment(session, shop_id, lines)
-    session.commit()
-    return shipment
-
-
 def create_sent_kit(session, *variants, **options):
-    shipment = create_requested_kit(session, *variants, **options)
+    shipment = create_inbound_shipment(session, *variants, **options)
     tracking = TrackingRequest(carrier=Carrier.DHL, tracking_number="910003264713")
     mark_kit_sent(session, shipment, tracking)
     session.commit()

@@ -7,8 +7,8 @@ from fanfold.catalog.models import Product, ProductStatus, Tier
 from fanfold.fulfillment.models import InboundShipmentStatus
 from tests.factories.catalog import create_variant
 from tests.factories.fulfillment import (
+    create_inbound_shipment,
     create_premium_variant,
-    create_requested_kit,
     create_sent_kit,
 )
 from tests.factories.shops import create_shop
@@ -94,7 +94,7 @@ def test_request_kit_rejects_quantity_out_of_range(creator_client, variant, quan
 
 
 def test_cancel_deletes_unsent_request(session, creator_client, variant):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
 
     creator_client.delete(f"/inbound/{shipment.id}")
 
@@ -108,7 +108,7 @@ def test_cancel_returns_409_after_kit_is_sent(session, creator_client, variant):
 
 
 def test_concurrent_cancel_and_send_apply_only_one(session, creator_client, staff_client, variant):
-    path = f"/inbound/{create_requested_kit(session, variant).id}"
+    path = f"/inbound/{create_inbound_shipment(session, variant).id}"
     cancel_kit = partial(creator_client.delete, path)
     send_kit = partial(staff_client.post, f"/staff{path}/send-kit", json=TRACKING)
 
@@ -142,7 +142,7 @@ def test_correcting_tracking_keeps_timeline(session, creator_client, variant, ti
     "status", [InboundShipmentStatus.KIT_REQUESTED, InboundShipmentStatus.RECEIVED]
 )
 def test_set_tracking_returns_409_in_other_statuses(session, creator_client, variant, status):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
     shipment.status = status
 
     assert creator_client.put(f"/inbound/{shipment.id}/tracking", json=TRACKING).status_code == 409
@@ -186,9 +186,9 @@ def test_shipment_of_another_shop_returns_404(session, creator_client, method, s
 
 
 def test_list_returns_own_shipments_newest_first(session, creator_client, variant):
-    create_requested_kit(session, variant, quantity=1)
-    create_requested_kit(session, variant, quantity=2)
-    create_requested_kit(session, create_premium_variant(session, create_shop(session)))
+    create_inbound_shipment(session, variant, quantity=1)
+    create_inbound_shipment(session, variant, quantity=2)
+    create_inbound_shipment(session, create_premium_variant(session, create_shop(session)))
 
     items = creator_client.get("/inbound").json["items"]
 
@@ -197,7 +197,7 @@ def test_list_returns_own_shipments_newest_first(session, creator_client, varian
 
 def test_list_runs_four_queries(session, shop, creator_client):
     for _ in range(3):
-        create_requested_kit(session, create_premium_variant(session, shop))
+        create_inbound_shipment(session, create_premium_variant(session, shop))
 
     with record_queries() as statements:
         creator_client.get("/inbound")

@@ -3,11 +3,12 @@ from functools import partial
 from fanfold.auth.models import User
 from tests.factories.fulfillment import (
     build_count_request,
+    create_inbound_shipment,
     create_premium_variant,
-    create_requested_kit,
     create_sent_kit,
 )
 from tests.support.background import run_outbox
+from tests.support.checkout import build_line, request_order
 from tests.support.concurrency import run_concurrently
 
 
@@ -22,6 +23,15 @@ def test_receive_raises_stock_by_counted_quantity(session, staff_client, variant
     receive_shipment(staff_client, shipment, {variant: 10})
 
     assert (variant.fulfillment_stock, variant.stock) == (10, 0)
+
+
+def test_receive_makes_product_buyable(session, staff_client, fan_client, variant):
+    response_before = request_order(fan_client, build_line(variant))
+
+    receive_shipment(staff_client, create_sent_kit(session, variant), {variant: 10})
+
+    response_after = request_order(fan_client, build_line(variant))
+    assert (response_before.status_code, response_after.status_code) == (409, 201)
 
 
 def test_receive_accepts_shipment_in_transit(session, staff_client, creator_client, variant):
@@ -43,7 +53,7 @@ def test_receive_without_tracking_omits_transit_step(session, staff_client, vari
 
 
 def test_receive_returns_409_before_kit_is_sent(session, staff_client, variant):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
 
     assert receive_shipment(staff_client, shipment, {variant: 10}).status_code == 409
 

@@ -4,8 +4,8 @@ import pytest
 
 from tests.factories.fulfillment import (
     build_count_request,
+    create_inbound_shipment,
     create_premium_variant,
-    create_requested_kit,
     create_sent_kit,
 )
 from tests.factories.shops import create_shop
@@ -43,7 +43,7 @@ def test_route_returns_403_to_creator(session, creator_client, variant, method, 
 
 
 def test_unsent_kit_shows_creator_address(session, staff_client, variant):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
 
     response = staff_client.get(f"/staff/inbound/{shipment.id}")
 
@@ -57,7 +57,7 @@ def test_sent_kit_hides_creator_address(session, staff_client, variant):
 
 
 def test_labels_address_creator_then_warehouse(session, staff_client, variant):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
 
     response = staff_client.get(f"/staff/inbound/{shipment.id}/labels")
 
@@ -67,7 +67,7 @@ def test_labels_address_creator_then_warehouse(session, staff_client, variant):
 
 
 def test_labels_omit_shop_name(session, staff_client, variant):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
 
     response = staff_client.get(f"/staff/inbound/{shipment.id}/labels")
 
@@ -81,7 +81,7 @@ def test_labels_return_409_after_kit_is_sent(session, staff_client, variant):
 
 
 def test_send_kit_shows_tracking_to_creator(session, staff_client, creator_client, variant):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
 
     staff_client.post(f"/staff/inbound/{shipment.id}/send-kit", json=TRACKING)
 
@@ -91,7 +91,7 @@ def test_send_kit_shows_tracking_to_creator(session, staff_client, creator_clien
 
 
 def test_send_kit_emails_tracking_number(session, staff_client, variant, inbox):
-    shipment = create_requested_kit(session, variant)
+    shipment = create_inbound_shipment(session, variant)
 
     staff_client.post(f"/staff/inbound/{shipment.id}/send-kit", json=TRACKING)
     run_outbox(session)
@@ -101,7 +101,7 @@ def test_send_kit_emails_tracking_number(session, staff_client, variant, inbox):
 
 
 def test_concurrent_requests_send_kit_once(session, staff_client, variant):
-    path = f"/staff/inbound/{create_requested_kit(session, variant).id}/send-kit"
+    path = f"/staff/inbound/{create_inbound_shipment(session, variant).id}/send-kit"
 
     responses = run_concurrently(session, [partial(staff_client.post, path, json=TRACKING)] * 2)
 
@@ -117,15 +117,15 @@ def test_correct_kit_tracking_replaces_number(session, staff_client, variant):
 
 
 def test_list_returns_open_status_oldest_first(session, staff_client, variant):
-    create_requested_kit(session, variant, quantity=1)
+    create_inbound_shipment(session, variant, quantity=1)
     create_sent_kit(session, variant, quantity=2)
-    create_requested_kit(session, variant, quantity=3)
+    create_inbound_shipment(session, variant, quantity=3)
 
     assert list_quantities(staff_client, status="kit_requested") == [1, 3]
 
 
 def test_list_counts_every_status_despite_filter(session, staff_client, variant):
-    create_requested_kit(session, variant)
+    create_inbound_shipment(session, variant)
     create_sent_kit(session, variant)
     create_sent_kit(session, variant)
 
@@ -137,15 +137,15 @@ def test_list_counts_every_status_despite_filter(session, staff_client, variant)
 @pytest.mark.parametrize("search", ["7", "#7", "Kit #7", "KIT-7", "cafe"])
 def test_list_finds_shipment_by_number_or_shop(session, staff_client, variant, search):
     other_variant = create_premium_variant(session, create_shop(session, display_name="Café Noir"))
-    create_requested_kit(session, other_variant, quantity=1).number = 7
-    create_requested_kit(session, variant, quantity=2)
+    create_inbound_shipment(session, other_variant, quantity=1).number = 7
+    create_inbound_shipment(session, variant, quantity=2)
 
     assert list_quantities(staff_client, search=search) == [1]
 
 
 def test_list_runs_four_queries(session, staff_client):
     for _ in range(3):
-        create_requested_kit(session, create_premium_variant(session, create_shop(session)))
+        create_inbound_shipment(session, create_premium_variant(session, create_shop(session)))
 
     with record_queries() as statements:
         staff_client.get("/staff/inbound")

@@ -8,8 +8,8 @@ from fanfold.fulfillment.models import StockCorrection
 from tests.factories.catalog import create_variant
 from tests.factories.fulfillment import (
     build_count_request,
+    create_inbound_shipment,
     create_premium_variant,
-    create_requested_kit,
     create_sent_kit,
 )
 from tests.factories.shops import create_shop
@@ -51,7 +51,7 @@ def test_creator_list_has_archived_product_only_with_stock(session, shop, creato
 
 
 def test_incoming_quantity_sums_open_shipments(session, creator_client, staff_client, variant):
-    create_requested_kit(session, variant, quantity=3)
+    create_inbound_shipment(session, variant, quantity=3)
     create_sent_kit(session, variant, quantity=4)
     path = f"/staff/inbound/{create_sent_kit(session, variant, quantity=20).id}/receive"
     staff_client.post(path, json=build_count_request({variant: 20}))

@@ -111,12 +111,11 @@ def _build_customs_declaration(order: Order, address: Address) -> CustomsDeclara
 
 
 def _build_customs_line(item: OrderItem, currency: Currency) -> CustomsLine:
-    value_minor = item.unit_price_minor * item.quantity - item.discount_minor
     return CustomsLine(
         description=_describe_goods(item),
         quantity=item.quantity,
         net_weight=_format_weight(item.weight_grams * item.quantity),
-        value=_format_customs_value(value_minor, currency),
+        value=_format_customs_value(item.subtotal_minor, currency),
         tariff_code=item.tariff_code or "",
         origin_country=COUNTRY_NAMES[item.origin_country] if item.origin_country else "",
     )

@@ -37,7 +37,7 @@ class Charges:
 
 def calculate_sale_charges(order: Order) -> Charges:
     return Charges(
-        items=[ItemCharge(item, item.quantity, _calculate_item_net(item)) for item in order.items],
+        items=[ItemCharge(item, item.quantity, item.subtotal_minor) for item in order.items],
         shipping_minor=order.shipping_minor,
         vat_minor=order.vat_minor,
         duties_minor=order.duties_minor,
@@ -74,9 +74,5 @@ def _calculate_item_reversal(item: OrderItem, refunds: Sequence[OrderRefund]) ->
     return ItemCharge(
         item,
         quantity=sum(line.quantity for line in lines) - item.quantity,
-        net_minor=sum(line.subtotal_minor for line in lines) - _calculate_item_net(item),
+        net_minor=sum(line.subtotal_minor for line in lines) - item.subtotal_minor,
     )
-
-
-def _calculate_item_net(item: OrderItem) -> int:
-    return item.unit_price_minor * item.quantity - item.discount_minor
