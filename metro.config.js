@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The server's virtual environment has thousands of directories that Metro need not watch.
+  resolver: { blockList: [/\/\.venv\//] },
+});

@@ -3,7 +3,9 @@
  * With --check, writes nothing and fails if a file is stale.
  */
 import { execFileSync } from 'node:child_process';
+import { hash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
+
 import openapiTypescript, { astToString } from 'openapi-typescript';
 
 const GENERATED_DIRECTORY = 'src/data/api/generated';
@@ -70,6 +72,10 @@ async function renderFiles(): Promise<Record<string, string>> {
   );
   return {
     'server/openapi.json': documentText,
+    [`${GENERATED_DIRECTORY}/schemaHash.ts`]: renderConstant(
+      'schemaHash',
+      hash('sha256', JSON.stringify(document.components.schemas)),
+    ),
     [`${GENERATED_DIRECTORY}/types.ts`]: HEADER + astToString(types),
     [`${GENERATED_DIRECTORY}/constraints.ts`]: renderConstant(
       'constraints',

@@ -48,9 +48,10 @@ export interface DownloadRequest {
   mimeType: string;
 }
 
+/** `body` is the parsed response if that is JSON. */
 export type DownloadResult =
   | { status: 'downloaded'; file: LocalFile }
-  | { status: 'rejected'; httpStatus: number; body: string };
+  | { status: 'rejected'; httpStatus: number; body: unknown };
 
 export interface FileSystem {
   /** Writes a 2xx response to the cache directory. Rejects on a network failure. */

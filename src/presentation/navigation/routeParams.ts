@@ -1,4 +1,9 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Dashboard: undefined;
@@ -16,8 +21,8 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Welcome: undefined;
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Home: NavigatorScreenParams<TabParamList> | undefined;
+  SignIn: undefined;
 
   ShopSetup: undefined;
   ProductEditor: { productId: string } | undefined;
@@ -69,3 +74,20 @@ export type RootStackParamList = {
   BlockedUsers: undefined;
   DeleteAccount: undefined;
 };
+
+export type StackScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    StackScreenProps<'Home'>
+  >;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   React Navigation reads the types of useNavigation from this declaration. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -14,4 +14,5 @@ export const sizes = {
   input: 52,
   button: 54,
   icon: 22,
+  smallIcon: 18,
 };

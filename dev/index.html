@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="en">
+  <meta charset="utf-8" />
+  <meta
+    name="viewport"
+    content="width=device-width, initial-scale=1, viewport-fit=cover"
+  />
+  <title>Fanfold preview</title>
+  <link rel="icon" href="data:," />
+  <style>
+    @font-face {
+      font-family: NotoSans-Regular;
+      src: url(/assets/assets/fonts/NotoSans-Regular.ttf);
+    }
+    @font-face {
+      font-family: NotoSans-SemiBold;
+      src: url(/assets/assets/fonts/NotoSans-SemiBold.ttf);
+    }
+    @font-face {
+      font-family: NotoSans-Bold;
+      src: url(/assets/assets/fonts/NotoSans-Bold.ttf);
+    }
+    html,
+    body,
+    #root {
+      height: 100%;
+      margin: 0;
+      overflow: hidden;
+    }
+    body {
+      background: #dddfec;
+    }
+    #root {
+      display: flex;
+      max-width: 430px;
+      margin: 0 auto;
+    }
+    input,
+    textarea {
+      outline: none;
+    }
+    * {
+      scrollbar-width: none;
+    }
+  </style>
+  <div id="root"></div>
+  <script src="/dev/index.bundle?platform=web&dev=true"></script>
+</html>

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+
+import { RootNavigator } from './presentation/navigation/RootNavigator';
+import { AppProviders } from './presentation/runtime/AppProviders';
+import { AppRuntime } from './presentation/runtime/AppRuntime';
+import type { AppConfig } from './services/AppConfig';
+import type { DeviceServices } from './services/DeviceServices';
+
+interface AppProps {
+  services: DeviceServices;
+  config: AppConfig;
+}
+
+export function App({ services, config }: AppProps) {
+  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
+
+  useEffect(() => {
+    void AppRuntime.load(services, config).then(setRuntime);
+  }, [services, config]);
+
+  return (
+    runtime && (
+      <AppProviders runtime={runtime}>
+        <RootNavigator />
+      </AppProviders>
+    )
+  );
+}

@@ -1,0 +1,42 @@
+import type { CodeRequest } from '../../domain/forms/signInForm';
+import type { ApiClient } from './ApiClient';
+import type {
+  Account,
+  AddRoleRequest,
+  SignInResponse,
+  VerifyCodeRequest,
+} from './generated/types';
+
+export function requestCode(
+  api: ApiClient,
+  { email, role }: CodeRequest,
+): Promise<void> {
+  return role
+    ? api.request('post', '/auth/signup', { body: { email, role } })
+    : api.request('post', '/auth/login', { body: { email } });
+}
+
+export function verifyCode(
+  api: ApiClient,
+  body: VerifyCodeRequest,
+): Promise<SignInResponse> {
+  return api.request('post', '/auth/verify', { body });
+}
+
+export function revokeRefreshToken(
+  api: ApiClient,
+  refreshToken: string,
+): Promise<void> {
+  return api.request('post', '/auth/logout', { body: { refreshToken } });
+}
+
+export function fetchAccount(api: ApiClient): Promise<Account> {
+  return api.request('get', '/me');
+}
+
+export function addRole(
+  api: ApiClient,
+  body: AddRoleRequest,
+): Promise<Account> {
+  return api.request('post', '/me/roles', { body });
+}

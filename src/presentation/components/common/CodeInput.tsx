@@ -1,0 +1,79 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { EMAIL_CODE_LENGTH } from '../../../domain/forms/fieldSchemas';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { Row } from './Layout';
+import { useInputBoxStyle } from './TextBox';
+import { Typography } from './Typography';
+
+interface CodeInputProps {
+  value: string;
+  hasError: boolean;
+  onChange(code: string): void;
+}
+
+/** One box per digit of an email code. A single input covers them, so paste and autofill work. */
+export function CodeInput({ value, hasError, onChange }: CodeInputProps) {
+  return (
+    <View>
+      <Row aria-hidden gap="sm">
+        {Array.from({ length: EMAIL_CODE_LENGTH }, (_, index) => (
+          <DigitBox
+            key={index}
+            digit={value[index]}
+            hasError={hasError}
+            isFocused={index === value.length}
+          />
+        ))}
+      </Row>
+      <TextInput
+        aria-label="6-digit code"
+        value={value}
+        onChangeText={text =>
+          onChange(
+            text
+              .normalize('NFKC')
+              .replace(/\D/g, '')
+              .slice(0, EMAIL_CODE_LENGTH),
+          )
+        }
+        autoFocus
+        caretHidden
+        autoComplete="one-time-code"
+        keyboardType="number-pad"
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+function DigitBox({
+  digit,
+  ...state
+}: {
+  digit: string | undefined;
+  hasError: boolean;
+  isFocused: boolean;
+}) {
+  return (
+    <View style={[useInputBoxStyle(state), styles.digitBox]}>
+      <Typography
+        variant="headline"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {digit}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  digitBox: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: 58,
+    paddingHorizontal: 0,
+  },
+  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  input: { color: 'transparent', opacity: 0.02 },
+});

@@ -1,0 +1,152 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useContext, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import {
+  fontFamilies,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { IsInSheetContext } from './Sheet';
+
+/** Returns the style of the filled box that inputs and selects share. */
+export function useInputBoxStyle({
+  hasError = false,
+  isFocused = false,
+} = {}): StyleProp<ViewStyle> {
+  const { colors } = useTheme();
+  return [
+    styles.box,
+    {
+      backgroundColor: colors.surface,
+      borderColor: isFocused ? colors.primaryText : colors.surface,
+    },
+    hasError && { borderColor: colors.error },
+  ];
+}
+
+export interface TextBoxProps extends Omit<
+  TextInputProps,
+  'style' | 'onFocus' | 'onBlur'
+> {
+  label: string;
+  hasError?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  inputRef?(
+    input: Pick<TextInput, 'focus' | 'measureInWindow'> | null | undefined,
+  ): void;
+  onFocus?(): void;
+  onBlur?(): void;
+}
+
+/** A filled text input. Only screen readers get its `label`; TextField shows one. */
+export function TextBox({
+  label,
+  hasError,
+  leading,
+  trailing,
+  inputRef,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextBoxProps) {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle({ hasError, isFocused });
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+
+  return (
+    <View style={[boxStyle, trailing ? styles.boxWithTrailing : null]}>
+      {leading}
+      <Input
+        {...inputProps}
+        ref={inputRef}
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primaryText}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multilineInput,
+          { color: colors.text },
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+interface SearchInputProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchInput({ label, value, onChangeText }: SearchInputProps) {
+  return (
+    <TextBox
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={
+        <Icon icon={Search} color="textSecondary" size={sizes.smallIcon} />
+      }
+      trailing={
+        value !== '' && (
+          <IconButton icon={X} label="Clear" onPress={() => onChangeText('')} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    alignItems: 'center',
+    borderRadius: radii.input,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: sizes.input,
+    paddingHorizontal: spacing.lg,
+  },
+  boxWithTrailing: { paddingRight: spacing.xs },
+  // A lineHeight would misalign a single line on iOS.
+  input: {
+    alignSelf: 'stretch',
+    flex: 1,
+    fontFamily: fontFamilies.regular,
+    fontSize: typography.body.fontSize,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  multilineInput: { minHeight: 104, textAlignVertical: 'top' },
+});

@@ -1,0 +1,37 @@
+import { type FieldValues, useController } from 'react-hook-form';
+import { Switch } from 'react-native';
+
+import { useTheme } from '../../theme';
+import { ListRow } from '../common';
+import { type ControlledFieldProps, Field } from './Field';
+
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: ControlledFieldProps<Values, Output, boolean>) {
+  const { colors } = useTheme();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+
+  return (
+    <Field focusRef={ref} errorMessage={error?.message}>
+      <ListRow
+        title={label}
+        subtitle={hint}
+        trailing={
+          <Switch
+            aria-label={label}
+            value={value}
+            onValueChange={onChange}
+            thumbColor={colors.onGradient}
+            trackColor={{ false: colors.textSecondary, true: colors.primary }}
+          />
+        }
+      />
+    </Field>
+  );
+}

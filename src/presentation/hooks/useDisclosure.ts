@@ -1,0 +1,20 @@
+import { useMemo, useState } from 'react';
+
+interface Disclosure {
+  isOpen: boolean;
+  open(): void;
+  close(): void;
+}
+
+/** Holds whether a sheet or a collapsed section is open. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return useMemo(
+    () => ({
+      isOpen,
+      open: () => setIsOpen(true),
+      close: () => setIsOpen(false),
+    }),
+    [isOpen],
+  );
+}

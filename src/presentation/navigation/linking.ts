@@ -1,0 +1,23 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './routeParams';
+
+export function createLinkingOptions(
+  apiUrl: string,
+): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ['fanfold://', apiUrl],
+    config: {
+      initialRouteName: 'Home',
+      screens: {
+        Shop: 's/:slug',
+        Product: 's/:slug/p/:productId',
+        BuyerOrder: 'open/orders/:orderId',
+        CreatorOrder: 'open/sales/:orderId',
+        Thread: 'open/threads/:threadId?',
+        Payouts: 'open/payouts',
+        InboundShipment: 'open/inbound/:inboundShipmentId',
+      },
+    },
+  };
+}

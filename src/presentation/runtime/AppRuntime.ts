@@ -1,0 +1,95 @@
+import type { Store } from '@reduxjs/toolkit';
+import { focusManager } from '@tanstack/react-query';
+import {
+  type PersistQueryClientOptions,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+
+import { ApiClient } from '../../data/api/ApiClient';
+import { createPersistOptions } from '../../data/cache/persistence';
+import { createQueryClient } from '../../data/cache/queryClient';
+import { ConnectionMonitor } from '../../data/network/ConnectionMonitor';
+import type { AppConfig } from '../../services/AppConfig';
+import type { DeviceServices } from '../../services/DeviceServices';
+import { endSession, selectIsSignedIn } from '../redux/sessionSlice';
+import { loadStore, type StoreState } from '../redux/store';
+
+/** The objects that live as long as the app, wired together. */
+export class AppRuntime {
+  readonly queryClient = createQueryClient();
+  readonly api: ApiClient;
+  private readonly connectionMonitor: ConnectionMonitor;
+  private readonly persistOptions: PersistQueryClientOptions;
+
+  static async load(
+    services: DeviceServices,
+    config: AppConfig,
+  ): Promise<AppRuntime> {
+    const runtime = new AppRuntime(
+      services,
+      config,
+      await loadStore(services.keyValueStorage),
+    );
+    await runtime.restoreSession();
+    return runtime;
+  }
+
+  private constructor(
+    readonly services: DeviceServices,
+    readonly config: AppConfig,
+    readonly store: Store<StoreState>,
+  ) {
+    this.persistOptions = createPersistOptions(
+      this.queryClient,
+      services.keyValueStorage,
+    );
+    this.connectionMonitor = new ConnectionMonitor(services.connectivity, () =>
+      this.api.request('get', '/health'),
+    );
+    this.api = new ApiClient({
+      apiUrl: config.apiUrl,
+      tokenStore: services.tokenStore,
+      fileSystem: services.fileSystem,
+      onSessionExpired: () => void this.clearSession(),
+      onServerUnreachable: () =>
+        this.connectionMonitor.reportServerUnreachable(),
+    });
+  }
+
+  /** Returns the function that stops the subscriptions. */
+  startSubscriptions(): () => void {
+    this.connectionMonitor.startMonitoring();
+    const stopPersisting = persistQueryClientSubscribe(this.persistOptions);
+    const appStateSubscription = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state !== 'background'),
+    );
+    return () => {
+      appStateSubscription.remove();
+      stopPersisting();
+      this.connectionMonitor.stopMonitoring();
+    };
+  }
+
+  /** Removes the account's tokens and cached data from the device, and shows Welcome. */
+  async clearSession(): Promise<void> {
+    await this.api.tokenManager.clearTokens();
+    this.store.dispatch(endSession());
+    this.queryClient.clear();
+    await this.persistOptions.persister.removeClient();
+  }
+
+  private async restoreSession(): Promise<void> {
+    if (!selectIsSignedIn(this.store.getState())) {
+      // The iOS keychain outlives an uninstall, and a sign-out may have been interrupted.
+      await this.api.tokenManager.clearTokens();
+      await this.persistOptions.persister.removeClient();
+      return;
+    }
+    await this.api.tokenManager.loadTokens();
+    await (this.api.tokenManager.tokens
+      ? persistQueryClientRestore(this.persistOptions)
+      : this.clearSession());
+  }
+}

@@ -1,0 +1,70 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useMemo,
+} from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+
+import {
+  ensureTextContrast,
+  mixColors,
+  selectTextColor,
+} from '../../domain/color';
+import { type Colors, darkColors, lightColors } from './colors';
+
+export interface Theme {
+  colors: Colors;
+  isDark: boolean;
+}
+
+const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
+const DARK_THEME: Theme = { colors: darkColors, isDark: true };
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+export function SystemThemeProvider({ children }: PropsWithChildren) {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+/** Replaces the primary colors with a shop's accent, once it is known. */
+export function AccentThemeProvider({
+  accentColor,
+  children,
+}: PropsWithChildren<{ accentColor: string | undefined }>) {
+  const baseTheme = useTheme();
+  const theme = useMemo(
+    () => (accentColor ? applyAccent(baseTheme, accentColor) : baseTheme),
+    [baseTheme, accentColor],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+function applyAccent({ colors, isDark }: Theme, accentColor: string): Theme {
+  const primaryContainer = mixColors(
+    colors.background,
+    accentColor,
+    isDark ? 0.26 : 0.12,
+  );
+  const legibleOnSurface = ensureTextContrast(accentColor, colors.surface);
+  return {
+    isDark,
+    colors: {
+      ...colors,
+      primary: accentColor,
+      onPrimary: selectTextColor(accentColor),
+      primaryContainer,
+      primaryText: ensureTextContrast(legibleOnSurface, primaryContainer),
+    },
+  };
+}

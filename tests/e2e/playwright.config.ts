@@ -1,0 +1,1 @@
+export { baseConfig as default } from '../support/browser/config';

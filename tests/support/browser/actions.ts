@@ -1,0 +1,31 @@
+/** Steps that journeys and screenshots share. Covered screens stay in the DOM, so each filters on visibility. */
+import { expect, type Page } from '@playwright/test';
+
+type Name = string | RegExp;
+
+export function pressButton(page: Page, name: Name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function pressTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function chooseOption(page: Page, name: Name) {
+  return page.getByRole('radio', { name }).click();
+}
+
+export function fillField(page: Page, name: Name, text: string) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export function expectText(page: Page, text: Name) {
+  const uncoveredElements = page.locator(':not([aria-hidden="true"] *)');
+  return expect(
+    page
+      .getByText(text)
+      .and(uncoveredElements)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
+}

@@ -1,0 +1,6 @@
+import { startTestServer, stopTestServer } from '../testServer';
+
+export default async function setUpServer() {
+  await startTestServer();
+  return stopTestServer;
+}

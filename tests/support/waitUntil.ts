@@ -1,0 +1,19 @@
+import { setTimeout } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 100;
+
+/** Calls `getValue` until it returns a truthy value, and returns that. */
+export async function waitUntil<Value>(
+  getValue: () => Value | Promise<Value>,
+  timeoutMs = 30_000,
+) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) {
+      return value;
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  throw new Error(`no value within ${timeoutMs} ms from ${getValue}`);
+}
