@@ -1,10 +1,7 @@
 """Emails the creator about each decision. No email names the reporter."""
 
-from uuid import UUID
-
 from sqlalchemy.orm import Session
 
-from fanfold.auth.notifications import send_user_email
 from fanfold.core.app_links import build_app_link
 from fanfold.core.outbox import subscribe_to
 from fanfold.integrations.mail.email import Email, EmailButton
@@ -15,7 +12,7 @@ from fanfold.moderation.events import (
     ShopSuspended,
 )
 from fanfold.settings import get_settings
-from fanfold.shops.models import Shop
+from fanfold.shops.notifications import send_creator_email
 
 
 @subscribe_to(ProductTakenDown)
@@ -25,7 +22,7 @@ def send_takedown_email(session: Session, event: ProductTakenDown) -> None:
         "Fans can no longer see or buy this product. Existing orders aren't affected.",
         event.reason,
     )
-    _send_owner_email(session, event.shop_id, email)
+    send_creator_email(session, event.shop_id, email)
 
 
 @subscribe_to(ShopSuspended)
@@ -36,7 +33,7 @@ def send_suspension_email(session: Session, event: ShopSuspended) -> None:
         "Please ship or cancel your open orders.",
         event.reason,
     )
-    _send_owner_email(session, event.shop_id, email)
+    send_creator_email(session, event.shop_id, email)
 
 
 @subscribe_to(ProductRestored)
@@ -45,7 +42,7 @@ def send_product_restored_email(session: Session, event: ProductRestored) -> Non
         f"You can sell {event.title} again",
         "We've reversed our decision. Publish it from your archived products when you're ready.",
     )
-    _send_owner_email(session, event.shop_id, email)
+    send_creator_email(session, event.shop_id, email)
 
 
 @subscribe_to(ShopReinstated)
@@ -53,7 +50,7 @@ def send_shop_reinstated_email(session: Session, event: ShopReinstated) -> None:
     email = _build_reinstatement_email(
         "Your shop is open again", "We've lifted the suspension, and your links work again."
     )
-    _send_owner_email(session, event.shop_id, email)
+    send_creator_email(session, event.shop_id, email)
 
 
 def _build_restriction_email(subject: str, effect: str, reason: str) -> Email:
@@ -68,7 +65,3 @@ def _build_restriction_email(subject: str, effect: str, reason: str) -> Email:
 def _build_reinstatement_email(subject: str, effect: str) -> Email:
     button = EmailButton("See your products", build_app_link("products"))
     return Email(subject=subject, heading=subject, paragraphs=[effect], button=button)
-
-
-def _send_owner_email(session: Session, shop_id: UUID, email: Email) -> None:
-    send_user_email(session, session.get_one(Shop, shop_id).owner_id, email)
