@@ -35,7 +35,7 @@ def create_controls_blueprint(
         captures.reverse_capture(get_capture_id(order_id))
         return {}
 
-    @blueprint.post("/faults/<operation>/<any(hang, server_error, lost_response):fault>")
+    @blueprint.post("/faults/<operation>/<any(hang, server_error, refusal, lost_response):fault>")
     def inject_fault(operation: str, fault: str) -> JsonObject:
         faults.inject_fault(operation, Fault(fault))
         return {}

@@ -1,4 +1,4 @@
-"""Makes the next request of an operation fail in one of the ways that a network does."""
+"""Makes the next request of an operation fail."""
 
 import threading
 from enum import StrEnum, auto
@@ -17,6 +17,8 @@ class Fault(StrEnum):
     HANG = auto()
     # The request has no effect, and the answer is 500.
     SERVER_ERROR = auto()
+    # The request has no effect, and the answer is 422.
+    REFUSAL = auto()
     # The request takes effect, and the answer is a gateway's empty 504.
     LOST_RESPONSE = auto()
 
@@ -57,6 +59,8 @@ class FakeFaults:
             self.hang_request()
         elif g.fault is Fault.SERVER_ERROR:
             raise FakePayPalError("INTERNAL_SERVICE_ERROR", HTTPStatus.INTERNAL_SERVER_ERROR)
+        elif g.fault is Fault.REFUSAL:
+            raise FakePayPalError("TRANSACTION_REFUSED")
 
     def _apply_response_fault(self, response: Response) -> Response:
         is_lost = g.get("fault") is Fault.LOST_RESPONSE

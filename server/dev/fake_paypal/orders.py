@@ -35,7 +35,8 @@ class Outcome(StrEnum):
 class FakeOrder:
     body: JsonObject
     experience_context: JsonObject
-    outcome: Outcome = Outcome.APPROVED
+    # None until the buyer approves.
+    outcome: Outcome | None = None
     # PayPal's issue for a PayPal account, and the processor's response code for a card.
     decline_reason: str | None = None
     capture_request_id: str | None = None
@@ -81,8 +82,10 @@ class FakeOrders:
             order.decline_reason = decline_reason
             if card is not None:
                 order.body["payment_source"] = {"card": card}
-            order.body["status"] = "APPROVED"
-            self._webhooks.send_event("CHECKOUT.ORDER.APPROVED", "checkout-order", order.body)
+            # As at PayPal, 3-D Secure leaves the status CREATED.
+            if card is None or "authentication_result" not in card:
+                order.body["status"] = "APPROVED"
+                self._webhooks.send_event("CHECKOUT.ORDER.APPROVED", "checkout-order", order.body)
 
     def create_order(self) -> tuple[JsonObject, HTTPStatus]:
         new_order = _build_order(request.get_json())
@@ -149,7 +152,7 @@ def _check_amounts(purchase_unit: JsonObject) -> None:
 def _check_order_is_capturable(order: FakeOrder) -> None:
     if order.body["status"] == "COMPLETED":
         raise FakePayPalError("ORDER_ALREADY_CAPTURED")
-    if order.body["status"] != "APPROVED":
+    if order.outcome is None:
         raise FakePayPalError("ORDER_NOT_APPROVED")
     # A declined card is not refused: it gives status 201 and a declined capture.
     if order.outcome is Outcome.DECLINED and not order.is_card:

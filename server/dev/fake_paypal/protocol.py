@@ -12,12 +12,27 @@ JsonObject = dict[str, Any]
 T = TypeVar("T")
 
 CURRENCIES_WITHOUT_DECIMALS = ("HUF", "JPY", "TWD")
+# PayPal's schemas allow exactly one name and one message for each status.
 NAME_AND_MESSAGE_BY_STATUS = {
-    HTTPStatus.BAD_REQUEST: ("INVALID_REQUEST", "The request is malformed."),
-    HTTPStatus.UNAUTHORIZED: ("AUTHENTICATION_FAILURE", "The access token is invalid."),
-    HTTPStatus.NOT_FOUND: ("RESOURCE_NOT_FOUND", "The resource does not exist."),
-    HTTPStatus.UNPROCESSABLE_ENTITY: ("UNPROCESSABLE_ENTITY", "The request was refused."),
-    HTTPStatus.INTERNAL_SERVER_ERROR: ("INTERNAL_SERVER_ERROR", "The server failed."),
+    HTTPStatus.BAD_REQUEST: (
+        "INVALID_REQUEST",
+        "Request is not well-formed, syntactically incorrect, or violates schema.",
+    ),
+    HTTPStatus.UNAUTHORIZED: (
+        "AUTHENTICATION_FAILURE",
+        "Authentication failed due to missing authorization header, "
+        "or invalid authentication credentials.",
+    ),
+    HTTPStatus.NOT_FOUND: ("RESOURCE_NOT_FOUND", "The specified resource does not exist."),
+    HTTPStatus.UNPROCESSABLE_ENTITY: (
+        "UNPROCESSABLE_ENTITY",
+        "The requested action could not be performed, semantically incorrect, "
+        "or failed business validation.",
+    ),
+    HTTPStatus.INTERNAL_SERVER_ERROR: (
+        "INTERNAL_SERVER_ERROR",
+        "An internal server error occurred.",
+    ),
 }
 
 

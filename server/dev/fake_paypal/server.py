@@ -34,7 +34,7 @@ class FakePayPalServer:
 
     def __init__(self, webhook_url: str | None = None) -> None:
         self.calls: deque[ApiCall] = deque(maxlen=MAX_RECORDED_CALL_COUNT)
-        self._access_token = generate_id()
+        self._access_tokens: list[str] = []
         self.faults = FakeFaults()
         self.webhooks = FakeWebhooks(webhook_url)
         self.captures = FakeCaptures(self.webhooks)
@@ -63,14 +63,16 @@ class FakePayPalServer:
     def get_calls(self, operation: str) -> list[ApiCall]:
         return [call for call in list(self.calls) if call.operation == operation]
 
-    def revoke_access_token(self) -> None:
-        self._access_token = generate_id()
+    def revoke_latest_token(self) -> None:
+        self._access_tokens.pop()
 
     def create_token(self) -> JsonObject:
         if request.authorization is None or request.authorization.type != "basic":
             raise FakePayPalError("INVALID_CLIENT", HTTPStatus.UNAUTHORIZED)
+        access_token = generate_id()
+        self._access_tokens.append(access_token)
         return {
-            "access_token": self._access_token,
+            "access_token": access_token,
             "token_type": "Bearer",
             "expires_in": TOKEN_LIFETIME_SECONDS,
         }
@@ -78,7 +80,7 @@ class FakePayPalServer:
     def _check_access_token(self) -> None:
         if not request.path.startswith(API_PATH_PREFIXES) or request.endpoint == "create_token":
             return
-        if request.headers.get("Authorization") != f"Bearer {self._access_token}":
+        if request.authorization is None or request.authorization.token not in self._access_tokens:
             raise FakePayPalError("INVALID_TOKEN", HTTPStatus.UNAUTHORIZED)
 
     def _record_call(self, response: Response) -> Response:

@@ -1,6 +1,9 @@
+from datetime import UTC, datetime
+
 import pytest
 
 from tests.factories.catalog import create_variant
+from tests.factories.discounts import create_discount_code
 from tests.support.checkout import build_line, start_payment
 
 
@@ -25,3 +28,15 @@ def approved_payment(payment, fake_paypal):
 @pytest.fixture
 def card_payment(fan_client, variant):
     return start_payment(fan_client, build_line(variant), paymentMethod="card")
+
+
+@pytest.fixture
+def sepa_payment(fan_client, variant, time_machine):
+    """A direct debit signed on the Thursday before Easter 2027."""
+    time_machine.move_to(datetime(2027, 3, 25, 12, tzinfo=UTC))
+    return start_payment(fan_client, build_line(variant), paymentMethod="sepa")
+
+
+@pytest.fixture
+def single_use_code(session, shop):
+    return create_discount_code(session, shop, code="DROP10", percent=10, max_use_count=1)

@@ -1,5 +1,6 @@
 """Drives a checkout through the API, as the app does."""
 
+import json
 from uuid import uuid4
 
 from tests.factories.addresses import build_address
@@ -19,8 +20,9 @@ def build_line(variant, quantity=1, **fields):
 def fetch_quote(client, *lines, **fields):
     body = {"lines": lines, "currency": "EUR", "country": "DE", **fields}
     response = client.post("/quotes", json=body)
-    assert response.status_code == 200, response.json
-    return response.json
+    assert response.status_code == 200, response.text
+    # `text` is what the responses of Flask's test client and of httpx have in common.
+    return json.loads(response.text)
 
 
 def build_order_body(client, *lines, address=None, **fields):

@@ -80,8 +80,8 @@ def _find_refusal_reason(payment: Payment, paypal_order: PayPalOrder) -> str | N
     if paypal_order.amount != expected_amount:
         logger.error("paypal_amount_mismatch", payment_id=str(payment.id))
         return failure_reasons.DECLINED
-    authentication = paypal_order.payment_source.card.authentication_result
-    if paypal_order.is_approved and authentication.has_failed:
+    authentication = paypal_order.authentication_result
+    if paypal_order.is_approved and authentication and authentication.has_failed:
         return failure_reasons.NOT_AUTHENTICATED
     return None
 

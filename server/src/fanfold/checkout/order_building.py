@@ -6,7 +6,7 @@ from fanfold.checkout.schemas import CreateOrderRequest
 from fanfold.orders.models import Order, OrderItem
 from fanfold.payments.models import Payment
 from fanfold.pricing.quotes import ItemQuote, ParcelQuote
-from fanfold.shops.models import TrafficSource
+from fanfold.shops.urls import parse_traffic_source
 
 
 def build_order(
@@ -20,7 +20,7 @@ def build_order(
         shop_id=payment.shop_id,
         buyer_id=payment.buyer_id,
         discount_code_id=discount_code_id,
-        traffic_source=_parse_traffic_source(request.ref),
+        traffic_source=parse_traffic_source(request.ref),
         tier=parcel.tier,
         currency=parcel.currency,
         subtotal_minor=parcel.subtotal_minor,
@@ -42,10 +42,6 @@ def build_order(
         crosses_customs_border=parcel.crosses_customs_border,
         items=[_build_item(position, item) for position, item in enumerate(parcel.items)],
     )
-
-
-def _parse_traffic_source(ref: str | None) -> TrafficSource:
-    return TrafficSource.__members__.get((ref or "").upper(), TrafficSource.DIRECT)
 
 
 def _build_item(position: int, item: ItemQuote) -> OrderItem:

@@ -34,8 +34,7 @@ class AuthenticationResult(BaseModel):
 
 
 class Card(BaseModel):
-    last_digits: str | None = None
-    authentication_result: AuthenticationResult = AuthenticationResult()
+    authentication_result: AuthenticationResult | None = None
 
 
 class PaymentSource(BaseModel):
@@ -67,10 +66,14 @@ class PayPalOrder(BaseModel):
         return next(iter(self.purchase_units[0].payments.captures), None)
 
     @property
+    def authentication_result(self) -> AuthenticationResult | None:
+        return self.payment_source.card.authentication_result
+
+    @property
     def is_approved(self) -> bool:
-        # An order can keep the status CREATED after the card fields have attached a card.
-        has_card = self.payment_source.card.last_digits is not None
-        return self.status == "APPROVED" or (self.status == "CREATED" and has_card)
+        # A card order keeps the status CREATED after 3-D Secure.
+        has_finished_3d_secure = self.authentication_result is not None
+        return self.status == "APPROVED" or (self.status == "CREATED" and has_finished_3d_secure)
 
     @property
     def approval_url(self) -> str:
