@@ -94,9 +94,13 @@ def test_pending_capture_keeps_its_stock(
     assert variant.stock == 9
 
 
-def test_order_that_paypal_discarded_fails(fan_client, fake_paypal, payment, run_tasks_after):
+def test_order_that_paypal_discarded_fails(
+    fan_client, fake_paypal, approved_payment, run_tasks_after
+):
+    fake_paypal.faults.inject_fault("capture_order", Fault.SERVER_ERROR)
+    confirm_payment(fan_client, approved_payment)
     fake_paypal.reset_state()
 
-    run_tasks_after(minutes=2)
+    run_tasks_after(hours=7)
 
-    assert fetch_payment(fan_client, payment)["status"] == "failed"
+    assert fetch_payment(fan_client, approved_payment)["status"] == "failed"

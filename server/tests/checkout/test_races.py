@@ -3,18 +3,18 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from dev.fake_paypal.faults import Fault
 from dev.fake_paypal.orders import Outcome
 from fanfold.checkout.settlement import fail_payment, record_collection
-from fanfold.checkout.tasks import expire_pending_payments
+from fanfold.checkout.tasks import expire_pending_payments, reconcile_unsettled_payments
 from fanfold.core.clock import get_current_time
 from fanfold.core.database import create_session
 from fanfold.core.outbox import process_outbox
 from fanfold.ledger.models import LedgerEntry
 from fanfold.orders.models import Order
-from fanfold.payments.models import Payment, Refund
+from fanfold.payments.models import Payment, PaymentStatus, Refund
 from tests.factories.catalog import create_variant
 from tests.factories.discounts import create_discount_code
 from tests.factories.users import create_user
@@ -29,7 +29,7 @@ from tests.support.checkout import (
     post_webhook,
     start_payment,
 )
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 
 
 def create_clients(session, count):
@@ -178,6 +178,27 @@ def test_payment_abandoned_during_confirm_is_not_captured(
 
     assert confirmation.result()["status"] == "failed"
     assert fake_paypal.get_calls("capture_order") == []
+
+
+def test_new_checkout_keeps_a_payment_whose_capture_is_starting(
+    session, fan_client, variant, payment
+):
+    body = build_order_body(fan_client, build_line(variant))
+    session.execute(update(Payment).values(status=PaymentStatus.CAPTURING))
+
+    run_during_transaction(session, partial(post_order, fan_client, body))
+
+    assert sorted(session.scalars(select(Payment.status))) == ["capturing", "pending"]
+
+
+def test_concurrent_reconciliation_tasks_ask_paypal_once(
+    session, fake_paypal, payment, time_machine
+):
+    time_machine.move_to(get_current_time() + timedelta(minutes=2))
+
+    run_concurrently(session, [partial(run_in_transaction, reconcile_unsettled_payments)] * 3)
+
+    assert len(fake_paypal.get_calls("show_order")) == 1
 
 
 def test_concurrent_abandons_release_the_stock_once(session, fan_client, variant, payment):

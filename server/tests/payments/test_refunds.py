@@ -6,14 +6,14 @@ from sqlalchemy import select
 from dev.fake_paypal.faults import Fault
 from fanfold.core.database import create_session
 from fanfold.core.outbox import process_outbox
-from fanfold.payments.models import Payment
+from fanfold.payments.models import Payment, RefundStatus
 from fanfold.payments.refund_tasks import reconcile_pending_refunds
 from fanfold.payments.refunds import request_refund
 from tests.factories.catalog import create_variant
 from tests.support.background import run_outbox, run_task
 from tests.support.checkout import build_line, complete_payment, deliver_webhook, start_payment
 from tests.support.commands import run_command
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 
 
 @pytest.fixture
@@ -123,6 +123,17 @@ def test_retry_command_sends_a_failed_refund_as_a_new_request(session, fake_payp
 
     run_outbox(session)
     assert (refund.status, list_refunded_values(fake_paypal)) == ("completed", ["10.00"])
+
+
+def test_concurrent_retry_commands_queue_one_attempt(app, session, failed_refund):
+    arguments = ["refunds", "retry", str(failed_refund.id)]
+    # Another retry has made this change and has not committed yet.
+    failed_refund.status = RefundStatus.PENDING
+    session.flush()
+
+    result = run_during_transaction(session, partial(app.test_cli_runner().invoke, args=arguments))
+
+    assert "is not a failed refund" in result.output
 
 
 def test_retry_command_refuses_a_refund_that_has_not_failed(session, pending_refund):

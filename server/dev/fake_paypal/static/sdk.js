@@ -9,7 +9,12 @@
   function isFutureExpiry(digits) {
     const month = Number(digits.slice(0, 2));
     const year = 2000 + Number(digits.slice(2));
-    return digits.length === 4 && month >= 1 && month <= 12 && new Date(year, month) > new Date();
+    return (
+      digits.length === 4 &&
+      month >= 1 &&
+      month <= 12 &&
+      new Date(year, month) > new Date()
+    );
   }
 
   const RULES_BY_FIELD_TYPE = {
@@ -21,7 +26,10 @@
       format: digits => digits.slice(0, 4).replace(/^(\d{2})(?=\d)/, '$1 / '),
       isValid: isFutureExpiry,
     },
-    cvv: { format: digits => digits.slice(0, 4), isValid: digits => digits.length >= 3 },
+    cvv: {
+      format: digits => digits.slice(0, 4),
+      isValid: digits => digits.length >= 3,
+    },
   };
 
   /** Resolves with "passed" or "failed", or with "" if the buyer closes the dialog. */
@@ -48,11 +56,14 @@
   }
 
   async function postCard(orderId, body) {
-    const response = await fetch(`${origin}/web-sdk/v6/orders/${orderId}/card`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(body),
-    });
+    const response = await fetch(
+      `${origin}/web-sdk/v6/orders/${orderId}/card`,
+      {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify(body),
+      },
+    );
     return response.ok ? (await response.json()).state : 'failed';
   }
 
@@ -90,7 +101,9 @@
       let state = await postCard(orderId, { number });
       if (state === 'challenge_required') {
         const challengeResult = await showChallenge();
-        state = challengeResult ? await postCard(orderId, { number, challengeResult }) : 'canceled';
+        state = challengeResult
+          ? await postCard(orderId, { number, challengeResult })
+          : 'canceled';
       }
       return { state, data: { orderId } };
     }
@@ -110,7 +123,9 @@
 
   window.paypal = {
     createInstance: async () => ({
-      findEligibleMethods: async () => ({ isEligible: method => method === 'advanced_cards' }),
+      findEligibleMethods: async () => ({
+        isEligible: method => method === 'advanced_cards',
+      }),
       createCardFieldsOneTimePaymentSession: () => new CardFieldsSession(),
     }),
   };

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from fanfold.catalog.models import Product, Variant
 from fanfold.catalog.stock import AVAILABLE_STOCK, IS_FOR_SALE, InsufficientStockError
@@ -29,6 +29,12 @@ from fanfold.pricing.shipping import (
 )
 from fanfold.shops.models import Shop
 
+PURCHASE_STATUSES = [
+    OrderStatus.PENDING_PAYMENT,
+    OrderStatus.PAID,
+    OrderStatus.SHIPPED,
+    OrderStatus.DELIVERED,
+]
 UNAVAILABLE = CartProblem(
     code=CartProblemCode.UNAVAILABLE, message="This item is no longer available."
 )
@@ -60,8 +66,8 @@ def check_lines(
 ) -> list[CheckedLine]:
     """Check the lines in order. Each uses up stock and purchase limit for the ones after it."""
     offer_by_variant_id = _load_offers(session, lines)
-    product_ids = {offer.product.id for offer in offer_by_variant_id.values()}
-    releasable_by_variant_id, purchased_by_product_id = _count_units(session, buyer_id, product_ids)
+    products = [offer.product for offer in offer_by_variant_id.values()]
+    releasable_by_variant_id, purchased_by_product_id = _count_units(session, buyer_id, products)
     requested_by_variant_id: Counter[UUID] = Counter()
 
     checked_lines = []
@@ -96,6 +102,7 @@ def _load_offers(session: Session, lines: Sequence[CartLineRequest]) -> dict[UUI
             IS_FOR_SALE,
             Shop.suspended_at.is_(None),
         )
+        .options(load_only(Shop.slug, Shop.display_name, Shop.ship_from_country))
     )
     offers = [Offer(*row) for row in rows]
     if len({offer.shop.id for offer in offers}) > 1:
@@ -104,24 +111,28 @@ def _load_offers(session: Session, lines: Sequence[CartLineRequest]) -> dict[UUI
 
 
 def _count_units(
-    session: Session, buyer_id: UUID | None, product_ids: set[UUID]
+    session: Session, buyer_id: UUID | None, products: Sequence[Product]
 ) -> tuple[Counter[UUID], Counter[UUID]]:
-    """Return the buyer's releasable units by variant id, and their other units by product id.
+    """Return the buyer's releasable units by variant id, and purchased units by product id.
 
-    Units of an unapproved checkout are releasable, because a new checkout replaces it.
+    Units of an unapproved checkout are releasable, because a new checkout replaces it. Purchased
+    units are counted only for products that have a purchase limit.
     """
     releasable_by_variant_id: Counter[UUID] = Counter()
     purchased_by_product_id: Counter[UUID] = Counter()
     if buyer_id is None:
         return releasable_by_variant_id, purchased_by_product_id
+    limited_product_ids = [product.id for product in products if product.purchase_limit]
+    # Without a purchase limit, the query skips the buyer's order history.
+    statuses = PURCHASE_STATUSES if limited_product_ids else [OrderStatus.PENDING_PAYMENT]
     rows = session.execute(
         select(OrderItem.product_id, OrderItem.variant_id, OrderItem.quantity, IS_UNAPPROVED)
         .join_from(OrderItem, Order)
         .join(Payment)
         .where(
             Order.buyer_id == buyer_id,
-            Order.status.not_in([OrderStatus.FAILED, OrderStatus.CANCELLED]),
-            OrderItem.product_id.in_(product_ids),
+            Order.status.in_(statuses),
+            IS_UNAPPROVED | OrderItem.product_id.in_(limited_product_ids),
         )
     )
     for product_id, variant_id, quantity, is_releasable in rows:

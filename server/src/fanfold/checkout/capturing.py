@@ -38,7 +38,10 @@ logger = structlog.get_logger()
 
 
 def reconcile_payment(session: Session, payment: Payment) -> None:
-    """Commit before each call to PayPal. After PayPalUnavailableError, call this again later."""
+    """Apply PayPal's state of the payment, or raise PayPalError, after which a retry is safe.
+
+    Commits before each call to PayPal. The caller commits the result.
+    """
     if payment.paypal_order_id is None or payment.collected_at is not None:
         return
     session.commit()
@@ -47,12 +50,19 @@ def reconcile_payment(session: Session, payment: Payment) -> None:
         _apply_capture(session, payment.id, fetch_capture(client, payment.paypal_capture_id))
         return
 
-    is_capture_overdue = get_current_time() >= payment.expires_at + CAPTURE_GRACE_PERIOD
-    paypal_order = _find_order(payment.paypal_order_id)
-    if paypal_order is None or (paypal_order.capture is None and is_capture_overdue):
+    is_capture_overdue = (
+        payment.status is PaymentStatus.CAPTURING
+        and get_current_time() >= payment.expires_at + CAPTURE_GRACE_PERIOD
+    )
+    if not is_capture_overdue:
+        _advance_payment(session, payment, fetch_order(client, payment.paypal_order_id))
+    elif capture := _find_capture(payment.paypal_order_id):
+        _apply_capture(session, payment.id, capture)
+    else:
         fail_payment(session, payment.id, failure_reasons.EXPIRED)
-        return
 
+
+def _advance_payment(session: Session, payment: Payment, paypal_order: PayPalOrder) -> None:
     capture = paypal_order.capture
     if reason := _find_refusal_reason(payment, paypal_order):
         fail_payment(session, payment.id, reason)
@@ -65,11 +75,11 @@ def reconcile_payment(session: Session, payment: Payment) -> None:
         _apply_capture(session, payment.id, capture)
 
 
-def _find_order(paypal_order_id: str) -> PayPalOrder | None:
-    """Return None for an order that PayPal has discarded."""
+def _find_capture(paypal_order_id: str) -> Capture | None:
     try:
-        return fetch_order(get_services().paypal, paypal_order_id)
+        return fetch_order(get_services().paypal, paypal_order_id).capture
     except PayPalRefusalError as error:
+        # PayPal discards an order that is not captured within hours.
         if error.status_code == HTTPStatus.NOT_FOUND:
             return None
         raise
@@ -111,7 +121,7 @@ def _request_capture(session: Session, payment_id: UUID, paypal_order_id: str) -
     except PayPalRefusalError as error:
         logger.info("paypal_capture_refused", payment_id=str(payment_id), error=str(error))
         # The refusal may be caused by a concurrent request that succeeded.
-        capture = fetch_order(client, paypal_order_id).capture
+        capture = _find_capture(paypal_order_id)
         if capture is None and error.issue not in RETRYABLE_ISSUES:
             fail_payment(session, payment_id, failure_reasons.describe_decline(error.issue))
         return capture

@@ -11,7 +11,7 @@ from fanfold.core.app_links import build_app_link
 from fanfold.core.money import format_money
 from fanfold.core.outbox import subscribe_to
 from fanfold.integrations.mail.email import Email, EmailButton
-from fanfold.orders.models import Order, OrderItem
+from fanfold.orders.models import Order
 from fanfold.payments.events import (
     PaymentCollectedLate,
     PaymentFailed,
@@ -43,7 +43,7 @@ def send_order_confirmation_email(session: Session, event: PaymentSucceeded) -> 
 def send_payment_failed_email(session: Session, event: PaymentFailed) -> None:
     orders = load_payment_orders(session, event.payment_id)
     email = Email(
-        subject=f"Your payment to {orders[0].shop.display_name} didn't go through",
+        subject=f"Your order from {orders[0].shop.display_name} didn't go through",
         heading="Your payment didn't go through",
         paragraphs=[
             event.reason,
@@ -113,7 +113,7 @@ def _build_order_button(orders: Sequence[Order]) -> EmailButton:
 
 def _build_receipt_rows(orders: Sequence[Order]) -> list[tuple[str, str]]:
     item_amounts = [
-        (_describe_item(item), item.unit_price_minor * item.quantity)
+        (f"{item.quantity} x {item.display_name}", item.unit_price_minor * item.quantity)
         for order in orders
         for item in order.items
     ]
@@ -129,8 +129,3 @@ def _build_receipt_rows(orders: Sequence[Order]) -> list[tuple[str, str]]:
         for label, amount_minor in item_amounts + other_amounts
         if amount_minor != 0
     ]
-
-
-def _describe_item(item: OrderItem) -> str:
-    name = f"{item.title} ({item.variant_label})" if item.variant_label else item.title
-    return f"{item.quantity} x {name}"

@@ -6,18 +6,20 @@ from fanfold.checkout.schemas import CreateOrderRequest
 from fanfold.orders.models import Order, OrderItem
 from fanfold.payments.models import Payment
 from fanfold.pricing.quotes import ItemQuote, ParcelQuote
+from fanfold.shops.models import Shop
 from fanfold.shops.urls import parse_traffic_source
 
 
 def build_order(
     payment: Payment,
+    shop: Shop,
     parcel: ParcelQuote,
     request: CreateOrderRequest,
     discount_code_id: UUID | None,
 ) -> Order:
     return Order(
         payment=payment,
-        shop_id=payment.shop_id,
+        shop=shop,
         buyer_id=payment.buyer_id,
         discount_code_id=discount_code_id,
         traffic_source=parse_traffic_source(request.ref),
@@ -62,4 +64,5 @@ def _build_item(position: int, item: ItemQuote) -> OrderItem:
         origin_country=product.origin_country,
         personalization_text=item.line.personalization_text,
         edition_size=product.edition_size,
+        edition_numbers=[],
     )

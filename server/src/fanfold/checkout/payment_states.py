@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from fanfold.checkout.schemas import (
@@ -19,22 +19,25 @@ from fanfold.integrations.sepa.accounts import mask_iban
 from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.orders.models import Order, OrderItem
 from fanfold.payments.models import PaymentMethod, SepaMandate
+from fanfold.shops.models import Shop
+
+# Built once, because every checkout runs it and its options are slow to compose.
+PAYMENT_ORDERS_QUERY = (
+    select(Order)
+    .where(Order.payment_id == bindparam("payment_id"))
+    .order_by(Order.number)
+    .options(
+        joinedload(Order.payment, innerjoin=True),
+        joinedload(Order.shop, innerjoin=True).load_only(Shop.slug, Shop.display_name),
+        joinedload(Order.items).joinedload(OrderItem.edition_numbers),
+    )
+    .execution_options(populate_existing=True)
+)
 
 
 def load_payment_orders(session: Session, payment_id: UUID) -> Sequence[Order]:
-    """Return the orders with their payment, shop and items, from one statement."""
-    statement = (
-        select(Order)
-        .where(Order.payment_id == payment_id)
-        .order_by(Order.number)
-        .options(
-            joinedload(Order.payment, innerjoin=True),
-            joinedload(Order.shop, innerjoin=True),
-            joinedload(Order.items).joinedload(OrderItem.edition_numbers),
-        )
-        .execution_options(populate_existing=True)
-    )
-    return session.scalars(statement).unique().all()
+    """Return the orders with their payment, shop, items and edition numbers."""
+    return session.scalars(PAYMENT_ORDERS_QUERY, {"payment_id": payment_id}).unique().all()
 
 
 def build_payment_state(session: Session, orders: Sequence[Order]) -> PaymentState:

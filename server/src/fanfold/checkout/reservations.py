@@ -15,6 +15,7 @@ from fanfold.checkout import failure_reasons
 from fanfold.checkout.carts import PricedCart, price_cart
 from fanfold.checkout.errors import IdempotencyKeyReusedError, QuoteChangedError
 from fanfold.checkout.order_building import build_order
+from fanfold.checkout.payment_states import load_payment_orders
 from fanfold.checkout.quote_schemas import CartProblem, CartProblemCode
 from fanfold.checkout.quotes import build_quote
 from fanfold.checkout.schemas import CreateOrderRequest
@@ -30,6 +31,7 @@ from fanfold.orders.settlement import lock_payment_orders, sum_quantities
 from fanfold.payments.models import IS_UNAPPROVED, Payment, PaymentMethod
 from fanfold.pricing.shipping import Destination
 from fanfold.settings import get_settings
+from fanfold.shops.models import Shop
 
 RESERVATION_DURATION = timedelta(minutes=30)
 
@@ -43,8 +45,11 @@ class Checkout:
     ip_address: str | None
 
 
-def reserve_checkout(session: Session, checkout: Checkout) -> Payment:
-    """Return the checkout's new payment, or the one that its idempotency key already has."""
+def reserve_checkout(session: Session, checkout: Checkout) -> Sequence[Order]:
+    """Return the new orders, or those that the idempotency key already has.
+
+    They have the relationships that `load_payment_orders` loads.
+    """
     _lock_buyer(session, checkout.buyer_id)
     earlier_payments = session.scalars(
         select_for_update(Payment)
@@ -53,7 +58,7 @@ def reserve_checkout(session: Session, checkout: Checkout) -> Payment:
         .order_by(Payment.id)
     ).all()
     if repeated_payment := _find_repeated_payment(earlier_payments, checkout):
-        return repeated_payment
+        return load_payment_orders(session, repeated_payment.id)
 
     cart = _price_buyable_cart(session, checkout)
     payment = _add_payment(session, checkout, cart)
@@ -64,13 +69,15 @@ def reserve_checkout(session: Session, checkout: Checkout) -> Payment:
     discount_code_id = cart.discount.code_id
     if discount_code_id is not None:
         claim_discount_use(session, discount_code_id)
+    shop = session.get_one(Shop, payment.shop_id)
     orders = [
-        build_order(payment, parcel, checkout.request, discount_code_id) for parcel in cart.parcels
+        build_order(payment, shop, parcel, checkout.request, discount_code_id)
+        for parcel in cart.parcels
     ]
     # The stock comes first, because its lock keeps a variant from being deleted under its item.
     _reserve_order_stock(session, checkout, orders)
     session.add_all(orders)
-    return payment
+    return orders
 
 
 def _lock_buyer(session: Session, buyer_id: UUID) -> None:

@@ -24,10 +24,10 @@ logger = structlog.get_logger()
 
 
 def start_checkout(session: Session, checkout: Checkout) -> PaymentState:
-    payment = reserve_checkout(session, checkout)
+    orders = reserve_checkout(session, checkout)
     # Other buyers wait for the locks on the stock.
     session.commit()
-    orders = load_payment_orders(session, payment.id)
+    payment = orders[0].payment
     if payment.is_approvable and payment.paypal_order_id is None:
         create_paypal_order(session, orders, checkout.request.shipping_address)
     if payment.status is PaymentStatus.FAILED:

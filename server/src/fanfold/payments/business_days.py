@@ -6,7 +6,6 @@ from zoneinfo import ZoneInfo
 import holidays
 
 TARGET_TIME_ZONE = ZoneInfo("Europe/Berlin")
-TARGET_CALENDAR = holidays.financial_holidays("ECB")
 
 
 def get_target_date(moment: datetime) -> date:
@@ -15,7 +14,8 @@ def get_target_date(moment: datetime) -> date:
 
 def add_business_days(start_date: date, day_count: int) -> date:
     """Return the `day_count`th business day after `start_date`, which may be any day."""
-    return TARGET_CALENDAR.get_nth_working_day(start_date, day_count)
+    # A calendar adds years on first use without a lock, so threads must not share one.
+    return holidays.financial_holidays("ECB").get_nth_working_day(start_date, day_count)
 
 
 def get_end_of_day(day: date) -> datetime:

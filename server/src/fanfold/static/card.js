@@ -1,12 +1,17 @@
 // Runs the card page. The inputs are frames of PayPal, so this script never sees a card number.
 
-const PLACEHOLDER_BY_FIELD_TYPE = { number: '1234 5678 9012 3456', expiry: 'MM / YY', cvv: '123' };
+const PLACEHOLDER_BY_FIELD_TYPE = {
+  number: '1234 5678 9012 3456',
+  expiry: 'MM / YY',
+  cvv: '123',
+};
 const FIELD_TYPES = Object.keys(PLACEHOLDER_BY_FIELD_TYPE);
 const MESSAGE_BY_SUBMIT_STATE = {
   canceled: "You closed your bank's security check. Pay again to finish it.",
   failed: "We couldn't use this card. Check the details or try another card.",
 };
-const CONNECTION_MESSAGE = "We couldn't send your card. Check your connection and try again.";
+const CONNECTION_MESSAGE =
+  "We couldn't send your card. Check your connection and try again.";
 
 const config = JSON.parse(document.getElementById('config').textContent);
 const form = document.getElementById('card-form');
@@ -48,7 +53,9 @@ function buildInputStyle() {
       // iOS zooms in on an input with smaller text.
       fontSize: '16px',
     },
-    'input::placeholder': { color: pageStyle.getPropertyValue('--text-secondary') },
+    'input::placeholder': {
+      color: pageStyle.getPropertyValue('--text-secondary'),
+    },
   };
 }
 
@@ -93,9 +100,13 @@ async function initializeForm() {
     clientId: config.clientId,
     components: ['card-fields'],
   });
-  const methods = await sdk.findEligibleMethods({ currencyCode: config.currency });
+  const methods = await sdk.findEligibleMethods({
+    currencyCode: config.currency,
+  });
   if (!methods.isEligible('advanced_cards')) {
-    throw new Error(`The PayPal account is not eligible for advanced_cards in ${config.currency}`);
+    throw new Error(
+      `The PayPal account is not eligible for advanced_cards in ${config.currency}`,
+    );
   }
 
   const session = sdk.createCardFieldsOneTimePaymentSession();
