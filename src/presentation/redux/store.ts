@@ -1,12 +1,13 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
 import type { KeyValueStorage } from '../../services/DeviceServices';
+import { cartSlice } from './cartSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
 const STORAGE_KEY = 'state.v1';
 
-const rootReducer = combineSlices(preferencesSlice, sessionSlice);
+const rootReducer = combineSlices(cartSlice, preferencesSlice, sessionSlice);
 
 export type StoreState = ReturnType<typeof rootReducer>;
 
