@@ -1,0 +1,75 @@
+import type { TrackingRequest } from '../../../data/api/generated/types';
+import { trackingFormSchema } from '../../../domain/forms/trackingForm';
+import { useCarriers } from '../../hooks/carriers';
+import { Button, QueryView, Sheet, Typography } from '../common';
+import {
+  FormError,
+  SelectField,
+  submitForm,
+  TextField,
+  useSchemaForm,
+} from '../forms';
+
+interface TrackingSheetProps {
+  title: string;
+  message?: string;
+  submitLabel: string;
+  initialTracking?: TrackingRequest | null;
+  /** The sheet closes when this succeeds. A failure is shown and keeps the values. */
+  onSubmit(request: TrackingRequest): Promise<unknown>;
+  onClose(): void;
+}
+
+export function TrackingSheet({
+  title,
+  message,
+  submitLabel,
+  initialTracking,
+  onSubmit,
+  onClose,
+}: TrackingSheetProps) {
+  const carriersQuery = useCarriers();
+  const form = useSchemaForm(trackingFormSchema, {
+    carrier: initialTracking?.carrier ?? null,
+    trackingNumber: initialTracking?.trackingNumber ?? '',
+  });
+
+  function handleSubmit() {
+    return submitForm(form, async request => {
+      await onSubmit(request);
+      onClose();
+    });
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {message ? (
+        <Typography color="textSecondary">{message}</Typography>
+      ) : null}
+      <QueryView query={carriersQuery} skeletonHeights={[60]}>
+        {({ items }) => (
+          <SelectField
+            control={form.control}
+            name="carrier"
+            label="Carrier"
+            options={items.map(({ carrier, name }) => ({
+              value: carrier,
+              label: name,
+            }))}
+          />
+        )}
+      </QueryView>
+      <TextField
+        control={form.control}
+        name="trackingNumber"
+        label="Tracking number"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <FormError control={form.control} />
+      <Button label={submitLabel} onPress={handleSubmit} requiresConnection />
+    </Sheet>
+  );
+}
