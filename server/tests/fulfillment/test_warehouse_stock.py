@@ -117,6 +117,14 @@ def test_correction_lowers_stock(staff_client, stocked_variant):
     assert stocked_variant.fulfillment_stock == 3
 
 
+def test_correction_lowers_stock_of_archived_variant(staff_client, stocked_variant):
+    stocked_variant.is_archived = True
+
+    correct_stock(staff_client, stocked_variant.id, quantity=5)
+
+    assert stocked_variant.fulfillment_stock == 0
+
+
 def test_correction_records_staff_member(session, staff_client, stocked_variant):
     correct_stock(staff_client, stocked_variant.id)
 
@@ -134,7 +142,7 @@ def test_correction_rejects_quantity_below_one(staff_client, stocked_variant, qu
 def test_correction_returns_409_when_quantity_exceeds_stock(staff_client, stocked_variant):
     response = correct_stock(staff_client, stocked_variant.id, quantity=6)
 
-    assert (response.status_code, response.json["message"]) == (409, "Only 5 left")
+    assert (response.status_code, response.json["message"]) == (409, "Only 5 in stock.")
 
 
 def test_correction_for_other_reason_requires_note(staff_client, stocked_variant):

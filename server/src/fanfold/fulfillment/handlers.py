@@ -1,10 +1,7 @@
 """Emails that tell a creator what the warehouse did."""
 
-from uuid import UUID
-
 from sqlalchemy.orm import Session
 
-from fanfold.auth.notifications import send_user_email
 from fanfold.core.app_links import build_app_link
 from fanfold.core.outbox import subscribe_to
 from fanfold.core.variant_names import format_variant_name
@@ -13,7 +10,7 @@ from fanfold.fulfillment.inbound_queries import fetch_contents
 from fanfold.fulfillment.models import InboundShipment
 from fanfold.integrations.mail.email import Email, EmailButton
 from fanfold.orders.carriers import build_tracking
-from fanfold.shops.models import Shop
+from fanfold.shops.notifications import send_creator_email
 
 
 @subscribe_to(KitSent)
@@ -31,7 +28,7 @@ def send_kit_sent_email(session: Session, event: KitSent) -> None:
         rows=[(tracking.carrier_name, tracking.tracking_number)] if tracking else [],
         button=_build_shipment_button(shipment),
     )
-    _send_creator_email(session, shipment.shop_id, email)
+    send_creator_email(session, shipment.shop_id, email)
 
 
 @subscribe_to(InboundShipmentReceived)
@@ -52,7 +49,7 @@ def send_stock_received_email(session: Session, event: InboundShipmentReceived) 
         ],
         button=_build_shipment_button(shipment),
     )
-    _send_creator_email(session, shipment.shop_id, email)
+    send_creator_email(session, shipment.shop_id, email)
 
 
 @subscribe_to(StockCorrected)
@@ -72,12 +69,8 @@ def send_stock_corrected_email(session: Session, event: StockCorrected) -> None:
         rows=rows,
         button=EmailButton("View products", build_app_link("products")),
     )
-    _send_creator_email(session, event.shop_id, email)
+    send_creator_email(session, event.shop_id, email)
 
 
 def _build_shipment_button(shipment: InboundShipment) -> EmailButton:
     return EmailButton("View shipment", build_app_link(f"inbound/{shipment.id}"))
-
-
-def _send_creator_email(session: Session, shop_id: UUID, email: Email) -> None:
-    send_user_email(session, session.get_one(Shop, shop_id).owner_id, email)

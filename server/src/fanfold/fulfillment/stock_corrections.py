@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
-from fanfold.catalog.models import Product, Tier, Variant
-from fanfold.catalog.stock import StockKey, reserve_stock
-from fanfold.core.database import fetch_one
+from fanfold.catalog.models import Product, Variant
+from fanfold.core.database import fetch_one, select_for_update
+from fanfold.core.errors import ConflictError
 from fanfold.core.outbox import publish_event
 from fanfold.core.pagination import Keyset, Page, PageQuery
 from fanfold.fulfillment.events import StockCorrected
@@ -35,11 +35,10 @@ SUMMARY_STATEMENT = (
 def record_stock_correction(
     session: Session, staff_id: UUID, variant_id: UUID, request: StockCorrectionRequest
 ) -> StockCorrectionSummary:
-    """Remove units from the warehouse stock, or raise InsufficientStockError."""
     shop_id = fetch_one(
         session, select(Product.shop_id).join(Variant).where(Variant.id == variant_id, IS_PREMIUM)
     )
-    reserve_stock(session, {StockKey(variant_id, Tier.PREMIUM): request.quantity})
+    _remove_units(session, variant_id, request.quantity)
     correction = StockCorrection(
         shop_id=shop_id,
         variant_id=variant_id,
@@ -64,3 +63,12 @@ def fetch_stock_corrections(
     return Page[StockCorrectionSummary](
         items=[StockCorrectionSummary.model_validate(row) for row in rows], next_cursor=next_cursor
     )
+
+
+def _remove_units(session: Session, variant_id: UUID, quantity: int) -> None:
+    # Not `reserve_stock`, which refuses an archived variant that a return has restocked.
+    variant = fetch_one(session, select_for_update(Variant).where(Variant.id == variant_id))
+    if quantity > variant.fulfillment_stock:
+        message = f"Only {variant.fulfillment_stock} in stock."
+        raise ConflictError(message, field_errors={"quantity": message})
+    variant.fulfillment_stock -= quantity
