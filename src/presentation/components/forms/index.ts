@@ -1,3 +1,4 @@
+export * from './AddressFields';
 export * from './ChoiceField';
 export * from './DateTimeField';
 export * from './Field';
