@@ -96,3 +96,7 @@ def test_csv_lists_each_order_once_across_batches(session, shop, creator_client,
         create_paid_order(session, variant, quantity=quantity)
 
     assert [row["Units"] for row in fetch_rows(creator_client)] == ["1", "2", "3"]
+
+
+def test_csv_is_streamed(creator_client):
+    assert "Content-Length" not in creator_client.get("/earnings/export").headers

@@ -1,6 +1,6 @@
 from fanfold.auth.models import User
 from fanfold.ledger.balances import get_balances
-from tests.support.background import run_outbox
+from tests.support.user_emails import read_user_emails
 
 
 def get_available_minor(session, shop):
@@ -13,6 +13,4 @@ def get_owner_email(session, shop):
 
 
 def read_payout_emails(session, inbox, shop):
-    run_outbox(session)
-    emails = inbox.get_emails(get_owner_email(session, shop))
-    return [email for email in emails if email.subject.startswith("Your payout")]
+    return read_user_emails(session, inbox, shop.owner_id, "Your payout")

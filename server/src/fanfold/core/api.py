@@ -8,7 +8,7 @@ from types import NoneType
 from typing import Literal, TypeVar, get_type_hints
 
 import spectree
-from flask import Blueprint, Response, request
+from flask import Blueprint, Response, g, request
 from flask_jwt_extended import verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -81,20 +81,25 @@ def api_route(
             security=SECURITY_BY_AUTHENTICATION[authentication],
         )
         @wraps(view)
-        def run_view(**arguments: object) -> tuple[Schema | Response | str, int]:
+        def run_view(**arguments: object) -> tuple[Schema | str, int]:
             with create_session() as session:
                 if "session" in annotations:
                     arguments["session"] = session
                 result = view(**arguments)
                 _check_result_type(result, annotations["return"])
                 session.commit()
+            if isinstance(result, Response):
+                # It bypasses spectree, which would read a streamed body into memory.
+                g.file_response = result
+                return "", status.value
             return ("", HTTPStatus.NO_CONTENT.value) if result is None else (result, status.value)
 
         @wraps(run_view)
         def handle_request(**path_parameters: object) -> Response:
             _verify_access_token(authentication)
             _check_body_format(annotations)
-            response: Response = run_view(**path_parameters)
+            validated_response = run_view(**path_parameters)
+            response: Response = g.pop("file_response", validated_response)
             return response
 
         blueprint.add_url_rule(path, view_func=handle_request, methods=[method])
