@@ -13,7 +13,7 @@ export type TabParamList = {
   Discover: undefined;
   CartTab: undefined;
   BuyerOrders: undefined;
-  FanThreads: undefined;
+  FanThreads: { filter: 'unread' } | undefined;
   StaffInboundShipments: undefined;
   StaffOrders: undefined;
   StaffAbuseReports: undefined;
@@ -55,10 +55,12 @@ export type RootStackParamList = {
   StaffOrderReturn: { orderReturnId: string };
   StaffAbuseReport: { abuseReportId: string };
 
+  /** The first message that is sent refers to the given product or order. */
   Thread:
     | { threadId: string }
-    | { shopSlug: string; draftText?: string }
-    | { orderId: string; draftText?: string };
+    | { shopSlug: string }
+    | { productId: string; productTitle: string }
+    | { orderId: string; orderNumber: number };
   DocumentViewer: {
     title: string;
     path: string;
