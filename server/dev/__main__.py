@@ -56,6 +56,7 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_se
             paypal_url=paypal_url,
             smtp_port=smtp_port,
             data_directory=data_directory,
+            rate_table_directory=Path(__file__).parent / "rate_tables",
         )
         settings = environment.build_settings()
         app = create_app(settings, create_services(settings))

@@ -7,6 +7,7 @@ from pathlib import Path
 
 from sqlalchemy import make_url
 
+from fanfold.integrations.rates.table_provider import BUNDLED_TABLE_DIRECTORY
 from fanfold.settings import Settings
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/fanfold")
@@ -35,6 +36,7 @@ class LocalEnvironment:
     paypal_url: str = "http://localhost:8001"
     smtp_port: int = 8003
     data_directory: Path = Path(__file__).parents[1] / ".data"
+    rate_table_directory: Path = BUNDLED_TABLE_DIRECTORY
 
     def build_settings(self) -> Settings:
         return Settings.model_validate(self._get_setting_values())
@@ -85,6 +87,7 @@ class LocalEnvironment:
                 "iban": "DE02120300000000202051",
                 "bic": "BYLADEM1001",
             },
+            "rate_table_directory": str(self.rate_table_directory),
             "carrier_webhook_secret": "development-carrier-secret",
             "storage": {"directory": str(self.data_directory / "files")},
             # Every local client has the same IP address.

@@ -1,6 +1,9 @@
 """The inbox page, and the endpoints with which the app's tests prepare the server."""
 
 from collections.abc import Mapping
+from datetime import datetime
+from http import HTTPStatus
+from uuid import UUID
 
 from flask import Flask, Response, jsonify, render_template, request
 
@@ -9,7 +12,9 @@ from fanfold.auth.models import Role
 from fanfold.auth.schemas import Account, SignInResponse
 from fanfold.auth.tokens import create_tokens, start_auth_session
 from fanfold.auth.users import register_user
+from fanfold.checkout.settlement import expire_payment
 from fanfold.core.database import create_session
+from fanfold.orders.models import Order
 
 
 def create_tools_app(fanfold_app: Flask, inbox: MailInbox) -> Flask:
@@ -41,5 +46,13 @@ def create_tools_app(fanfold_app: Flask, inbox: MailInbox) -> Flask:
         with fanfold_app.app_context():
             result = fanfold_app.test_cli_runner().invoke(args=arguments)
         return {"exitCode": result.exit_code, "output": result.output}
+
+    @app.post("/orders/<uuid:order_id>/expire")
+    def expire_order_payment(order_id: UUID) -> Response:
+        """Run the timeout of one payment as if the time were `now`."""
+        now = datetime.fromisoformat(request.get_json()["now"])
+        with fanfold_app.app_context(), create_session() as session, session.begin():
+            expire_payment(session, session.get_one(Order, order_id).payment_id, now)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
     return app
