@@ -23,6 +23,7 @@ from dev.fake_paypal.server import FakePayPalServer
 from dev.local_servers import LOOPBACK_HOST, find_free_port, serve_in_thread
 from dev.mail_inbox import MailInbox, ReceivedEmail
 from dev.processes import run_python_module, wait_until_ready
+from dev.seed.history.run import seed_history
 from dev.seed.run import seed_empty_database
 from dev.tools import create_tools_app
 from fanfold.app import create_app
@@ -35,8 +36,8 @@ from fanfold.integrations.services import create_services
 @click.option("--port", envvar="DEV_PORT", default=8000, help="First of four consecutive ports.")
 @click.option("--reset", "should_reset", is_flag=True, help="Drop the database first.")
 @click.option("--temporary", "is_temporary", is_flag=True, help="Use a new database, free ports.")
-@click.option("--seed/--no-seed", "should_seed", default=True, help="Seed an empty database.")
-def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_seed: bool) -> None:
+@click.option("--history/--no-history", "has_history", default=True, help="Seed past orders.")
+def main(host: str, port: int, should_reset: bool, is_temporary: bool, has_history: bool) -> None:
     check_prerequisites()
     for signal_number in (signal.SIGINT, signal.SIGTERM, signal.SIGHUP):
         signal.signal(signal_number, exit_once)
@@ -62,9 +63,10 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_se
         app = create_app(settings, create_services(settings))
         tools_app = create_tools_app(app, inbox)
         tools_url = stack.enter_context(serve_in_thread(tools_app, port=tools_port))
-        if should_seed:
-            with app.app_context(), create_session() as session:
-                seed_empty_database(session)
+        with app.app_context(), create_session() as session:
+            if seed_empty_database(session) and has_history:
+                click.echo("Seeding 90 days of orders. This takes up to a minute, once.")
+                seed_history(inbox)
         if settings.sepa:
             stack.enter_context(run_fake_bank(app, settings.sepa, data_directory / "bank"))
 

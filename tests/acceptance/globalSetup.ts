@@ -1,1 +1,5 @@
-export { startTestServer as default } from '../support/testServer';
+import { startTestServer } from '../support/testServer';
+
+export default function setUpServer() {
+  return startTestServer(['--no-history']);
+}

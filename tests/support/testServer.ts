@@ -18,7 +18,7 @@ export function getServerUrls(): {
 }
 
 /** Starts a server, unless TEST_SERVER_URLS names one that is already running. */
-export async function startTestServer() {
+export async function startTestServer(serverOptions: string[] = []) {
   if (process.env.TEST_SERVER_URLS) {
     return;
   }
@@ -26,7 +26,7 @@ export async function startTestServer() {
   const logFile = openSync(LOG_PATH, 'w');
   const server = spawn(
     'poetry',
-    ['run', 'python', '-m', 'dev', '--temporary'],
+    ['run', 'python', '-m', 'dev', '--temporary', ...serverOptions],
     {
       cwd: path.join(ROOT_DIRECTORY, 'server'),
       stdio: ['ignore', logFile, logFile],

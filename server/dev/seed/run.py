@@ -1,5 +1,3 @@
-"""Runs the steps of the seed. Each step is a module that builds on the rows of earlier ones."""
-
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
@@ -8,9 +6,10 @@ from dev.seed.users import seed_users
 from fanfold.auth.models import User
 
 
-def seed_empty_database(session: Session) -> None:
+def seed_empty_database(session: Session) -> bool:
+    """Create the logins and shops if there is no user yet, and return whether that happened."""
     if session.scalar(select(exists(User))):
-        return
-    user_by_email = seed_users(session)
-    seed_shops(session, user_by_email)
+        return False
+    seed_shops(session, seed_users(session))
     session.commit()
+    return True
