@@ -92,8 +92,8 @@ class PaymentState(Schema):
     total_minor: int
     paypal_order_id: str | None
     approval_url: str | None = Field(description="The page to open, while the buyer can approve.")
-    return_url: str = Field(description="A page whose URL starts with it follows approval.")
-    cancel_url: str = Field(description="A page whose URL starts with it follows cancellation.")
+    return_url: str = Field(description="The prefix of the URL that opens after approval.")
+    cancel_url: str = Field(description="The prefix of the URL that opens after cancellation.")
     expires_at: datetime
     server_time: datetime
     sepa_debit: SepaDebitNotice | None

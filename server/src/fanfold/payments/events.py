@@ -23,7 +23,7 @@ class PaymentCollectedLate(Event):
 
 
 class PaymentNeedsReview(Event):
-    """Money is not where the records say, and the operator has to act."""
+    """A failed refund or a partial reversal needs an action of the operator."""
 
     payment_id: UUID
     description: str

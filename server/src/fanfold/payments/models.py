@@ -81,7 +81,7 @@ class Payment(Base):
         )
 
 
-# A payment whose money nobody has asked for yet. A SEPA payment is approved by its mandate.
+# No capture has started, so releasing it is safe. A SEPA payment is approved by its mandate.
 IS_UNAPPROVED = (Payment.status == PaymentStatus.PENDING) & (Payment.method != PaymentMethod.SEPA)
 
 

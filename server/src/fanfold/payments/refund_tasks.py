@@ -9,15 +9,14 @@ from sqlalchemy.orm import Session
 
 from fanfold.core.background import run_periodically
 from fanfold.core.database import select_for_update
-from fanfold.core.money import format_money
-from fanfold.core.outbox import publish_event, subscribe_to
+from fanfold.core.money import Currency
+from fanfold.core.outbox import subscribe_to
 from fanfold.integrations.paypal.amounts import build_amount
-from fanfold.integrations.paypal.captures import PayPalRefund, fetch_refund, refund_capture
+from fanfold.integrations.paypal.captures import fetch_refund, refund_capture
 from fanfold.integrations.paypal.client import PayPalError, PayPalRefusalError
 from fanfold.integrations.services import get_services
-from fanfold.payments.events import PaymentNeedsReview
 from fanfold.payments.models import Payment, Refund, RefundStatus
-from fanfold.payments.refunds import RefundRequested
+from fanfold.payments.refunds import RefundRequested, fail_refund
 
 logger = structlog.get_logger()
 
@@ -48,55 +47,40 @@ def reconcile_refund(session: Session, refund_id: UUID) -> None:
     refund = session.get_one(Refund, refund_id)
     payment = session.get_one(Payment, refund.payment_id)
     session.commit()
-    retry_count = refund.retry_count
-    client = get_services().paypal
     if refund.paypal_refund_id is not None:
-        _record_result(
-            session, refund_id, retry_count, fetch_refund(client, refund.paypal_refund_id)
-        )
+        paypal_refund = fetch_refund(get_services().paypal, refund.paypal_refund_id)
+        _record_outcome(session, refund, paypal_refund.status, paypal_refund.id)
     elif refund.status is RefundStatus.PENDING and payment.paypal_capture_id is not None:
-        body = {
-            "amount": build_amount(refund.amount_minor, payment.currency),
-            "custom_id": str(refund_id),
-        }
-        request_id = f"refund-{refund_id}-{retry_count}"
-        result: PayPalRefund | PayPalRefusalError
-        try:
-            result = refund_capture(client, payment.paypal_capture_id, body, request_id)
-        except PayPalRefusalError as error:
-            result = error
-        _record_result(session, refund_id, retry_count, result)
+        _send_refund(session, refund, payment.paypal_capture_id, payment.currency)
 
 
-def _record_result(
-    session: Session, refund_id: UUID, retry_count: int, result: PayPalRefund | PayPalRefusalError
+def _send_refund(session: Session, refund: Refund, capture_id: str, currency: Currency) -> None:
+    body = {"amount": build_amount(refund.amount_minor, currency), "custom_id": str(refund.id)}
+    request_id = f"refund-{refund.id}-{refund.retry_count}"
+    try:
+        paypal_refund = refund_capture(get_services().paypal, capture_id, body, request_id)
+    except PayPalRefusalError as error:
+        _record_outcome(session, refund, error.issue, paypal_refund_id=None)
+    else:
+        _record_outcome(session, refund, paypal_refund.status, paypal_refund.id)
+
+
+def _record_outcome(
+    session: Session, refund: Refund, outcome: str, paypal_refund_id: str | None
 ) -> None:
-    """Ignore the result of an attempt that has already failed. A completed one can fail later."""
-    refund = session.scalar(
+    """Apply PayPal's refund status or issue, unless this attempt has already failed."""
+    locked_refund = session.scalar(
         select_for_update(Refund).where(
-            Refund.id == refund_id,
-            Refund.retry_count == retry_count,
+            Refund.id == refund.id,
+            Refund.retry_count == refund.retry_count,
             Refund.status != RefundStatus.FAILED,
         )
     )
-    if refund is None:
+    if locked_refund is None:
         return
-    if isinstance(result, PayPalRefund):
-        refund.paypal_refund_id = result.id
-    outcome = result.status if isinstance(result, PayPalRefund) else result.issue
+    locked_refund.paypal_refund_id = paypal_refund_id
     # A capture that is fully refunded has already given the buyer this money.
     if outcome in ("COMPLETED", "CAPTURE_FULLY_REFUNDED"):
-        refund.status = RefundStatus.COMPLETED
+        locked_refund.status = RefundStatus.COMPLETED
     elif outcome != "PENDING":
-        _fail_refund(session, refund, outcome)
-
-
-def _fail_refund(session: Session, refund: Refund, reason: str) -> None:
-    refund.status = RefundStatus.FAILED
-    refund.failure_reason = reason
-    payment = session.get_one(Payment, refund.payment_id)
-    description = (
-        f"A refund of {format_money(refund.amount_minor, payment.currency)} failed with {reason}, "
-        f"so the buyer is still owed it. Fix the cause and run: fanfold refunds retry {refund.id}"
-    )
-    publish_event(session, PaymentNeedsReview(payment_id=payment.id, description=description))
+        fail_refund(session, locked_refund, outcome)

@@ -2,8 +2,10 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from fanfold.core.money import format_money
 from fanfold.core.outbox import Event, publish_event
-from fanfold.payments.models import Refund, RefundStatus
+from fanfold.payments.events import PaymentNeedsReview
+from fanfold.payments.models import Payment, Refund, RefundStatus
 
 
 class RefundRequested(Event):
@@ -21,3 +23,15 @@ def request_refund(session: Session, payment_id: UUID, amount_minor: int) -> Ref
     else:
         publish_event(session, RefundRequested(refund_id=refund.id))
     return refund
+
+
+def fail_refund(session: Session, refund: Refund, reason: str) -> None:
+    """Mark a locked refund as failed, and tell the operator."""
+    refund.status = RefundStatus.FAILED
+    refund.failure_reason = reason
+    payment = session.get_one(Payment, refund.payment_id)
+    description = (
+        f"A refund of {format_money(refund.amount_minor, payment.currency)} failed with {reason}, "
+        f"so the buyer is still owed it. Fix the cause and run: fanfold refunds retry {refund.id}"
+    )
+    publish_event(session, PaymentNeedsReview(payment_id=payment.id, description=description))
