@@ -1,5 +1,5 @@
 import type { Store } from '@reduxjs/toolkit';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   type PersistQueryClientOptions,
   persistQueryClientRestore,
@@ -9,8 +9,16 @@ import { AppState } from 'react-native';
 
 import { ApiClient } from '../../data/api/ApiClient';
 import { createPersistOptions } from '../../data/cache/persistence';
-import { createQueryClient } from '../../data/cache/queryClient';
+import {
+  createQueryClient,
+  invalidateResources,
+} from '../../data/cache/queryClient';
 import { ConnectionMonitor } from '../../data/network/ConnectionMonitor';
+import { InvalidationThrottle } from '../../data/network/InvalidationThrottle';
+import {
+  createSocket,
+  SocketConnection,
+} from '../../data/network/SocketConnection';
 import type { AppConfig } from '../../services/AppConfig';
 import type { DeviceServices } from '../../services/DeviceServices';
 import { endSession, selectIsSignedIn } from '../redux/sessionSlice';
@@ -20,6 +28,7 @@ import { loadStore, type StoreState } from '../redux/store';
 export class AppRuntime {
   readonly queryClient = createQueryClient();
   readonly api: ApiClient;
+  readonly socketConnection: SocketConnection;
   private readonly connectionMonitor: ConnectionMonitor;
   private readonly persistOptions: PersistQueryClientOptions;
 
@@ -56,6 +65,7 @@ export class AppRuntime {
       onServerUnreachable: () =>
         this.connectionMonitor.reportServerUnreachable(),
     });
+    this.socketConnection = this.createSocketConnection();
   }
 
   /** Returns the function that stops the subscriptions. */
@@ -65,7 +75,9 @@ export class AppRuntime {
     const appStateSubscription = AppState.addEventListener('change', state =>
       focusManager.setFocused(state !== 'background'),
     );
+    const stopLiveUpdates = this.startLiveUpdates();
     return () => {
+      stopLiveUpdates();
       appStateSubscription.remove();
       stopPersisting();
       this.connectionMonitor.stopMonitoring();
@@ -78,6 +90,40 @@ export class AppRuntime {
     this.store.dispatch(endSession());
     this.queryClient.clear();
     await this.persistOptions.persister.removeClient();
+  }
+
+  private createSocketConnection(): SocketConnection {
+    const { tokenManager } = this.api;
+    const throttle = new InvalidationThrottle(resource =>
+      invalidateResources(this.queryClient, [resource]),
+    );
+    return new SocketConnection({
+      socket: createSocket(
+        this.config.apiUrl,
+        () => tokenManager.tokens?.accessToken,
+      ),
+      tokenManager,
+      onInvalidate: resource => throttle.invalidateResource(resource),
+      onReconnect: () => void this.queryClient.invalidateQueries(),
+    });
+  }
+
+  /** Keeps the socket open while signed in, online and in the foreground. */
+  private startLiveUpdates(): () => void {
+    const updateSocket = () =>
+      this.socketConnection.setEnabled(
+        selectIsSignedIn(this.store.getState()) &&
+          onlineManager.isOnline() &&
+          focusManager.isFocused(),
+      );
+    const unsubscribeFunctions = [this.store, onlineManager, focusManager].map(
+      source => source.subscribe(updateSocket),
+    );
+    updateSocket();
+    return () => {
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      this.socketConnection.setEnabled(false);
+    };
   }
 
   private async restoreSession(): Promise<void> {
