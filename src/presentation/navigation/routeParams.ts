@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { StatsDayCount } from '../../data/api/generated/types';
+
 export type TabParamList = {
   Dashboard: undefined;
   Products: { filter: 'lowStock' } | undefined;
@@ -27,7 +29,7 @@ export type RootStackParamList = {
   ShopSetup: undefined;
   ProductEditor: { productId: string } | undefined;
   CreatorOrder: { orderId: string };
-  Analytics: undefined;
+  Analytics: { dayCount: StatsDayCount } | undefined;
   Share: { productId: string } | undefined;
   Fulfillment: undefined;
   KitRequest: undefined;

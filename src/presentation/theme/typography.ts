@@ -23,6 +23,7 @@ export const typography = {
     fontSize: 12,
     lineHeight: 16,
   },
+  axis: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 16 },
   micro: { fontFamily: fontFamilies.bold, fontSize: 10.5, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;
 

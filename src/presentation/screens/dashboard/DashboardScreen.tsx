@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import Shirt from 'lucide-react-native/icons/shirt';
+
+import type {
+  Dashboard,
+  SuspensionNotice,
+} from '../../../data/api/generated/types';
+import { formatDate } from '../../../domain/dates';
+import { LowStockList } from '../../components/analytics/LowStockList';
+import { SalesChart } from '../../components/analytics/SalesChart';
+import {
+  Notice,
+  QueryView,
+  Screen,
+  ScrollContent,
+  StatusView,
+} from '../../components/common';
+import { CountTiles } from '../../components/dashboard/CountTiles';
+import { LiveBadge } from '../../components/dashboard/LiveBadge';
+import { RevenueCard } from '../../components/dashboard/RevenueCard';
+import { SetupChecklist } from '../../components/dashboard/SetupChecklist';
+import { Shortcuts } from '../../components/dashboard/Shortcuts';
+import { useDashboard } from '../../hooks/stats';
+
+export function DashboardScreen() {
+  const dashboardQuery = useDashboard();
+  return (
+    <Screen
+      title="Dashboard"
+      overline={dashboardQuery.data?.shopName}
+      headerAction={<LiveBadge />}
+    >
+      <QueryView query={dashboardQuery} skeletonHeights={[88, 76, 196, 68]}>
+        {dashboard => (
+          <ScrollContent onRefresh={dashboardQuery.refetch}>
+            {dashboard.suspension && (
+              <SuspensionAlert suspension={dashboard.suspension} />
+            )}
+            {dashboard.hasProducts ? (
+              <SalesOverview dashboard={dashboard} />
+            ) : (
+              <EmptyShopOverview dashboard={dashboard} />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function SuspensionAlert({ suspension }: { suspension: SuspensionNotice }) {
+  const effect = "Fans can't find it or buy from it.";
+  return (
+    <Notice
+      tone="error"
+      title={`Your shop was suspended on ${formatDate(suspension.suspendedAt)}`}
+      message={
+        suspension.reason ? `${effect} Reason: ${suspension.reason}` : effect
+      }
+    />
+  );
+}
+
+function SalesOverview({ dashboard }: { dashboard: Dashboard }) {
+  return (
+    <>
+      <SetupChecklist dashboard={dashboard} />
+      <RevenueCard dashboard={dashboard} />
+      <CountTiles dashboard={dashboard} />
+      <SalesChart
+        dailySales={dashboard.dailySales}
+        currency={dashboard.currency}
+      />
+      <Shortcuts />
+      <LowStockList lowStock={dashboard.lowStock} />
+    </>
+  );
+}
+
+function EmptyShopOverview({ dashboard }: { dashboard: Dashboard }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <StatusView
+        icon={Shirt}
+        title="List your first product"
+        message="Your shop is open. Give your fans something to buy."
+        action={{
+          label: 'Add a product',
+          requiresConnection: true,
+          onPress: () => navigation.navigate('ProductEditor'),
+        }}
+      />
+      <SetupChecklist dashboard={dashboard} />
+      <Shortcuts />
+    </>
+  );
+}
