@@ -4,6 +4,8 @@ import { useSelector } from 'react-redux';
 import { renderWithSignInGate } from '../components/auth/SignInGate';
 import { selectSignOutCount } from '../redux/sessionSlice';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AnalyticsScreen } from '../screens/dashboard/AnalyticsScreen';
+import { ShareScreen } from '../screens/dashboard/ShareScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
 import { HomeNavigator } from './HomeNavigator';
 import type { RootStackParamList } from './routeParams';
@@ -24,6 +26,8 @@ export function RootNavigator() {
         navigationKey={navigationKey}
         screenLayout={renderWithSignInGate}
       >
+        <Stack.Screen name="Analytics" component={AnalyticsScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import User from 'lucide-react-native/icons/user';
 import type { ComponentType } from 'react';
 
 import type { Role } from '../../data/api/generated/types';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import type { TabParamList } from './routeParams';
 
 export interface TabDefinition {
@@ -25,7 +27,15 @@ const ACCOUNT_TAB: TabDefinition = {
 };
 
 export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
-  creator: [ACCOUNT_TAB],
+  creator: [
+    {
+      name: 'Dashboard',
+      label: 'Dashboard',
+      icon: LayoutDashboard,
+      component: DashboardScreen,
+    },
+    ACCOUNT_TAB,
+  ],
   fan: [ACCOUNT_TAB],
   staff: [ACCOUNT_TAB],
 };
