@@ -52,10 +52,18 @@ def test_item_has_the_stock_of_its_active_variants(session, creator_client, shop
     [item] = creator_client.get("/products").json["items"]
 
     assert item["availableStock"] == 11
-    assert item["variants"] == [
-        {"label": "S", "availableStock": 2, "isLowStock": True},
-        {"label": "M", "availableStock": 9, "isLowStock": False},
-    ]
+    assert [
+        (variant["label"], variant["availableStock"], variant["isLowStock"])
+        for variant in item["variants"]
+    ] == [("S", 2, True), ("M", 9, False)]
+
+
+def test_item_has_the_editor_fields(session, creator_client, shop):
+    create_product(session, shop, description="Organic cotton", weight_grams=180)
+
+    [item] = creator_client.get("/products").json["items"]
+
+    assert (item["description"], item["weightGrams"]) == ("Organic cotton", 180)
 
 
 def test_thumbnail_is_the_first_image(session, creator_client, shop):

@@ -29,15 +29,7 @@ from fanfold.shops.urls import build_product_url
 NEWEST_FIRST = Keyset(Product.created_at, Product.id)
 HAS_LOW_STOCK = exists().where(Variant.product_id == Product.id, IS_LOW_STOCK)
 SUMMARY_COLUMNS = (
-    Product.id,
-    Product.status,
-    Product.title,
-    Product.price_minor,
-    Product.currency,
-    Product.tier,
-    Product.release_at,
-    Product.takedown_reason,
-    Product.created_at,
+    Product.__table__,
     # PostgreSQL arrays start at index 1.
     Product.image_ids[1].label("cover_image_id"),
     CAN_DELETE.label("can_delete"),
@@ -58,6 +50,7 @@ def fetch_product_page(
         CreatorProductSummary(
             **row._asdict(),
             url=build_product_url(shop.slug, row.id),
+            images=[UploadedImage.from_id(image_id) for image_id in row.image_ids],
             thumbnail_url=build_optional_image_url(row.cover_image_id, ImageSize.THUMBNAIL),
             variants=stock_levels[row.id],
             available_stock=sum(level.available_stock for level in stock_levels[row.id]),
@@ -100,7 +93,10 @@ def _fetch_stock_levels(
     rows = session.execute(
         select(
             Variant.product_id,
+            Variant.id,
             Variant.label,
+            Variant.stock,
+            Variant.fulfillment_stock,
             AVAILABLE_STOCK.label("available_stock"),
             IS_LOW_STOCK.label("is_low_stock"),
         )

@@ -96,12 +96,11 @@ class CreatorVariant(Schema):
     fulfillment_stock: int
 
 
-class CreatorProduct(Schema):
-    """A product as its creator edits it."""
+class CreatorProductBase(Schema):
+    """The editor's fields. List rows have them too, so that the editor opens offline."""
 
     id: UUID
     url: str
-    share_links: list[ShareLink]
     status: ProductStatus
     title: str
     description: str
@@ -109,7 +108,6 @@ class CreatorProduct(Schema):
     price_minor: int
     currency: Currency
     tier: Tier
-    variants: list[CreatorVariant]
     weight_grams: int
     is_sold_internationally: bool
     tariff_code: str | None
@@ -119,8 +117,15 @@ class CreatorProduct(Schema):
     purchase_limit: int | None
     edition_size: int | None
     takedown_reason: str | None
-    updated_at: datetime
     can_delete: bool
+
+
+class CreatorProduct(CreatorProductBase):
+    """A product as its creator edits it."""
+
+    share_links: list[ShareLink]
+    variants: list[CreatorVariant]
+    updated_at: datetime
     can_change_tier: bool
     can_change_edition_size: bool
 
@@ -130,28 +135,17 @@ class CreatorProductQuery(PageQuery):
     is_low_stock: bool = False
 
 
-class VariantStockLevel(Schema):
-    label: str
+class VariantStockLevel(CreatorVariant):
     available_stock: int
     is_low_stock: bool
 
 
-class CreatorProductSummary(Schema):
+class CreatorProductSummary(CreatorProductBase):
     """A row of the creator's product list. `availableStock` is the sum over its variants."""
 
-    id: UUID
-    url: str
-    status: ProductStatus
-    title: str
     thumbnail_url: str | None
-    price_minor: int
-    currency: Currency
-    tier: Tier
     variants: list[VariantStockLevel]
     available_stock: int
-    release_at: datetime | None
-    takedown_reason: str | None
-    can_delete: bool
 
 
 class CreatorProductCounts(Schema):
