@@ -21,6 +21,7 @@ def test_shop_has_only_public_fields(shop, guest_client):
         "bio": "",
         "avatarUrl": None,
         "bannerUrl": None,
+        "bannerThumbnailUrl": None,
         "accentColor": "#C2410C",
         "layout": "grid",
         "socialLinks": [{"type": "x", "url": "https://x.com/run"}],

@@ -35,6 +35,7 @@ class ShopSummary(Schema):
     bio: str
     avatar_url: str | None
     banner_url: str | None
+    banner_thumbnail_url: str | None
     accent_color: str
 
 

@@ -80,5 +80,6 @@ def build_shop_summary(row: Row[*Ts]) -> ShopSummary:
         bio=row.bio,
         avatar_url=build_optional_image_url(row.avatar_image_id, ImageSize.THUMBNAIL),
         banner_url=build_optional_image_url(row.banner_image_id, ImageSize.FULL),
+        banner_thumbnail_url=build_optional_image_url(row.banner_image_id, ImageSize.THUMBNAIL),
         accent_color=row.accent_color,
     )

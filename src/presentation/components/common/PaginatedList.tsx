@@ -27,6 +27,7 @@ interface PaginatedListProps<Item> {
   columnCount?: number;
   /** Replaces the refetch of `query`, for a header that has data of its own. */
   onRefresh?(): Promise<unknown>;
+  onScroll?(offset: number): void;
 }
 
 export function PaginatedList<Item extends { id: string | number }>({
@@ -36,6 +37,7 @@ export function PaginatedList<Item extends { id: string | number }>({
   header,
   columnCount = 1,
   onRefresh = query.refetch,
+  onScroll,
 }: PaginatedListProps<Item>) {
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
@@ -65,6 +67,7 @@ export function PaginatedList<Item extends { id: string | number }>({
           ListEmptyComponent={emptyView}
           ListFooterComponent={<NextPageStatus query={query} />}
           onEndReached={fetchNextPage}
+          onScroll={event => onScroll?.(event.nativeEvent.contentOffset.y)}
           refreshControl={refreshControl}
           // The default keeps the scroll offset and so hides a new first row.
           maintainVisibleContentPosition={{ disabled: true }}

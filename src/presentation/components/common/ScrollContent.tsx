@@ -35,6 +35,7 @@ export function useScrollIntoView(): ScrollIntoView {
 
 interface ScrollContentProps {
   onRefresh?(): Promise<unknown>;
+  onScroll?(offset: number): void;
   /** Removes the screen margin and the gap between children. */
   isFullWidth?: boolean;
   children: ReactNode;
@@ -43,6 +44,7 @@ interface ScrollContentProps {
 /** The scrolling body of a Screen. It keeps the focused input above the keyboard. */
 export function ScrollContent({
   onRefresh,
+  onScroll,
   isFullWidth,
   children,
 }: ScrollContentProps) {
@@ -81,6 +83,7 @@ export function ScrollContent({
       scrollEventThrottle={100}
       onScroll={event => {
         viewport.current.offset = event.nativeEvent.contentOffset.y;
+        onScroll?.(viewport.current.offset);
       }}
       onLayout={event => {
         viewport.current.height = event.nativeEvent.layout.height;

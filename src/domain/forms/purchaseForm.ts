@@ -1,0 +1,21 @@
+import { z } from 'zod/v3';
+
+import { constraints } from '../../data/api/generated/constraints';
+import { createTextSchema } from './fieldSchemas';
+
+export const purchaseSchema = z.object({
+  variantId: z.string().nullable(),
+  /** What the fan asked for. `resolvePurchaseSelection` caps it. */
+  quantity: z.number(),
+  personalizationText: createTextSchema(
+    constraints.CartLineRequest.personalizationText,
+  ),
+});
+
+export type PurchaseValues = z.infer<typeof purchaseSchema>;
+
+export const DEFAULT_PURCHASE_VALUES: PurchaseValues = {
+  variantId: null,
+  quantity: 1,
+  personalizationText: '',
+};
