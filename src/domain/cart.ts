@@ -1,5 +1,12 @@
 import { constraints } from '../data/api/generated/constraints';
-import type { CartProblem, Currency, PublicProduct, PublicVariant, Quote, ShopSummary } from '../data/api/generated/types';
+import type {
+  CartProblem,
+  Currency,
+  PublicProduct,
+  PublicVariant,
+  Quote,
+  ShopSummary,
+} from '../data/api/generated/types';
 import { formatMoney } from './money';
 
 export const MAX_LINE_QUANTITY = constraints.CartLineRequest.quantity.maximum;

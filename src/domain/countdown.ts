@@ -12,7 +12,10 @@ export function addClockOffset<Response extends { serverTime: string }>(
 }
 
 /** Returns the time of the device's clock at which the server's clock reaches `timestamp`. */
-export function toDeviceTimeMs(timestamp: string, clockOffsetMs: number): number {
+export function toDeviceTimeMs(
+  timestamp: string,
+  clockOffsetMs: number,
+): number {
   return parseISO(timestamp).getTime() - clockOffsetMs;
 }
 

@@ -85,7 +85,9 @@ export function getStockWarning(
     (sum, variant) => sum + variant.availableQuantity,
     0,
   );
-  return quantity <= MAX_DISPLAYED_STOCK ? formatRemainingStock(quantity) : null;
+  return quantity <= MAX_DISPLAYED_STOCK
+    ? formatRemainingStock(quantity)
+    : null;
 }
 
 /** Variant labels are free text, so the picker says "Size" only if all are clothing sizes. */

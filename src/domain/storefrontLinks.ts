@@ -16,11 +16,15 @@ export function findStorefrontLink(text: string): StorefrontLink | null {
   if (!slug) {
     return null;
   }
-  const ref = REF_PARAMETER.exec(queryString)?.[1];
-  return { slug, productId, ref: ref && truncateLinkRef(ref) };
+  return { slug, productId, ref: REF_PARAMETER.exec(queryString)?.[1] };
 }
 
-/** The server would refuse an order whose `ref` is too long. */
-export function truncateLinkRef(ref: string): string {
-  return ref.slice(0, constraints.CreateOrderRequest.ref.maxLength);
+/** A link may repeat `ref` or make it too long, and the server would then refuse the order. */
+export function normalizeLinkRef(
+  ref: string | string[] | undefined,
+): string | null {
+  const firstRef = Array.isArray(ref) ? ref[0] : ref;
+  return (
+    firstRef?.slice(0, constraints.CreateOrderRequest.ref.maxLength) ?? null
+  );
 }

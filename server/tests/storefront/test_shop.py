@@ -3,7 +3,7 @@ import pytest
 from fanfold.catalog.models import ProductStatus
 from fanfold.core.clock import get_current_time
 from fanfold.shops.models import ShopSlug
-from tests.factories.catalog import create_product
+from tests.factories.catalog import create_image, create_product
 from tests.factories.followers import create_follow
 from tests.support.database import record_queries, save_entity
 
@@ -79,3 +79,12 @@ def test_guest_request_runs_one_query(guest_client):
         guest_client.get("/shops/run-with-me")
 
     assert len(statements) == 1
+
+
+def test_shop_list_has_the_banner_thumbnail(session, shop, guest_client):
+    create_product(session, shop)
+    shop.banner_image_id = create_image(session, shop.owner_id).id
+
+    [summary] = guest_client.get("/shops").json["items"]
+
+    assert summary["bannerThumbnailUrl"].endswith(f"/{shop.banner_image_id}/thumbnail.jpg")

@@ -14,7 +14,9 @@ export function fetchUpcomingReleases(
   api: ApiClient,
   cursor: PageCursor,
 ): Promise<WithClockOffset<UpcomingReleasePage>> {
-  return api.request('get', '/me/upcoming-releases', { query: { cursor } }).then(addClockOffset);
+  return api
+    .request('get', '/me/upcoming-releases', { query: { cursor } })
+    .then(addClockOffset);
 }
 
 export function setFollowing(

@@ -31,10 +31,12 @@ export function fetchPublicProducts(
   slug: string,
   query: PublicProductsQuery,
 ): Promise<WithClockOffset<PublicProductPage>> {
-  return api.request('get', '/shops/{slug}/products', {
-    path: { slug },
-    query,
-  }).then(addClockOffset);
+  return api
+    .request('get', '/shops/{slug}/products', {
+      path: { slug },
+      query,
+    })
+    .then(addClockOffset);
 }
 
 export function fetchPublicProduct(
@@ -43,10 +45,12 @@ export function fetchPublicProduct(
   productId: string,
   region: Region,
 ): Promise<WithClockOffset<PublicProduct>> {
-  return api.request('get', '/shops/{slug}/products/{product_id}', {
-    path: { slug, product_id: productId },
-    query: region,
-  }).then(addClockOffset);
+  return api
+    .request('get', '/shops/{slug}/products/{product_id}', {
+      path: { slug, product_id: productId },
+      query: region,
+    })
+    .then(addClockOffset);
 }
 
 export function recordShopView(

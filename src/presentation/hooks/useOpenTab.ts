@@ -11,7 +11,10 @@ import {
 } from '../redux/sessionSlice';
 
 /** Returns a function that closes the stack's screens and shows a tab, whichever role is active. */
-export function useOpenTab(role: Role, tabName: keyof TabParamList): () => void {
+export function useOpenTab(
+  role: Role,
+  tabName: keyof TabParamList,
+): () => void {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isSignedIn = useSelector(selectIsSignedIn);

@@ -11,6 +11,7 @@ import {
   getCartLineKey,
   sumQuantities,
 } from '../../domain/cart';
+import { normalizeLinkRef } from '../../domain/storefrontLinks';
 import { endSession } from './sessionSlice';
 
 interface CartState {
@@ -39,9 +40,10 @@ export const cartSlice = createSlice({
   reducers: {
     /** Discards the lines of any other shop. */
     addCartLine(state, action: PayloadAction<CartAddition>) {
-      const { shop, line, ref } = action.payload;
+      const { shop, line } = action.payload;
+      const ref = normalizeLinkRef(action.payload.ref);
       if (state.shop?.id !== shop.id) {
-        return { shop, lines: [line], ref: ref ?? null };
+        return { shop, lines: [line], ref };
       }
       state.shop = shop;
       state.ref = ref ?? state.ref;

@@ -78,7 +78,9 @@ export function AddToCartButton({
     <>
       {canAddToCart ? (
         <Button
-          label={product.isSoldOut && !variant ? 'Choose an option' : 'Add to cart'}
+          label={
+            product.isSoldOut && !variant ? 'Choose an option' : 'Add to cart'
+          }
           onPress={() => submitForm(form, handleSubmit)}
         />
       ) : (

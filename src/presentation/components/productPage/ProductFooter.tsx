@@ -25,13 +25,10 @@ interface ProductFooterProps extends PurchaseFormProps {
 export function ProductFooter(props: ProductFooterProps) {
   const navigation = useNavigation();
   const requireSignIn = useSignInRequirement();
-  const { shop, title, isOwnShop } = props.product;
+  const { id, shop, title, isOwnShop } = props.product;
 
   function openThread() {
-    navigation.navigate('Thread', {
-      shopSlug: shop.slug,
-      draftText: `About ${title}: `,
-    });
+    navigation.navigate('Thread', { productId: id, productTitle: title });
   }
 
   return (

@@ -45,7 +45,9 @@ export function ProductTile({
     product.releaseAt === null ? (
       isSoldOut && <Badge label="Sold out" tone="inverse" />
     ) : (
-      <ReleaseBadge releaseTimeMs={toDeviceTimeMs(product.releaseAt, clockOffsetMs)} />
+      <ReleaseBadge
+        releaseTimeMs={toDeviceTimeMs(product.releaseAt, clockOffsetMs)}
+      />
     );
 
   return layout === 'grid' ? (

@@ -10,7 +10,9 @@ export function ShareLinkButton({ name, url }: { name: string; url: string }) {
       icon={Share}
       label="Share"
       variant="floating"
-      onPress={() => shareSheet.shareLink({ url, message: `${name} on Fanfold` })}
+      onPress={() =>
+        shareSheet.shareLink({ url, message: `${name} on Fanfold` })
+      }
     />
   );
 }

@@ -97,7 +97,9 @@ function ProductPage({ slug, productId, linkRef }: ProductPageProps) {
         }
       >
         <OverlayHeader title={preview.title} isOpaque={isHeaderOpaque}>
-          {product && <ShareLinkButton name={product.title} url={product.url} />}
+          {product && (
+            <ShareLinkButton name={product.title} url={product.url} />
+          )}
           <CartButton />
         </OverlayHeader>
         <ScrollContent
@@ -121,7 +123,10 @@ function ProductPage({ slug, productId, linkRef }: ProductPageProps) {
               {loadedProduct => (
                 <Column gap="lg" style={styles.details}>
                   {releaseTimeMs !== null && (
-                    <ReleaseCountdown slug={slug} releaseTimeMs={releaseTimeMs} />
+                    <ReleaseCountdown
+                      slug={slug}
+                      releaseTimeMs={releaseTimeMs}
+                    />
                   )}
                   <PurchaseFields product={loadedProduct} form={form} />
                   <ProductDetails product={loadedProduct} />
