@@ -4,10 +4,15 @@ import { useSelector } from 'react-redux';
 import { renderWithSignInGate } from '../components/auth/SignInGate';
 import { selectSignOutCount } from '../redux/sessionSlice';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CartScreen } from '../screens/cart/CartScreen';
 import { AnalyticsScreen } from '../screens/dashboard/AnalyticsScreen';
 import { ShareScreen } from '../screens/dashboard/ShareScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
+import { DiscoverScreen } from '../screens/storefront/DiscoverScreen';
+import { ProductScreen } from '../screens/storefront/ProductScreen';
+import { ShopScreen } from '../screens/storefront/ShopScreen';
 import { HomeNavigator } from './HomeNavigator';
+import { ProductsTabRedirect } from './ProductsTabRedirect';
 import type { RootStackParamList } from './routeParams';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -20,6 +25,9 @@ export function RootNavigator() {
 
       <Stack.Group navigationKey={navigationKey}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Shop" component={ShopScreen} />
+        <Stack.Screen name="Product" component={ProductScreen} />
+        <Stack.Screen name="Cart" component={CartScreen} />
       </Stack.Group>
 
       <Stack.Group
@@ -29,6 +37,10 @@ export function RootNavigator() {
         <Stack.Screen name="Analytics" component={AnalyticsScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen
+          name="ProductsTabRedirect"
+          component={ProductsTabRedirect}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -15,6 +15,7 @@ export function createLinkingOptions(
         BuyerOrder: 'open/orders/:orderId',
         CreatorOrder: 'open/sales/:orderId',
         Thread: 'open/threads/:threadId?',
+        ProductsTabRedirect: 'open/products',
         Payouts: 'open/payouts',
         InboundShipment: 'open/inbound/:inboundShipmentId',
       },

@@ -27,6 +27,7 @@ export type RootStackParamList = {
   SignIn: undefined;
 
   ShopSetup: undefined;
+  ProductsTabRedirect: undefined;
   ProductEditor: { productId: string } | undefined;
   CreatorOrder: { orderId: string };
   Analytics: { dayCount: StatsDayCount } | undefined;

@@ -1,11 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Compass from 'lucide-react-native/icons/compass';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import type { ComponentType } from 'react';
 
 import type { Role } from '../../data/api/generated/types';
+import { CartCountBadge } from '../components/cart/CartCountBadge';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { CartScreen } from '../screens/cart/CartScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { DiscoverScreen } from '../screens/storefront/DiscoverScreen';
 import type { TabParamList } from './routeParams';
 
 export interface TabDefinition {
@@ -36,6 +41,21 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
     },
     ACCOUNT_TAB,
   ],
-  fan: [ACCOUNT_TAB],
+  fan: [
+    {
+      name: 'Discover',
+      label: 'Discover',
+      icon: Compass,
+      component: DiscoverScreen,
+    },
+    {
+      name: 'CartTab',
+      label: 'Cart',
+      icon: ShoppingBag,
+      component: CartScreen,
+      Badge: CartCountBadge,
+    },
+    ACCOUNT_TAB,
+  ],
   staff: [ACCOUNT_TAB],
 };
