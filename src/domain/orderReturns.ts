@@ -1,0 +1,62 @@
+import type {
+  CreatorOrderReturn,
+  FanOrderReturn,
+  OrderReturnStatus,
+  Tier,
+} from '../data/api/generated/types';
+import { formatMoney } from './money';
+import type { StatusBadge } from './orderStatus';
+
+const BADGE_BY_STATUS: Record<OrderReturnStatus, StatusBadge> = {
+  requested: { label: 'Open', tone: 'warning' },
+  refunded: { label: 'Refunded', tone: 'success' },
+  rejected: { label: 'Rejected', tone: 'error' },
+};
+
+export function getReturnBadge(status: OrderReturnStatus): StatusBadge {
+  return BADGE_BY_STATUS[status];
+}
+
+export function getStaffReturnBadge(orderReturn: {
+  status: OrderReturnStatus;
+  isAwaitingForwarding: boolean;
+}): StatusBadge {
+  return orderReturn.isAwaitingForwarding
+    ? { label: 'To forward', tone: 'primary' }
+    : getReturnBadge(orderReturn.status);
+}
+
+export function describeBuyerReturn({
+  status,
+  currency,
+  refundMinor,
+  rejectionReason,
+}: FanOrderReturn): string {
+  if (status === 'rejected') {
+    return `We couldn't accept this return: ${rejectionReason}`;
+  }
+  return refundMinor === null
+    ? 'Send the items to our warehouse with the return label. We refund you once we have checked them.'
+    : `We received your return and refunded ${formatMoney(refundMinor, currency)}.`;
+}
+
+export function describeCreatorReturn(
+  {
+    status,
+    isAwaitingForwarding,
+  }: Pick<CreatorOrderReturn, 'status' | 'isAwaitingForwarding'>,
+  tier: Tier,
+): string {
+  if (status === 'requested') {
+    return 'The buyer is sending this to our warehouse, where we check it.';
+  }
+  if (status === 'rejected') {
+    return 'We rejected this return. Your earnings are unchanged.';
+  }
+  if (tier === 'premium') {
+    return 'We refunded the buyer and put the items back in your warehouse stock.';
+  }
+  return isAwaitingForwarding
+    ? 'We refunded the buyer and will forward the items to you.'
+    : 'We refunded the buyer and forwarded the items to you.';
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+import { FilterChips, SearchInput } from '../common';
+
+interface OrderSearchFilterProps<Status> {
+  searchText: string;
+  onChangeSearchText(text: string): void;
+  statusOptions: { value: Status; label: string; count?: number }[];
+  status: Status;
+  onChangeStatus(status: Status): void;
+}
+
+/** A search covers every status, so it hides the status chips. */
+export function OrderSearchFilter<Status>({
+  searchText,
+  onChangeSearchText,
+  statusOptions,
+  status,
+  onChangeStatus,
+}: OrderSearchFilterProps<Status>) {
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchInput
+          label="Search by order number"
+          value={searchText}
+          onChangeText={onChangeSearchText}
+        />
+      </View>
+      {searchText.trim() === '' && (
+        <FilterChips
+          options={statusOptions}
+          value={status}
+          onChange={onChangeStatus}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: spacing.sm, paddingHorizontal: sizes.screenMargin },
+});
