@@ -8,7 +8,12 @@ import { CartScreen } from '../screens/cart/CartScreen';
 import { AnalyticsScreen } from '../screens/dashboard/AnalyticsScreen';
 import { ShareScreen } from '../screens/dashboard/ShareScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
-import { DiscoverScreen } from '../screens/storefront/DiscoverScreen';
+import { OrderReturnRequestScreen } from '../screens/orderReturns/OrderReturnRequestScreen';
+import { StaffOrderReturnScreen } from '../screens/orderReturns/StaffOrderReturnScreen';
+import { StaffOrderReturnsScreen } from '../screens/orderReturns/StaffOrderReturnsScreen';
+import { BuyerOrderScreen } from '../screens/orders/BuyerOrderScreen';
+import { CreatorOrderScreen } from '../screens/orders/CreatorOrderScreen';
+import { StaffOrderScreen } from '../screens/orders/StaffOrderScreen';
 import { ProductScreen } from '../screens/storefront/ProductScreen';
 import { ShopScreen } from '../screens/storefront/ShopScreen';
 import { HomeNavigator } from './HomeNavigator';
@@ -36,6 +41,21 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Analytics" component={AnalyticsScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="BuyerOrder" component={BuyerOrderScreen} />
+        <Stack.Screen name="CreatorOrder" component={CreatorOrderScreen} />
+        <Stack.Screen name="StaffOrder" component={StaffOrderScreen} />
+        <Stack.Screen
+          name="OrderReturnRequest"
+          component={OrderReturnRequestScreen}
+        />
+        <Stack.Screen
+          name="StaffOrderReturn"
+          component={StaffOrderReturnScreen}
+        />
+        <Stack.Screen
+          name="StaffOrderReturns"
+          component={StaffOrderReturnsScreen}
+        />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
         <Stack.Screen
           name="ProductsTabRedirect"

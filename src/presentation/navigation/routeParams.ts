@@ -10,7 +10,8 @@ import type { StatsDayCount } from '../../data/api/generated/types';
 export type TabParamList = {
   Dashboard: undefined;
   Products: { filter: 'lowStock' } | undefined;
-  CreatorOrders: { filter: 'open' } | undefined;
+  CreatorOrders:
+    { filter: 'open' | 'shipped' | 'delivered' | 'cancelled' } | undefined;
   CreatorThreads: { filter: 'unread' } | undefined;
   Discover: undefined;
   CartTab: undefined;

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Compass from 'lucide-react-native/icons/compass';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Package from 'lucide-react-native/icons/package';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import type { ComponentType } from 'react';
@@ -10,6 +11,9 @@ import { CartCountBadge } from '../components/cart/CartCountBadge';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { BuyerOrdersScreen } from '../screens/orders/BuyerOrdersScreen';
+import { CreatorOrdersScreen } from '../screens/orders/CreatorOrdersScreen';
+import { StaffOrdersScreen } from '../screens/orders/StaffOrdersScreen';
 import { DiscoverScreen } from '../screens/storefront/DiscoverScreen';
 import type { TabParamList } from './routeParams';
 
@@ -39,6 +43,12 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
       icon: LayoutDashboard,
       component: DashboardScreen,
     },
+    {
+      name: 'CreatorOrders',
+      label: 'Orders',
+      icon: Package,
+      component: CreatorOrdersScreen,
+    },
     ACCOUNT_TAB,
   ],
   fan: [
@@ -55,7 +65,22 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
       component: CartScreen,
       Badge: CartCountBadge,
     },
+    {
+      name: 'BuyerOrders',
+      label: 'My Orders',
+      icon: Package,
+      component: BuyerOrdersScreen,
+      requiresSignIn: true,
+    },
     ACCOUNT_TAB,
   ],
-  staff: [ACCOUNT_TAB],
+  staff: [
+    {
+      name: 'StaffOrders',
+      label: 'Orders',
+      icon: Package,
+      component: StaffOrdersScreen,
+    },
+    ACCOUNT_TAB,
+  ],
 };
