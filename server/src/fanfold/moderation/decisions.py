@@ -82,7 +82,7 @@ def _lock_shop(session: Session, shop_id: UUID) -> Shop:
 
 def _publish_decision(session: Session, event: ModerationEvent) -> None:
     publish_event(session, event)
-    invalidate_resources(session, [get_shop_room(event.shop_id)], ["products", "shop"])
+    invalidate_resources(session, [get_shop_room(event.shop_id)], ["products", "shop", "stats"])
     invalidate_resources(session, [STAFF_ROOM], ["abuseReports"])
 
 
