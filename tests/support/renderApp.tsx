@@ -17,6 +17,7 @@ interface Options {
   device?: FakeDeviceServices;
   /** The path of the link that launches the app, such as "s/run-with-me". */
   linkPath?: string;
+  apiUrl?: string;
 }
 
 /** Renders the whole app against the real server. */
@@ -24,6 +25,7 @@ export async function renderApp({
   account,
   device = createFakeDeviceServices(),
   linkPath,
+  apiUrl = getServerUrls().apiUrl,
 }: Options = {}) {
   if (account) {
     await storeSession(device, account.tokens, account.role);
@@ -31,8 +33,6 @@ export async function renderApp({
   jest
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(linkPath ? `fanfold://${linkPath}` : null);
-  await renderAsync(
-    <App services={device} config={{ apiUrl: getServerUrls().apiUrl }} />,
-  );
+  await renderAsync(<App services={device} config={{ apiUrl }} />);
   return { user: createUser(), device };
 }
