@@ -49,7 +49,7 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, has_histo
         database_url, data_directory = prepare_storage(stack, is_temporary, should_reset)
         inbox = MailInbox(smtp_port, on_email=print_email)
         stack.enter_context(inbox.serve_smtp())
-        paypal = FakePayPalServer(webhook_url=f"{api_url}/webhooks/paypal")
+        paypal = FakePayPalServer()
         paypal_url = stack.enter_context(serve_in_thread(paypal.app, host=host, port=paypal_port))
         environment = LocalEnvironment(
             database_url=database_url,
@@ -72,6 +72,7 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, has_histo
 
         processes = start_processes(stack, environment, host, api_port)
         wait_until_ready(api_url)
+        paypal.webhooks.url = f"{api_url}/webhooks/paypal"
         urls = {"apiUrl": api_url, "inboxUrl": tools_url, "paypalUrl": paypal_url}
         click.echo(f"Fanfold is ready: {json.dumps(urls)}")
         while all(process.poll() is None for process in processes):

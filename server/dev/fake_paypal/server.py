@@ -32,11 +32,11 @@ class ApiCall:
 class FakePayPalServer:
     """A local stand-in for PayPal's REST API and pages. The caller serves `app`."""
 
-    def __init__(self, webhook_url: str | None = None) -> None:
+    def __init__(self) -> None:
         self.calls: deque[ApiCall] = deque(maxlen=MAX_RECORDED_CALL_COUNT)
         self._access_tokens: list[str] = []
         self.faults = FakeFaults()
-        self.webhooks = FakeWebhooks(webhook_url)
+        self.webhooks = FakeWebhooks()
         self.captures = FakeCaptures(self.webhooks)
         self.orders = FakeOrders(self.captures, self.webhooks, self.faults)
         self.payouts = FakePayouts(self.webhooks)

@@ -24,10 +24,10 @@ class Webhook:
 
 
 class FakeWebhooks:
-    """Records each webhook, and also posts it if there is a `url`."""
+    """Records each webhook, and also posts it once `url` is set."""
 
-    def __init__(self, url: str | None) -> None:
-        self._url = url
+    def __init__(self) -> None:
+        self.url: str | None = None
         self._webhook_by_signature: dict[str, Webhook] = {}
         self._http = httpx.Client()
         self._executor = ThreadPoolExecutor(max_workers=4)
@@ -62,8 +62,8 @@ class FakeWebhooks:
         # The indentation makes a body that was parsed and serialized again fail verification.
         webhook = Webhook(event_type, headers, json.dumps(event, indent=1).encode())
         self._webhook_by_signature[signature] = webhook
-        if self._url is not None:
-            self._executor.submit(self._deliver_webhook, self._url, webhook)
+        if self.url is not None:
+            self._executor.submit(self._deliver_webhook, self.url, webhook)
 
     def verify_signature(self) -> JsonObject:
         webhook = self._webhook_by_signature.get(request.get_json()["transmission_sig"])

@@ -196,3 +196,19 @@ def test_last_address_is_that_of_the_latest_checkout(fan_client, variant, paymen
     start_payment(fan_client, build_line(variant), address=build_address(line1="Neuer Weg 1"))
 
     assert fan_client.get("/checkout/address").json["address"]["line1"] == "Neuer Weg 1"
+
+
+def test_address_is_normalized_before_checkout(fan_client):
+    address = build_address(country="GB", city="London", postal_code="sw1a 1aa").model_dump()
+
+    response = fan_client.post("/checkout/address/normalize", json={"shippingAddress": address})
+
+    assert response.json["postalCode"] == "SW1A 1AA"
+
+
+def test_invalid_address_is_flagged_before_checkout(fan_client):
+    address = build_address(postal_code="1").model_dump()
+
+    response = fan_client.post("/checkout/address/normalize", json={"shippingAddress": address})
+
+    assert list(response.json["fieldErrors"]) == ["shippingAddress.postalCode"]

@@ -71,7 +71,7 @@ def test_paid_units_show_their_edition_numbers(session, fan_client, fake_paypal,
 
     [order] = complete_payment(fan_client, fake_paypal, build_line(variant, 2))["orders"]
 
-    assert (order["items"][0]["editionNumbers"], order["items"][0]["editionSize"]) == ([1, 2], 200)
+    assert order["items"][0]["edition"] == {"numbers": [1, 2], "size": 200}
 
 
 def test_discount_lowers_the_taxed_amount(guest_client, variant, single_use_code):

@@ -59,6 +59,25 @@ def test_line_reports_insufficient_stock(session, guest_client, shop, stock, exp
     assert line["problem"] == {"code": "insufficient_stock", "message": expected_message}
 
 
+@pytest.mark.parametrize(
+    ("purchase_limit", "expected_message"), [(None, "Only 10 left"), (2, "Limit of 2 per fan")]
+)
+def test_buyable_line_names_its_bound(
+    session, guest_client, shop, purchase_limit, expected_message
+):
+    variant = create_variant(session, shop, stock=10, purchase_limit=purchase_limit)
+
+    [line] = fetch_quote(guest_client, build_line(variant))["lines"]
+
+    assert (line["limitMessage"], line["problem"]) == (expected_message, None)
+
+
+def test_quote_states_the_seller_and_the_return_window(guest_client, variant):
+    quote = fetch_quote(guest_client, build_line(variant))
+
+    assert (quote["sellerName"], quote["returnWindowDays"]) == ("Fanfold GmbH", 14)
+
+
 def test_lines_of_one_variant_share_its_stock(guest_client, variant):
     quote = fetch_quote(guest_client, build_line(variant, 7), build_line(variant, 7))
 

@@ -56,6 +56,7 @@ class CheckedLine:
     offer: Offer | None
     available_quantity: int
     problem: CartProblem | None
+    limit_message: str | None = None
 
 
 def check_lines(
@@ -186,4 +187,5 @@ def _check_quantity(
         offer,
         available_quantity=min(max(max_quantity, 0), MAX_LINE_QUANTITY),
         problem=problem if line.quantity > max_quantity else None,
+        limit_message=message,
     )

@@ -18,6 +18,7 @@ from fanfold.core.clock import get_current_time
 from fanfold.integrations.sepa.accounts import mask_iban
 from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.orders.models import Order, OrderItem
+from fanfold.orders.views import build_edition
 from fanfold.payments.models import PaymentMethod, SepaMandate
 from fanfold.shops.models import Shop
 
@@ -88,6 +89,5 @@ def _build_item(item: OrderItem) -> CheckoutItem:
         image_url=build_image_url(item.image_id, ImageSize.THUMBNAIL),
         quantity=item.quantity,
         personalization_text=item.personalization_text,
-        edition_numbers=[edition_number.number for edition_number in item.edition_numbers],
-        edition_size=item.edition_size,
+        edition=build_edition(item),
     )

@@ -62,6 +62,9 @@ class QuotedLine(Schema):
     available_quantity: int = Field(
         description="What stock and purchase limit leave for this line after the earlier lines."
     )
+    limit_message: str | None = Field(
+        description="Why the quantity stops there. Null if the product itself cannot be bought."
+    )
     problem: CartProblem | None
 
 
@@ -106,3 +109,5 @@ class Quote(Schema):
     discount: AppliedDiscount | None
     discount_error: str | None = Field(description="Why the request's code is not applied.")
     payment_methods: list[PaymentMethodOption]
+    seller_name: str
+    return_window_days: int

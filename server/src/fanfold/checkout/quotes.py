@@ -42,6 +42,8 @@ def build_quote(session: Session, buyer_id: UUID | None, cart: PricedCart) -> Qu
         discount=AppliedDiscount.model_validate(discount.code) if discount.code else None,
         discount_error=discount.error.message if discount.error else None,
         payment_methods=_list_payment_methods(session, buyer_id, cart),
+        seller_name=get_settings().company.legal_address.name,
+        return_window_days=get_settings().return_window_days,
     )
 
 
@@ -50,6 +52,7 @@ def _build_line(cart: PricedCart, line: CheckedLine) -> QuotedLine:
         variant_id=line.request.variant_id,
         product=_build_product(cart, line.offer, line.request.quantity) if line.offer else None,
         available_quantity=line.available_quantity,
+        limit_message=line.limit_message,
         problem=line.problem,
     )
 

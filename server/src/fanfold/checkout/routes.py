@@ -16,6 +16,7 @@ from fanfold.checkout.schemas import (
     LastShippingAddress,
     PaymentState,
     QuoteChangedResponse,
+    ShippingAddressRequest,
 )
 from fanfold.checkout.service import (
     capture_approved_payment,
@@ -24,7 +25,7 @@ from fanfold.checkout.service import (
     release_unapproved_payment,
     start_checkout,
 )
-from fanfold.core.addresses import normalize_address, normalize_postal_code
+from fanfold.core.addresses import Address, normalize_address, normalize_postal_code
 from fanfold.core.api import api_route
 from fanfold.core.rate_limits import limit_per_user
 from fanfold.pricing.shipping import Destination
@@ -101,3 +102,10 @@ def get_last_shipping_address(session: Session) -> LastShippingAddress:
     """Return the address of the buyer's latest checkout."""
     address = find_last_shipping_address(session, require_user(session).id)
     return LastShippingAddress(address=address)
+
+
+@api_route(blueprint, "POST", "/checkout/address/normalize")
+def normalize_shipping_address(session: Session, json: ShippingAddressRequest) -> Address:
+    """Apply the country's address rules as `POST /orders` does, and store nothing."""
+    require_user(session)
+    return normalize_address(json.shipping_address, "shippingAddress")

@@ -13,6 +13,7 @@ from fanfold.core.money import Currency
 from fanfold.core.schemas import RequestSchema, Schema
 from fanfold.integrations.sepa.accounts import AccountHolderName, Iban
 from fanfold.orders.models import OrderStatus
+from fanfold.orders.schemas import OrderItemEdition
 from fanfold.payments.models import PaymentMethod, PaymentStatus
 
 
@@ -65,8 +66,7 @@ class CheckoutItem(Schema):
     image_url: str
     quantity: int
     personalization_text: str | None
-    edition_numbers: list[int]
-    edition_size: int | None
+    edition: OrderItemEdition | None
 
 
 class CheckoutOrder(Schema):
@@ -99,6 +99,10 @@ class PaymentState(Schema):
     sepa_debit: SepaDebitNotice | None
     shop: CheckoutShop
     orders: list[CheckoutOrder]
+
+
+class ShippingAddressRequest(RequestSchema):
+    shipping_address: Address
 
 
 class LastShippingAddress(Schema):
