@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from fanfold.catalog.models import ProductStatus
 from fanfold.settings import RateLimitSettings
 from tests.factories.catalog import create_product
@@ -111,3 +113,23 @@ def test_queue_runs_three_queries(session, shop, fan_client, staff_client):
         get_reports(staff_client)
 
     assert len(statements) == 3
+
+
+def test_dismissed_report_is_readable_by_id(shop, fan_client, staff_client):
+    file_report(fan_client, "shop", shop.id)
+    report_path = f"/staff/abuse-reports/{get_reports(staff_client)[0]['id']}"
+
+    staff_client.post(f"{report_path}/dismiss")
+
+    assert staff_client.get(report_path).json["status"] == "dismissed"
+
+
+def test_reported_creator_cannot_read_report(shop, fan_client, creator_client, staff_client):
+    file_report(fan_client, "shop", shop.id)
+    [report] = get_reports(staff_client)
+
+    assert creator_client.get(f"/staff/abuse-reports/{report['id']}").status_code == 403
+
+
+def test_unknown_report_returns_404(staff_client):
+    assert staff_client.get(f"/staff/abuse-reports/{uuid4()}").status_code == 404

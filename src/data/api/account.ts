@@ -3,7 +3,9 @@ import type { ApiClient } from './ApiClient';
 import type {
   Account,
   AddRoleRequest,
+  DeletionBlockerList,
   SignInResponse,
+  UpdateAccountRequest,
   VerifyCodeRequest,
 } from './generated/types';
 
@@ -39,4 +41,25 @@ export function addRole(
   body: AddRoleRequest,
 ): Promise<Account> {
   return api.request('post', '/me/roles', { body });
+}
+
+export function updateAccount(
+  api: ApiClient,
+  body: UpdateAccountRequest,
+): Promise<Account> {
+  return api.request('patch', '/me', { body });
+}
+
+export function revokeAllSessions(api: ApiClient): Promise<void> {
+  return api.request('delete', '/me/sessions');
+}
+
+export function fetchDeletionBlockers(
+  api: ApiClient,
+): Promise<DeletionBlockerList> {
+  return api.request('get', '/me/deletion-blockers');
+}
+
+export function deleteAccount(api: ApiClient): Promise<void> {
+  return api.request('delete', '/me');
 }

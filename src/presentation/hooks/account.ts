@@ -3,19 +3,31 @@ import { useSelector } from 'react-redux';
 
 import {
   addRole,
+  deleteAccount,
   fetchAccount,
+  fetchDeletionBlockers,
   requestCode,
+  revokeAllSessions,
   revokeRefreshToken,
+  updateAccount,
   verifyCode,
 } from '../../data/api/account';
-import type { Role } from '../../data/api/generated/types';
+import type {
+  Role,
+  UpdateAccountRequest,
+} from '../../data/api/generated/types';
 import { PERSISTED_QUERY_OPTIONS } from '../../data/cache/queryOptions';
 import type { CodeRequest, SignUpRole } from '../../domain/forms/signInForm';
-import { getDefaultRole } from '../../domain/roles';
-import { selectIsSignedIn, startSession } from '../redux/sessionSlice';
+import { canUseRole, getDefaultRole } from '../../domain/roles';
+import {
+  selectActiveRole,
+  selectIsSignedIn,
+  startSession,
+} from '../redux/sessionSlice';
 import { useApi, useRuntime } from '../runtime/RuntimeContext';
 
 export const accountKey = ['account'];
+const deletionBlockersKey = ['deletionBlockers'];
 
 export function useAccount() {
   const api = useApi();
@@ -24,6 +36,21 @@ export function useAccount() {
     queryKey: accountKey,
     queryFn: () => fetchAccount(api),
     enabled: useSelector(selectIsSignedIn),
+  });
+}
+
+/** Returns the selected role, or "fan" if the account no longer has it. */
+export function useActiveRole(): Role {
+  const role = useSelector(selectActiveRole);
+  const account = useAccount().data;
+  return !account || canUseRole(account.roles, role) ? role : 'fan';
+}
+
+export function useUpdateAccount() {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (request: UpdateAccountRequest) => updateAccount(api, request),
+    onSuccess: account => queryClient.setQueryData(accountKey, account),
   });
 }
 
@@ -69,4 +96,30 @@ export function useSignOut(): () => Promise<void> {
     }
     return runtime.clearSession();
   };
+}
+
+export function useSignOutEverywhere() {
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: () => revokeAllSessions(runtime.api),
+    onSuccess: () => runtime.clearSession(),
+  });
+}
+
+export function useDeletionBlockers() {
+  const api = useApi();
+  return useQuery({
+    queryKey: deletionBlockersKey,
+    queryFn: () => fetchDeletionBlockers(api),
+  });
+}
+
+export function useDeleteAccount() {
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: () => deleteAccount(runtime.api),
+    onSuccess: () => runtime.clearSession(),
+    onError: () =>
+      runtime.queryClient.invalidateQueries({ queryKey: deletionBlockersKey }),
+  });
 }

@@ -23,6 +23,9 @@ export const sessionSlice = createSlice({
     startGuestSession(state) {
       state.status = 'guest';
     },
+    endGuestSession(state) {
+      state.status = 'signedOut';
+    },
     startSession(state, action: PayloadAction<Role>) {
       state.status = 'signedIn';
       state.activeRole = action.payload;
@@ -43,8 +46,13 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { startGuestSession, startSession, switchRole, endSession } =
-  sessionSlice.actions;
+export const {
+  startGuestSession,
+  endGuestSession,
+  startSession,
+  switchRole,
+  endSession,
+} = sessionSlice.actions;
 export const {
   selectIsSignedIn,
   selectIsWelcomeVisible,

@@ -4,10 +4,16 @@ import type { KeyValueStorage } from '../../services/DeviceServices';
 import { cartSlice } from './cartSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
+import { unsentMessagesSlice } from './unsentMessagesSlice';
 
 const STORAGE_KEY = 'state.v1';
 
-const rootReducer = combineSlices(cartSlice, preferencesSlice, sessionSlice);
+const rootReducer = combineSlices(
+  cartSlice,
+  preferencesSlice,
+  sessionSlice,
+  unsentMessagesSlice,
+);
 
 export type StoreState = ReturnType<typeof rootReducer>;
 

@@ -1,8 +1,11 @@
+from uuid import UUID
+
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import User
 from fanfold.catalog.models import Product
+from fanfold.core.errors import NotFoundError
 from fanfold.core.pagination import Keyset
 from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.messaging.models import ThreadRole
@@ -12,16 +15,23 @@ from fanfold.shops.models import Shop
 
 OLDEST_REPORT_FIRST = Keyset(AbuseReport.created_at, AbuseReport.id, is_descending=False)
 NEWEST_REPORT_FIRST = Keyset(AbuseReport.created_at, AbuseReport.id)
+REPORT_ROWS = (
+    select(AbuseReport, Shop, Product, User.deleted_at, AbuseReport.created_at, AbuseReport.id)
+    .join_from(AbuseReport, Shop)
+    .join(User, User.id == Shop.owner_id)
+    .outerjoin(Product, Product.id == AbuseReport.target_id)
+)
+
+
+def fetch_report(session: Session, report_id: UUID) -> StaffAbuseReport:
+    row = session.execute(REPORT_ROWS.where(AbuseReport.id == report_id)).one_or_none()
+    if row is None:
+        raise NotFoundError
+    return _build_report(row.AbuseReport, row.Shop, row.Product, has_owner=row.deleted_at is None)
 
 
 def fetch_report_page(session: Session, query: AbuseReportQuery) -> StaffAbuseReportPage:
-    statement = (
-        select(AbuseReport, Shop, Product, User.deleted_at, AbuseReport.created_at, AbuseReport.id)
-        .join_from(AbuseReport, Shop)
-        .join(User, User.id == Shop.owner_id)
-        .outerjoin(Product, Product.id == AbuseReport.target_id)
-        .where(AbuseReport.status == query.status)
-    )
+    statement = REPORT_ROWS.where(AbuseReport.status == query.status)
     keyset = OLDEST_REPORT_FIRST if query.status is AbuseReportStatus.OPEN else NEWEST_REPORT_FIRST
     rows, next_cursor = keyset.fetch_rows(session, statement, query)
     items = [

@@ -17,13 +17,14 @@ from fanfold.moderation.decisions import (
     revert_suspension,
     revert_takedown,
 )
-from fanfold.moderation.report_queue import fetch_report_page
+from fanfold.moderation.report_queue import fetch_report, fetch_report_page
 from fanfold.moderation.reporting import add_abuse_report
 from fanfold.moderation.schemas import (
     AbuseReportQuery,
     BlockedThread,
     CreateAbuseReportRequest,
     ModerationRequest,
+    StaffAbuseReport,
     StaffAbuseReportPage,
 )
 
@@ -60,6 +61,13 @@ def list_abuse_reports(session: Session, query: AbuseReportQuery) -> StaffAbuseR
     """List open reports oldest first, or resolved reports newest first."""
     require_role(session, Role.STAFF)
     return fetch_report_page(session, query)
+
+
+@api_route(blueprint, "GET", "/staff/abuse-reports/<uuid:report_id>")
+def get_abuse_report(session: Session, report_id: UUID) -> StaffAbuseReport:
+    """Return a report in any status."""
+    require_role(session, Role.STAFF)
+    return fetch_report(session, report_id)
 
 
 @api_route(blueprint, "POST", "/staff/abuse-reports/<uuid:report_id>/dismiss")

@@ -4,6 +4,7 @@ import type { Role } from '../../../data/api/generated/types';
 import type { CodeRequest } from '../../../domain/forms/signInForm';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { LegalConsent } from './LegalConsent';
 
 interface SignInStepsProps {
   title: string;
@@ -46,6 +47,7 @@ export function SignInSteps({
         onCodeSent={showCodeStep}
       />
       {emailStepFooter}
+      <LegalConsent />
     </>
   );
 }

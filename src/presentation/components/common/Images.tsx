@@ -1,4 +1,5 @@
 import ImageIcon from 'lucide-react-native/icons/image';
+import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { getInitials } from '../../../domain/text';
@@ -24,11 +25,9 @@ export function Thumbnail({
         { width: size, height: size, backgroundColor: colors.surface },
       ]}
     >
-      {url ? (
-        <Image source={{ uri: url }} style={StyleSheet.absoluteFill} />
-      ) : (
+      <ImageWithFallback url={url}>
         <Icon icon={ImageIcon} color="textSecondary" />
-      )}
+      </ImageWithFallback>
     </View>
   );
 }
@@ -51,9 +50,7 @@ export function Avatar({ name, url, size = 48 }: AvatarProps) {
         { width: size, height: size, backgroundColor: colors.primary },
       ]}
     >
-      {url ? (
-        <Image source={{ uri: url }} style={StyleSheet.absoluteFill} />
-      ) : (
+      <ImageWithFallback url={url}>
         <Typography
           variant="heading"
           color="onPrimary"
@@ -62,8 +59,29 @@ export function Avatar({ name, url, size = 48 }: AvatarProps) {
         >
           {getInitials(name)}
         </Typography>
-      )}
+      </ImageWithFallback>
     </View>
+  );
+}
+
+interface ImageWithFallbackProps {
+  url: string | null | undefined;
+  /** Rendered if `url` is missing or fails to load. */
+  children: ReactNode;
+}
+
+function ImageWithFallback({ url, children }: ImageWithFallbackProps) {
+  // Not a boolean, because a recycled list row keeps its state when `url` changes.
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  if (!url || url === failedUrl) {
+    return children;
+  }
+  return (
+    <Image
+      source={{ uri: url }}
+      style={StyleSheet.absoluteFill}
+      onError={() => setFailedUrl(url)}
+    />
   );
 }
 

@@ -46,12 +46,6 @@ export function PaginatedList<Item extends { id: string | number }>({
     [query.data],
   );
 
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
-
   return (
     <QueryView query={query}>
       {() => (
@@ -66,7 +60,7 @@ export function PaginatedList<Item extends { id: string | number }>({
           ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={emptyView}
           ListFooterComponent={<NextPageStatus query={query} />}
-          onEndReached={fetchNextPage}
+          onEndReached={() => loadNextPage(query)}
           onScroll={event => onScroll?.(event.nativeEvent.contentOffset.y)}
           refreshControl={refreshControl}
           // The default keeps the scroll offset and so hides a new first row.
@@ -78,6 +72,12 @@ export function PaginatedList<Item extends { id: string | number }>({
       )}
     </QueryView>
   );
+}
+
+export function loadNextPage<Item>(query: PaginatedQuery<Item>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) {
+    void query.fetchNextPage();
+  }
 }
 
 export function NextPageStatus<Item>({

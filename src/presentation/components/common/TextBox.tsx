@@ -45,6 +45,8 @@ export interface TextBoxProps extends Omit<
 > {
   label: string;
   hasError?: boolean;
+  /** Makes a multiline input start at one line, and scroll beyond about five. */
+  isCompact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   inputRef?(
@@ -58,6 +60,7 @@ export interface TextBoxProps extends Omit<
 export function TextBox({
   label,
   hasError,
+  isCompact,
   leading,
   trailing,
   inputRef,
@@ -90,7 +93,8 @@ export function TextBox({
         }}
         style={[
           styles.input,
-          inputProps.multiline && styles.multilineInput,
+          inputProps.multiline &&
+            (isCompact ? styles.compactInput : styles.multilineInput),
           { color: colors.text },
         ]}
       />
@@ -138,6 +142,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   boxWithTrailing: { paddingRight: spacing.xs },
+  compactInput: { alignSelf: 'center', maxHeight: 128 },
   // A lineHeight would misalign a single line on iOS.
   input: {
     alignSelf: 'stretch',

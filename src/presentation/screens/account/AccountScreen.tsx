@@ -1,71 +1,44 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useSelector } from 'react-redux';
 
-import type { Account } from '../../../data/api/generated/types';
+import { DisplayNamePrompt } from '../../components/account/DisplayNamePrompt';
+import { GuestMenu } from '../../components/account/GuestMenu';
+import { HelpMenu } from '../../components/account/HelpMenu';
+import { ProfileSummary } from '../../components/account/ProfileSummary';
 import { RoleMenu } from '../../components/account/RoleMenu';
-import { SignInPrompt } from '../../components/auth/SignInGate';
-import {
-  Avatar,
-  Card,
-  ConfirmSheet,
-  ListRow,
-  MenuRow,
-  QueryView,
-  Screen,
-  ScrollContent,
-} from '../../components/common';
-import { useAccount, useSignOut } from '../../hooks/account';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { SecurityMenu } from '../../components/account/SecurityMenu';
+import { ShopMenu } from '../../components/account/ShopMenu';
+import { ShoppingMenu } from '../../components/account/ShoppingMenu';
+import { QueryView, Screen, ScrollContent } from '../../components/common';
+import { useAccount, useActiveRole } from '../../hooks/account';
 import { selectIsSignedIn } from '../../redux/sessionSlice';
 
 export function AccountScreen() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const accountQuery = useAccount();
+  const role = useActiveRole();
 
+  // The menus are outside QueryView, so that signing out works when the account fails to load.
   return (
     <Screen title="Account">
-      {isSignedIn ? (
-        <QueryView query={accountQuery}>
-          {account => <AccountMenu account={account} />}
-        </QueryView>
-      ) : (
-        <ScrollContent>
-          <SignInPrompt />
-        </ScrollContent>
-      )}
+      <ScrollContent>
+        {isSignedIn ? (
+          <QueryView query={accountQuery} skeletonHeights={[72, 56]}>
+            {account => (
+              <>
+                <ProfileSummary account={account} />
+                {role === 'fan' && <DisplayNamePrompt />}
+                <RoleMenu roles={account.roles} />
+              </>
+            )}
+          </QueryView>
+        ) : (
+          <GuestMenu />
+        )}
+        {role === 'creator' && <ShopMenu />}
+        {role === 'fan' && <ShoppingMenu />}
+        {isSignedIn && <SecurityMenu />}
+        <HelpMenu />
+      </ScrollContent>
     </Screen>
-  );
-}
-
-function AccountMenu({ account }: { account: Account }) {
-  const signOut = useSignOut();
-  const signOutSheet = useDisclosure();
-
-  return (
-    <ScrollContent>
-      <ListRow
-        title={account.displayName}
-        subtitle={account.email}
-        leading={<Avatar name={account.displayName} size={56} />}
-      />
-      <RoleMenu roles={account.roles} />
-      <Card variant="rows">
-        <MenuRow
-          icon={LogOut}
-          title="Sign out"
-          isDestructive
-          onPress={signOutSheet.open}
-        />
-      </Card>
-      {signOutSheet.isOpen && (
-        <ConfirmSheet
-          title="Sign out?"
-          message="You'll need a new email code to sign in again."
-          confirmLabel="Yes, sign out"
-          onConfirm={signOut}
-          onClose={signOutSheet.close}
-        />
-      )}
-    </ScrollContent>
   );
 }
