@@ -3,11 +3,19 @@ import { useSelector } from 'react-redux';
 
 import { renderWithSignInGate } from '../components/auth/SignInGate';
 import { selectSignOutCount } from '../redux/sessionSlice';
+import { BlockedUsersScreen } from '../screens/account/BlockedUsersScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/account/EditProfileScreen';
+import { PrivacyAndSecurityScreen } from '../screens/account/PrivacyAndSecurityScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { AnalyticsScreen } from '../screens/dashboard/AnalyticsScreen';
 import { ShareScreen } from '../screens/dashboard/ShareScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
+import { ThreadOrdersScreen } from '../screens/messages/ThreadOrdersScreen';
+import { ThreadScreen } from '../screens/messages/ThreadScreen';
+import { AbuseReportFormScreen } from '../screens/moderation/AbuseReportFormScreen';
+import { StaffAbuseReportScreen } from '../screens/moderation/StaffAbuseReportScreen';
 import { OrderReturnRequestScreen } from '../screens/orderReturns/OrderReturnRequestScreen';
 import { StaffOrderReturnScreen } from '../screens/orderReturns/StaffOrderReturnScreen';
 import { StaffOrderReturnsScreen } from '../screens/orderReturns/StaffOrderReturnsScreen';
@@ -61,6 +69,23 @@ export function RootNavigator() {
           name="ProductsTabRedirect"
           component={ProductsTabRedirect}
         />
+        <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="ThreadOrders" component={ThreadOrdersScreen} />
+        <Stack.Screen
+          name="AbuseReportForm"
+          component={AbuseReportFormScreen}
+        />
+        <Stack.Screen
+          name="StaffAbuseReport"
+          component={StaffAbuseReportScreen}
+        />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen
+          name="PrivacyAndSecurity"
+          component={PrivacyAndSecurityScreen}
+        />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

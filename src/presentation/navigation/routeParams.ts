@@ -5,18 +5,23 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { StatsDayCount } from '../../data/api/generated/types';
+import type {
+  AbuseTargetType,
+  StatsDayCount,
+  ThreadRole,
+} from '../../data/api/generated/types';
+import type { ThreadOrigin } from '../../domain/threads';
 
 export type TabParamList = {
   Dashboard: undefined;
   Products: { filter: 'lowStock' } | undefined;
   CreatorOrders:
     { filter: 'open' | 'shipped' | 'delivered' | 'cancelled' } | undefined;
-  CreatorThreads: { filter: 'unread' } | undefined;
+  CreatorThreads: { filter: 'all' | 'unread' } | undefined;
   Discover: undefined;
   CartTab: undefined;
   BuyerOrders: undefined;
-  FanThreads: { filter: 'unread' } | undefined;
+  FanThreads: { filter: 'all' | 'unread' } | undefined;
   StaffInboundShipments: undefined;
   StaffOrders: undefined;
   StaffAbuseReports: undefined;
@@ -60,11 +65,8 @@ export type RootStackParamList = {
   StaffAbuseReport: { abuseReportId: string };
 
   /** The first message that is sent refers to the given product or order. */
-  Thread:
-    | { threadId: string }
-    | { shopSlug: string }
-    | { productId: string; productTitle: string }
-    | { orderId: string; orderNumber: number };
+  Thread: { threadId: string } | ThreadOrigin;
+  ThreadOrders: { threadId: string; role: ThreadRole };
   DocumentViewer: {
     title: string;
     path: string;
@@ -72,7 +74,7 @@ export type RootStackParamList = {
     notice?: string;
   };
   AbuseReportForm: {
-    targetType: 'shop' | 'product' | 'message';
+    targetType: AbuseTargetType;
     targetId: string;
   };
   EditProfile: undefined;

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Compass from 'lucide-react-native/icons/compass';
+import Flag from 'lucide-react-native/icons/flag';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
@@ -8,9 +10,17 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../../data/api/generated/types';
 import { CartCountBadge } from '../components/cart/CartCountBadge';
+import {
+  CreatorUnreadBadge,
+  FanUnreadBadge,
+} from '../components/messages/UnreadBadges';
+import { OpenReportsBadge } from '../components/moderation/OpenReportsBadge';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { CreatorThreadsScreen } from '../screens/messages/CreatorThreadsScreen';
+import { FanThreadsScreen } from '../screens/messages/FanThreadsScreen';
+import { StaffAbuseReportsScreen } from '../screens/moderation/StaffAbuseReportsScreen';
 import { BuyerOrdersScreen } from '../screens/orders/BuyerOrdersScreen';
 import { CreatorOrdersScreen } from '../screens/orders/CreatorOrdersScreen';
 import { StaffOrdersScreen } from '../screens/orders/StaffOrdersScreen';
@@ -49,6 +59,13 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
       icon: Package,
       component: CreatorOrdersScreen,
     },
+    {
+      name: 'CreatorThreads',
+      label: 'Messages',
+      icon: MessageCircle,
+      component: CreatorThreadsScreen,
+      Badge: CreatorUnreadBadge,
+    },
     ACCOUNT_TAB,
   ],
   fan: [
@@ -72,6 +89,14 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
       component: BuyerOrdersScreen,
       requiresSignIn: true,
     },
+    {
+      name: 'FanThreads',
+      label: 'Messages',
+      icon: MessageCircle,
+      component: FanThreadsScreen,
+      requiresSignIn: true,
+      Badge: FanUnreadBadge,
+    },
     ACCOUNT_TAB,
   ],
   staff: [
@@ -80,6 +105,13 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
       label: 'Orders',
       icon: Package,
       component: StaffOrdersScreen,
+    },
+    {
+      name: 'StaffAbuseReports',
+      label: 'Reports',
+      icon: Flag,
+      component: StaffAbuseReportsScreen,
+      Badge: OpenReportsBadge,
     },
     ACCOUNT_TAB,
   ],
