@@ -141,3 +141,14 @@ def test_pending_command_lists_only_pending_payouts(session, shop, unclaimed_pay
     [line] = run_command(session, "payouts", "pending").output.splitlines()
 
     assert line.startswith(str(unclaimed_payout.id))
+
+
+def test_denied_batch_without_items_fails_payout(session, fake_paypal, unclaimed_payout):
+    batch = fake_paypal.payouts.batch_by_id[unclaimed_payout.paypal_batch_id]
+    batch["batch_header"]["batch_status"] = "DENIED"
+    batch["items"] = []
+
+    run_task(session, schedule_paypal_payout_checks)
+    run_outbox(session)
+
+    assert unclaimed_payout.failure_reason == "PayPal declined the payout."
