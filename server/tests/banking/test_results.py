@@ -7,6 +7,7 @@ from sqlalchemy import select
 from fanfold.checkout.settlement import fail_payment
 from fanfold.payments.models import Payment, Refund, RefundStatus
 from tests.factories.payouts import create_pending_payout
+from tests.support.background import run_outbox
 from tests.support.commands import run_command
 from tests.support.payouts import get_available_minor
 
@@ -90,11 +91,10 @@ def test_booked_transfer_completes_refund(refund, refund_transfer, import_entrie
     assert refund.status == "completed"
 
 
-def test_returned_transfer_fails_refund_with_warning(refund, refund_transfer, import_entries):
-    output = import_entries(refund_transfer.build_return("AC04"))
+def test_returned_transfer_fails_refund(refund, refund_transfer, import_entries):
+    import_entries(refund_transfer.build_return("AC04"))
 
     assert (refund.status, refund.failure_reason) == ("failed", "AC04")
-    assert f"refund {refund.id} failed, and the buyer is still owed it" in output
 
 
 def test_retried_refund_is_exported_again(refund, refund_transfer, export_entries, import_entries):
@@ -111,10 +111,14 @@ def test_returned_debit_completes_unsent_refund(refund, collection, import_entri
     assert refund.status == "completed"
 
 
-def test_returned_debit_warns_about_exported_refund(collection, refund_transfer, import_entries):
-    output = import_entries(collection.build_return("MD06"))
+def test_returned_debit_emails_support_about_exported_refund(
+    session, inbox, collection, refund_transfer, import_entries
+):
+    import_entries(collection.build_return("MD06"))
+    run_outbox(session)
 
-    assert "was also refunded €29.75; reclaim that refund" in output
+    [email] = inbox.get_emails("support@example.com")
+    assert "after a refund of €29.75 was exported" in email.text
 
 
 def test_booked_transfer_pays_payout(payout, payout_transfer, import_entries):

@@ -14,6 +14,7 @@ from fanfold.banking.models import BankFile, BankInstruction, InstructionStatus
 from fanfold.banking.results import record_return
 from fanfold.core.database import create_session
 from fanfold.core.money import Currency, format_money
+from fanfold.integrations.sepa.return_reasons import UNSPECIFIED_RETURN_CODE
 from fanfold.integrations.sepa.statements import (
     BankTransaction,
     MalformedStatementError,
@@ -89,7 +90,12 @@ def import_statement(file: BinaryIO) -> None:
 
 @commands.command("reject")
 @click.argument("end_to_end_id")
-@click.option("--code", "return_code", default="MS03", help="The bank's reason code, such as AC01.")
+@click.option(
+    "--code",
+    "return_code",
+    default=UNSPECIFIED_RETURN_CODE,
+    help="The bank's reason code, such as AC01.",
+)
 def reject_instruction(end_to_end_id: str, return_code: str) -> None:
     """Record that the bank refused an instruction at upload, which no statement reports."""
     with create_session() as session, session.begin():

@@ -9,9 +9,10 @@ from sqlalchemy.orm import Session
 
 from fanfold.banking.locks import lock_bank_instructions
 from fanfold.banking.models import BankInstruction, InstructionStatus, InstructionType
-from fanfold.banking.results import record_booking, record_return, sum_exported_refunds
+from fanfold.banking.results import record_booking, record_return
 from fanfold.core.database import create_session
-from fanfold.core.money import Currency, format_money, to_major_units
+from fanfold.core.money import Currency, to_major_units
+from fanfold.integrations.sepa.return_reasons import UNSPECIFIED_RETURN_CODE
 from fanfold.integrations.sepa.statements import BankTransaction
 from fanfold.payments.models import SepaMandate
 
@@ -57,9 +58,8 @@ def _import_transaction(
         return ImportResult(transaction, ImportStatus.UNMATCHED, mismatch)
 
     if is_return and instruction.status is not InstructionStatus.RETURNED:
-        record_return(session, instruction, transaction.return_code)
-        warning = _build_return_warning(session, instruction)
-        return ImportResult(transaction, ImportStatus.APPLIED, warning)
+        record_return(session, instruction, transaction.return_code or UNSPECIFIED_RETURN_CODE)
+        return ImportResult(transaction, ImportStatus.APPLIED)
     if not is_return and instruction.status is InstructionStatus.EXPORTED:
         record_booking(session, instruction)
         return ImportResult(transaction, ImportStatus.APPLIED)
@@ -94,15 +94,4 @@ def _find_mismatch(
     expected_amount = to_major_units(instruction.amount_minor, Currency.EUR)
     if (transaction.amount, transaction.currency) != (expected_amount, Currency.EUR):
         return f"the exported {instruction.type} is EUR {expected_amount}"
-    return None
-
-
-def _build_return_warning(session: Session, instruction: BankInstruction) -> str | None:
-    if instruction.type is InstructionType.REFUND:
-        return f"refund {instruction.source_id} failed, and the buyer is still owed it"
-    if instruction.type is InstructionType.DEBIT and (
-        refunded_minor := sum_exported_refunds(session, instruction.source_id)
-    ):
-        amount = format_money(refunded_minor, Currency.EUR)
-        return f"payment {instruction.source_id} was also refunded {amount}; reclaim that refund"
     return None

@@ -1,5 +1,6 @@
 """Explains the ISO 20022 reason code of a returned debit or transfer to the account holder."""
 
+UNSPECIFIED_RETURN_CODE = "MS03"
 REASON_BY_RETURN_CODE = {
     "AC01": "The bank doesn't recognize this IBAN.",
     "AC04": "The bank account is closed.",
@@ -15,5 +16,5 @@ REASON_BY_RETURN_CODE = {
 DEFAULT_RETURN_REASON = "The bank returned the payment."
 
 
-def get_return_reason(return_code: str | None) -> str:
-    return REASON_BY_RETURN_CODE.get(return_code or "", DEFAULT_RETURN_REASON)
+def get_return_reason(return_code: str) -> str:
+    return REASON_BY_RETURN_CODE.get(return_code, DEFAULT_RETURN_REASON)
