@@ -12,9 +12,11 @@ import type {
 } from '../../data/api/generated/types';
 import type { ThreadOrigin } from '../../domain/threads';
 
+import type { ProductFilter } from '../../domain/products';
+
 export type TabParamList = {
   Dashboard: undefined;
-  Products: { filter: 'lowStock' } | undefined;
+  Products: { filter: ProductFilter } | undefined;
   CreatorOrders:
     { filter: 'open' | 'shipped' | 'delivered' | 'cancelled' } | undefined;
   CreatorThreads: { filter: 'all' | 'unread' } | undefined;

@@ -1,0 +1,34 @@
+import { useFormContext } from 'react-hook-form';
+
+import type { ProductFormValues } from '../../../domain/forms/productForm';
+import { countryOptions } from '../../../domain/regions';
+import { SelectField, SwitchField, TextField } from '../forms';
+import { TariffCodeField } from './TariffCodeField';
+
+export function ShippingFields() {
+  const { control } = useFormContext<ProductFormValues>();
+  return (
+    <>
+      <TariffCodeField />
+      <SelectField
+        control={control}
+        name="originCountry"
+        label="Made in"
+        options={countryOptions}
+      />
+      <SwitchField
+        control={control}
+        name="isSoldInternationally"
+        label="Sell internationally"
+        hint="Turn off to sell only where parcels pass no customs. You can then skip the two fields above."
+      />
+      <TextField
+        control={control}
+        name="weightGrams"
+        label="Weight in grams"
+        hint="One item with its packaging. It sets the shipping price."
+        keyboardType="number-pad"
+      />
+    </>
+  );
+}
