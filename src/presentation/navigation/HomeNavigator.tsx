@@ -7,6 +7,7 @@ import {
   selectIsWelcomeVisible,
 } from '../redux/sessionSlice';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { CreatorHome } from './CreatorHome';
 import { TabNavigator } from './TabNavigator';
 
 /** Shows Welcome until the user signs in or browses as a guest, and then the active role's tabs. */
@@ -21,5 +22,9 @@ export function HomeNavigator() {
   const isRoleRevoked =
     account !== undefined && !canUseRole(account.roles, activeRole);
   const role = isRoleRevoked ? 'fan' : activeRole;
-  return <TabNavigator key={role} role={role} />;
+  return role === 'creator' ? (
+    <CreatorHome />
+  ) : (
+    <TabNavigator key={role} role={role} />
+  );
 }

@@ -11,6 +11,8 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { AnalyticsScreen } from '../screens/dashboard/AnalyticsScreen';
 import { ShareScreen } from '../screens/dashboard/ShareScreen';
+import { DiscountCodeEditorScreen } from '../screens/discounts/DiscountCodeEditorScreen';
+import { DiscountCodesScreen } from '../screens/discounts/DiscountCodesScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
 import { ThreadOrdersScreen } from '../screens/messages/ThreadOrdersScreen';
 import { ThreadScreen } from '../screens/messages/ThreadScreen';
@@ -22,6 +24,8 @@ import { StaffOrderReturnsScreen } from '../screens/orderReturns/StaffOrderRetur
 import { BuyerOrderScreen } from '../screens/orders/BuyerOrderScreen';
 import { CreatorOrderScreen } from '../screens/orders/CreatorOrderScreen';
 import { StaffOrderScreen } from '../screens/orders/StaffOrderScreen';
+import { ProductEditorScreen } from '../screens/products/ProductEditorScreen';
+import { ShopSetupScreen } from '../screens/shopSetup/ShopSetupScreen';
 import { ProductScreen } from '../screens/storefront/ProductScreen';
 import { ShopScreen } from '../screens/storefront/ShopScreen';
 import { HomeNavigator } from './HomeNavigator';
@@ -47,6 +51,13 @@ export function RootNavigator() {
         navigationKey={navigationKey}
         screenLayout={renderWithSignInGate}
       >
+        <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
+        <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
+        <Stack.Screen name="DiscountCodes" component={DiscountCodesScreen} />
+        <Stack.Screen
+          name="DiscountCodeEditor"
+          component={DiscountCodeEditorScreen}
+        />
         <Stack.Screen name="Analytics" component={AnalyticsScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="BuyerOrder" component={BuyerOrderScreen} />

@@ -10,9 +10,8 @@ import type {
   StatsDayCount,
   ThreadRole,
 } from '../../data/api/generated/types';
-import type { ThreadOrigin } from '../../domain/threads';
-
 import type { ProductFilter } from '../../domain/products';
+import type { ThreadOrigin } from '../../domain/threads';
 
 export type TabParamList = {
   Dashboard: undefined;

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
+import Shirt from 'lucide-react-native/icons/shirt';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import type { ComponentType } from 'react';
@@ -24,6 +25,7 @@ import { StaffAbuseReportsScreen } from '../screens/moderation/StaffAbuseReports
 import { BuyerOrdersScreen } from '../screens/orders/BuyerOrdersScreen';
 import { CreatorOrdersScreen } from '../screens/orders/CreatorOrdersScreen';
 import { StaffOrdersScreen } from '../screens/orders/StaffOrdersScreen';
+import { ProductsScreen } from '../screens/products/ProductsScreen';
 import { DiscoverScreen } from '../screens/storefront/DiscoverScreen';
 import type { TabParamList } from './routeParams';
 
@@ -52,6 +54,12 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
       label: 'Dashboard',
       icon: LayoutDashboard,
       component: DashboardScreen,
+    },
+    {
+      name: 'Products',
+      label: 'Products',
+      icon: Shirt,
+      component: ProductsScreen,
     },
     {
       name: 'CreatorOrders',
