@@ -10,11 +10,13 @@ from dev.fake_paypal.orders import Outcome
 from dev.fake_paypal.pages import attach_card
 from fanfold.payments.models import Payment
 from fanfold.payments.refunds import request_refund
+from tests.factories.payouts import build_paypal_destination, create_pending_payout
 from tests.support.background import run_outbox
 from tests.support.checkout import confirm_payment, deliver_webhook
 
 ORDERS = "checkout_orders_v2"
 PAYMENTS = "payments_payment_v2"
+PAYOUTS = "payments_payouts_batch_v1"
 WEBHOOKS = "notifications_webhooks_v1"
 LOCATION_BY_OPERATION = {
     "create_order": (ORDERS, "post", "/v2/checkout/orders"),
@@ -23,6 +25,8 @@ LOCATION_BY_OPERATION = {
     "show_capture": (PAYMENTS, "get", "/v2/payments/captures/{capture_id}"),
     "refund_capture": (PAYMENTS, "post", "/v2/payments/captures/{capture_id}/refund"),
     "show_refund": (PAYMENTS, "get", "/v2/payments/refunds/{refund_id}"),
+    "create_payout_batch": (PAYOUTS, "post", "/v1/payments/payouts"),
+    "get_payout_batch": (PAYOUTS, "get", "/v1/payments/payouts/{id}"),
     "verify_signature": (WEBHOOKS, "post", "/v1/notifications/verify-webhook-signature"),
 }
 
@@ -87,3 +91,11 @@ def test_refund_and_its_webhook_match_the_schemas(
     deliver_webhook(session, fan_client, fake_paypal, "PAYMENT.CAPTURE.REFUNDED")
 
     validate_calls("refund_capture", "show_refund", "verify_signature")
+
+
+@pytest.mark.parametrize("email", ["maya@example.com", "locked@example.com"])
+def test_payout_matches_the_schemas(session, shop, validate_calls, email):
+    create_pending_payout(session, shop, build_paypal_destination(email))
+    run_outbox(session)
+
+    validate_calls("create_payout_batch", "get_payout_batch")

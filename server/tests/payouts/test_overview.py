@@ -61,6 +61,14 @@ def test_overview_allows_only_euro_payout_to_bank_account(session, shop, creator
     assert dollar_balance["refusalMessage"].startswith("Bank payouts work in euros only.")
 
 
+def test_overview_rounds_payable_huf_down_to_whole_forints(session, shop, creator_client):
+    create_cleared_order(session, shop, currency=Currency.HUF, price_minor=100_050)
+
+    [balance] = fetch_balances(creator_client)
+
+    assert (balance["availableMinor"], balance["payableMinor"]) == (100_550, 100_500)
+
+
 def test_overview_requires_account_for_available_balance(session, shop, creator_client):
     create_cleared_order(session, shop)
 

@@ -32,7 +32,17 @@ def test_statement_explains_earnings_of_sale(
         "revenueMinor": 2000,
         "feeMinor": fee_minor,
         "shippingAndDutiesMinor": shipping_minor,
+        "refundedMinor": 0,
+        "netMinor": earnings_minor,
     }
+
+
+def test_statement_subtracts_refund_from_order(session, shop, creator_client):
+    create_cancelled_order(session, create_variant(session, shop))
+
+    order = fetch_entries(creator_client)[0]["order"]
+
+    assert (order["refundedMinor"], order["netMinor"]) == (2500, 0)
 
 
 def test_statement_lists_every_balance_change_newest_first(session, shop, creator_client):

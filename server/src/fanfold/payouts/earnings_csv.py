@@ -13,9 +13,8 @@ from sqlalchemy.orm import selectinload
 from fanfold.core.countries import COUNTRY_NAMES
 from fanfold.core.database import create_session
 from fanfold.core.money import to_major_units
-from fanfold.ledger.models import LedgerEntry
 from fanfold.orders.models import Order
-from fanfold.payouts.statement import SHIPPING_AND_DUTIES_COLUMN
+from fanfold.payouts.statement import NET_EARNINGS_COLUMN, SHIPPING_AND_DUTIES_COLUMN
 
 BATCH_SIZE = 500
 # Without it, Excel reads UTF-8 as the system's legacy encoding.
@@ -51,13 +50,10 @@ def _fetch_batch(
     shop_id: UUID, time_zone: str, last_order_number: int
 ) -> Sequence[Row[Order, date, int, int]]:
     paid_date = func.date(func.timezone(time_zone, Order.paid_at))
-    net_earnings = select(func.sum(LedgerEntry.amount_minor)).where(
-        LedgerEntry.order_id == Order.id
-    )
     # Each batch has its own session, so that a slow download holds no connection.
     with create_session() as session:
         return session.execute(
-            select(Order, paid_date, SHIPPING_AND_DUTIES_COLUMN, net_earnings.scalar_subquery())
+            select(Order, paid_date, SHIPPING_AND_DUTIES_COLUMN, NET_EARNINGS_COLUMN)
             .where(
                 Order.shop_id == shop_id,
                 Order.paid_at.is_not(None),

@@ -60,4 +60,4 @@ def calculate_payable_amount(balances: Sequence[Balance], currency: Currency) ->
     available_minor = next(
         (balance.available_minor for balance in balances if balance.currency is currency), 0
     )
-    return available_minor - available_minor % currency.increment_minor
+    return max(available_minor - available_minor % currency.increment_minor, 0)

@@ -2,7 +2,12 @@ from sqlalchemy.orm import Session
 
 from fanfold.ledger.balances import Balance, get_balances
 from fanfold.payouts.accounts import find_payout_destination, get_payout_methods
-from fanfold.payouts.eligibility import MESSAGE_BY_REFUSAL, PayoutRefusal, find_payout_refusal
+from fanfold.payouts.eligibility import (
+    MESSAGE_BY_REFUSAL,
+    calculate_payable_amount,
+    find_payout_refusal,
+)
+from fanfold.payouts.models import PayoutDestination
 from fanfold.payouts.schemas import (
     MaskedPayoutAccount,
     PayoutBalance,
@@ -21,22 +26,21 @@ def build_payout_overview(session: Session, shop: Shop) -> PayoutOverview:
     ]
     balances.sort(key=lambda balance: balance.currency is not shop.default_currency)
     return PayoutOverview(
-        balances=[
-            _build_balance(
-                balance, find_payout_refusal(shop, destination, balances, balance.currency)
-            )
-            for balance in balances
-        ],
+        balances=[_build_balance(shop, destination, balances, balance) for balance in balances],
         account=MaskedPayoutAccount.model_validate(destination) if destination else None,
         available_methods=get_payout_methods(),
         return_window_days=get_settings().return_window_days,
     )
 
 
-def _build_balance(balance: Balance, refusal: PayoutRefusal | None) -> PayoutBalance:
+def _build_balance(
+    shop: Shop, destination: PayoutDestination | None, balances: list[Balance], balance: Balance
+) -> PayoutBalance:
+    refusal = find_payout_refusal(shop, destination, balances, balance.currency)
     return PayoutBalance(
         currency=balance.currency,
         available_minor=balance.available_minor,
+        payable_minor=calculate_payable_amount(balances, balance.currency),
         pending_minor=balance.pending_minor,
         pending_amounts=[PendingEarnings.model_validate(item) for item in balance.pending_amounts],
         can_request_payout=refusal is None,

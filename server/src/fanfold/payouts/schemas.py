@@ -66,6 +66,8 @@ class PendingEarnings(Schema):
 class PayoutBalance(Schema):
     currency: Currency
     available_minor: int
+    # What a payout would send: the available amount, rounded down and never negative.
+    payable_minor: int
     pending_minor: int
     pending_amounts: list[PendingEarnings]
     can_request_payout: bool
@@ -101,6 +103,9 @@ class EarningsOrder(Schema):
     revenue_minor: int
     fee_minor: int
     shipping_and_duties_minor: int
+    # What refunds and a reversal took back, and what is left.
+    refunded_minor: int
+    net_minor: int
 
 
 class EarningsEntry(Schema):

@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Bundle, Session
+from sqlalchemy import func, select
+from sqlalchemy.orm import Bundle, Session, aliased
 
 from fanfold.core.pagination import Keyset, Page, PageQuery
 from fanfold.ledger.balances import build_clearing_status_column
@@ -15,6 +15,12 @@ ENTRY_KEYSET = Keyset(LedgerEntry.id)
 # An order stores shipping and duties only in the buyer's currency.
 SHIPPING_AND_DUTIES_COLUMN = (Order.earnings_minor - Order.revenue_minor + Order.fee_minor).label(
     "shipping_and_duties_minor"
+)
+OrderEntry = aliased(LedgerEntry)
+NET_EARNINGS_COLUMN = (
+    select(func.sum(OrderEntry.amount_minor))
+    .where(OrderEntry.order_id == Order.id)
+    .label("net_minor")
 )
 FIRST_ITEM_TITLE_COLUMN = (
     select(OrderItem.title)
@@ -30,6 +36,8 @@ ORDER_COLUMNS: Bundle[tuple[object, ...]] = Bundle(
     Order.revenue_minor,
     Order.fee_minor,
     SHIPPING_AND_DUTIES_COLUMN,
+    (Order.earnings_minor - NET_EARNINGS_COLUMN).label("refunded_minor"),
+    NET_EARNINGS_COLUMN,
     FIRST_ITEM_TITLE_COLUMN,
 )
 
