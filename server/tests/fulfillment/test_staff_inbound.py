@@ -47,7 +47,7 @@ def test_unsent_kit_shows_creator_address(session, staff_client, variant):
 
     response = staff_client.get(f"/staff/inbound/{shipment.id}")
 
-    assert response.json["kitAddress"]["line1"] == "Privatweg 3"
+    assert response.json["kitAddress"]["fields"]["line1"] == "Privatweg 3"
 
 
 def test_sent_kit_hides_creator_address(session, staff_client, variant):

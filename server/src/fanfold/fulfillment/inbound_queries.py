@@ -29,6 +29,7 @@ from fanfold.fulfillment.inbound_service import (
 from fanfold.fulfillment.models import InboundShipment, InboundShipmentLine, InboundShipmentStatus
 from fanfold.fulfillment.warehouse_stock import build_text_match, build_thumbnail_url
 from fanfold.orders.carriers import build_tracking
+from fanfold.orders.views import build_formatted_address
 from fanfold.shops.models import Shop
 
 NEWEST_FIRST = Keyset(InboundShipment.number)
@@ -78,7 +79,7 @@ def describe_for_staff(session: Session, shipment: InboundShipment) -> StaffInbo
         number=shipment.number,
         status=shipment.status,
         shop_name=shop.display_name,
-        kit_address=shop.return_address if can_send_kit else None,
+        kit_address=build_formatted_address(shop.return_address) if can_send_kit else None,
         contents=fetch_contents(session, shipment),
         timeline=_build_timeline(shipment),
         kit_tracking=build_tracking(shipment.kit_carrier, shipment.kit_tracking_number),

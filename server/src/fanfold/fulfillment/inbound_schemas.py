@@ -4,11 +4,11 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from fanfold.core.addresses import Address
 from fanfold.core.pagination import Page, PageQuery
 from fanfold.core.schemas import RequestSchema, Schema
 from fanfold.fulfillment.models import InboundShipmentStatus
 from fanfold.orders.carriers import Tracking
+from fanfold.orders.schemas import FormattedAddress
 
 MAX_LINE_COUNT = 100
 MAX_LINE_QUANTITY = 10_000
@@ -125,7 +125,7 @@ class StaffInboundShipment(Schema):
     number: int
     status: InboundShipmentStatus
     shop_name: str
-    kit_address: Address | None
+    kit_address: FormattedAddress | None
     contents: InboundContents
     timeline: list[InboundTimelineStep]
     kit_tracking: Tracking | None

@@ -1,9 +1,9 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EMAIL_CODE_LENGTH } from '../../../domain/forms/fieldSchemas';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { Row } from './Layout';
-import { useInputBoxStyle } from './TextBox';
+import { SheetAwareInput, useInputBoxStyle } from './TextBox';
 import { Typography } from './Typography';
 
 interface CodeInputProps {
@@ -26,7 +26,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps) {
           />
         ))}
       </Row>
-      <TextInput
+      <SheetAwareInput
         aria-label="6-digit code"
         value={value}
         onChangeText={text =>

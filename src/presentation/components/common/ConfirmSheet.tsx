@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Typography } from './Typography';
@@ -11,6 +13,8 @@ interface ConfirmSheetProps {
   /** The sheet closes when this succeeds. A failure is shown and keeps it open. */
   onConfirm(): unknown;
   onClose(): void;
+  /** Details between the message and the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -21,6 +25,7 @@ export function ConfirmSheet({
   variant = 'destructive',
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps) {
   async function handleConfirm() {
     await onConfirm();
@@ -30,6 +35,7 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Typography color="textSecondary">{message}</Typography>
+      {children}
       <Button label={confirmLabel} variant={variant} onPress={handleConfirm} />
       <Button label={cancelLabel} variant="plain" onPress={onClose} />
     </Sheet>

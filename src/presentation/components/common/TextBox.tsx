@@ -39,6 +39,12 @@ export function useInputBoxStyle({
   ];
 }
 
+/** A sheet moves above the keyboard only for its own input component. */
+export function SheetAwareInput({ inputRef, ...inputProps }: TextInputProps & Pick<TextBoxProps, 'inputRef'>) {
+  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  return <Input {...inputProps} ref={inputRef} />;
+}
+
 export interface TextBoxProps extends Omit<
   TextInputProps,
   'style' | 'onFocus' | 'onBlur'
@@ -71,15 +77,13 @@ export function TextBox({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ hasError, isFocused });
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
 
   return (
     <View style={[boxStyle, trailing ? styles.boxWithTrailing : null]}>
       {leading}
-      <Input
+      <SheetAwareInput
         {...inputProps}
-        ref={inputRef}
+        inputRef={inputRef}
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primaryText}

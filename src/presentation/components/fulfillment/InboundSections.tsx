@@ -1,0 +1,144 @@
+/** The parts that the creator's and the staff's shipment screens share. */
+import { useNavigation } from '@react-navigation/native';
+import Printer from 'lucide-react-native/icons/printer';
+
+import type {
+  InboundContents,
+  InboundLine,
+  InboundShipmentStatus,
+  InboundTimelineStep,
+  Tracking,
+} from '../../../data/api/generated/types';
+import { formatDateTime } from '../../../domain/dates';
+import { getDifferenceBadge } from '../../../domain/inboundShipments';
+import type { PdfDocument } from '../../../domain/orderDocuments';
+import { formatCount, joinDetails } from '../../../domain/text';
+import {
+  Badge,
+  Card,
+  IconCircle,
+  ListRow,
+  MenuRow,
+  Section,
+  Thumbnail,
+  Timeline,
+  Typography,
+} from '../common';
+import { TrackingCard } from '../orders/TrackingCard';
+
+const STEP_TITLE_BY_STATUS: Record<InboundShipmentStatus, string> = {
+  kit_requested: 'Kit requested',
+  kit_sent: 'Kit sent',
+  in_transit: 'Items posted',
+  received: 'Received and counted',
+};
+
+export function InboundTimelineCard({
+  steps,
+}: {
+  steps: InboundTimelineStep[];
+}) {
+  return (
+    <Card>
+      <Timeline
+        steps={steps.map(({ status, reachedAt }) => ({
+          title: STEP_TITLE_BY_STATUS[status],
+          detail: reachedAt ? formatDateTime(reachedAt) : undefined,
+          status: reachedAt ? 'done' : 'upcoming',
+        }))}
+      />
+    </Card>
+  );
+}
+
+export function InboundContentsSection({
+  contents,
+}: {
+  contents: InboundContents;
+}) {
+  const { lines, quantity, receivedQuantity } = contents;
+  const total =
+    receivedQuantity === null
+      ? formatCount(quantity, 'unit')
+      : `${receivedQuantity} of ${quantity} counted`;
+  return (
+    <Section
+      title="Items"
+      action={
+        <Typography variant="caption" color="textSecondary">
+          {total}
+        </Typography>
+      }
+    >
+      <InboundLinesCard lines={lines} />
+    </Section>
+  );
+}
+
+export function InboundLinesCard({ lines }: { lines: InboundLine[] }) {
+  return (
+    <Card variant="rows">
+      {lines.map(line => (
+        <ListRow
+          key={line.variantId}
+          title={joinDetails(line.title, line.variantLabel)}
+          subtitle={
+            line.receivedQuantity === null
+              ? formatCount(line.quantity, 'unit')
+              : joinDetails(
+                  `Sent ${line.quantity}`,
+                  `Counted ${line.receivedQuantity}`,
+                )
+          }
+          leading={<Thumbnail url={line.thumbnailUrl} size={48} />}
+          trailing={
+            line.difference !== null && (
+              <Badge {...getDifferenceBadge(line.difference)} />
+            )
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+interface InboundTrackingSectionProps {
+  title: string;
+  tracking: Tracking | null;
+  onCorrect?(): void;
+}
+
+export function InboundTrackingSection({
+  title,
+  tracking,
+  onCorrect,
+}: InboundTrackingSectionProps) {
+  return (
+    tracking && (
+      <Section title={title}>
+        <TrackingCard tracking={tracking} onCorrect={onCorrect} />
+      </Section>
+    )
+  );
+}
+
+export function KitDocumentCard({
+  document,
+  description,
+}: {
+  document: PdfDocument;
+  description: string;
+}) {
+  const navigation = useNavigation();
+  return (
+    <Card variant="rows">
+      <MenuRow
+        title={document.title}
+        subtitle={description}
+        leading={<IconCircle icon={Printer} />}
+        onPress={() => navigation.navigate('DocumentViewer', document)}
+        requiresConnection
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { CreatorPayout } from '../../../data/api/generated/types';
+import { formatDate } from '../../../domain/dates';
+import { formatMoney } from '../../../domain/money';
+import {
+  BADGE_BY_PAYOUT_STATUS,
+  formatPayoutAccount,
+} from '../../../domain/payouts';
+import { joinDetails } from '../../../domain/text';
+import { Badge, Card, Column, Notice, Row, Typography } from '../common';
+
+export function PayoutCard({ payout }: { payout: CreatorPayout }) {
+  return (
+    <Card>
+      <Column accessible gap="xs">
+        <Row justify="space-between" gap="sm">
+          <Typography variant="bodyStrong">
+            {formatMoney(payout.amountMinor, payout.currency)}
+          </Typography>
+          <Badge {...BADGE_BY_PAYOUT_STATUS[payout.status]} />
+        </Row>
+        <Typography variant="caption" color="textSecondary">
+          {joinDetails(
+            formatDate(payout.createdAt),
+            formatPayoutAccount(payout.destination),
+          )}
+        </Typography>
+      </Column>
+      {payout.failureReason ? (
+        <Notice
+          tone="warning"
+          title="The money is back in your balance"
+          message={payout.failureReason}
+        />
+      ) : null}
+    </Card>
+  );
+}

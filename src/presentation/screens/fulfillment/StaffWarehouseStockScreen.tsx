@@ -1,0 +1,90 @@
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { joinDetails } from '../../../domain/text';
+import {
+  describeVariantStock,
+  getVariantName,
+} from '../../../domain/warehouseStock';
+import {
+  Button,
+  ListRow,
+  PaginatedList,
+  Screen,
+  SearchInput,
+  StatusView,
+} from '../../components/common';
+import {
+  type CorrectionTarget,
+  StockCorrectionSheet,
+} from '../../components/fulfillment/StockCorrectionSheet';
+import { WarehouseProductCard } from '../../components/fulfillment/WarehouseProductCard';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useStaffWarehouseStock } from '../../hooks/warehouseStock';
+import { sizes, spacing } from '../../theme';
+
+export function StaffWarehouseStockScreen() {
+  const [searchText, setSearchText] = useState('');
+  const [target, setTarget] = useState<CorrectionTarget | null>(null);
+  const search = useDebouncedValue(searchText.trim());
+  const stockQuery = useStaffWarehouseStock(search);
+
+  function renderVariant({ productTitle, variant }: CorrectionTarget) {
+    const correctButton = variant.fulfillmentStock > 0 && (
+      <Button
+        label="Correct"
+        accessibilityLabel={`Correct stock of ${joinDetails(productTitle, variant.label)}`}
+        variant="link"
+        size="small"
+        onPress={() => setTarget({ productTitle, variant })}
+        requiresConnection
+      />
+    );
+    return (
+      <ListRow
+        title={getVariantName(variant)}
+        subtitle={describeVariantStock(variant)}
+        trailing={correctButton}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Warehouse stock">
+      <View style={styles.search}>
+        <SearchInput
+          label="Search by product or shop"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <PaginatedList
+        query={stockQuery}
+        renderItem={product => (
+          <WarehouseProductCard
+            product={product}
+            subtitle={product.shopName}
+            renderVariant={variant =>
+              renderVariant({ productTitle: product.title, variant })
+            }
+          />
+        )}
+        emptyView={
+          <StatusView
+            icon={Warehouse}
+            title={search ? 'No product found' : 'The warehouse is empty'}
+            message="Products are listed here while they have units in stock."
+          />
+        }
+      />
+      {target && (
+        <StockCorrectionSheet {...target} onClose={() => setTarget(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: spacing.sm, paddingHorizontal: sizes.screenMargin },
+});
