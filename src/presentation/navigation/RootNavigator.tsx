@@ -14,6 +14,12 @@ import { ShareScreen } from '../screens/dashboard/ShareScreen';
 import { DiscountCodeEditorScreen } from '../screens/discounts/DiscountCodeEditorScreen';
 import { DiscountCodesScreen } from '../screens/discounts/DiscountCodesScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
+import { FulfillmentScreen } from '../screens/fulfillment/FulfillmentScreen';
+import { InboundShipmentScreen } from '../screens/fulfillment/InboundShipmentScreen';
+import { KitRequestScreen } from '../screens/fulfillment/KitRequestScreen';
+import { StaffInboundCountScreen } from '../screens/fulfillment/StaffInboundCountScreen';
+import { StaffInboundShipmentScreen } from '../screens/fulfillment/StaffInboundShipmentScreen';
+import { StaffWarehouseStockScreen } from '../screens/fulfillment/StaffWarehouseStockScreen';
 import { ThreadOrdersScreen } from '../screens/messages/ThreadOrdersScreen';
 import { ThreadScreen } from '../screens/messages/ThreadScreen';
 import { AbuseReportFormScreen } from '../screens/moderation/AbuseReportFormScreen';
@@ -24,6 +30,9 @@ import { StaffOrderReturnsScreen } from '../screens/orderReturns/StaffOrderRetur
 import { BuyerOrderScreen } from '../screens/orders/BuyerOrderScreen';
 import { CreatorOrderScreen } from '../screens/orders/CreatorOrderScreen';
 import { StaffOrderScreen } from '../screens/orders/StaffOrderScreen';
+import { EarningsStatementScreen } from '../screens/payouts/EarningsStatementScreen';
+import { PayoutAccountScreen } from '../screens/payouts/PayoutAccountScreen';
+import { PayoutsScreen } from '../screens/payouts/PayoutsScreen';
 import { ProductEditorScreen } from '../screens/products/ProductEditorScreen';
 import { ShopSetupScreen } from '../screens/shopSetup/ShopSetupScreen';
 import { ProductScreen } from '../screens/storefront/ProductScreen';
@@ -74,6 +83,30 @@ export function RootNavigator() {
         <Stack.Screen
           name="StaffOrderReturns"
           component={StaffOrderReturnsScreen}
+        />
+        <Stack.Screen name="Fulfillment" component={FulfillmentScreen} />
+        <Stack.Screen name="KitRequest" component={KitRequestScreen} />
+        <Stack.Screen
+          name="InboundShipment"
+          component={InboundShipmentScreen}
+        />
+        <Stack.Screen
+          name="StaffInboundShipment"
+          component={StaffInboundShipmentScreen}
+        />
+        <Stack.Screen
+          name="StaffInboundCount"
+          component={StaffInboundCountScreen}
+        />
+        <Stack.Screen
+          name="StaffWarehouseStock"
+          component={StaffWarehouseStockScreen}
+        />
+        <Stack.Screen name="Payouts" component={PayoutsScreen} />
+        <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+        <Stack.Screen
+          name="EarningsStatement"
+          component={EarningsStatementScreen}
         />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
         <Stack.Screen

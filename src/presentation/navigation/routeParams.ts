@@ -59,6 +59,7 @@ export type RootStackParamList = {
   OrderReturnRequest: { orderId: string };
 
   StaffInboundShipment: { inboundShipmentId: string };
+  StaffInboundCount: { inboundShipmentId: string };
   StaffWarehouseStock: undefined;
   StaffOrder: { orderId: string };
   StaffOrderReturns: undefined;

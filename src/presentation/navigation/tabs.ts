@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import Shirt from 'lucide-react-native/icons/shirt';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
@@ -19,6 +20,7 @@ import { OpenReportsBadge } from '../components/moderation/OpenReportsBadge';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { StaffInboundShipmentsScreen } from '../screens/fulfillment/StaffInboundShipmentsScreen';
 import { CreatorThreadsScreen } from '../screens/messages/CreatorThreadsScreen';
 import { FanThreadsScreen } from '../screens/messages/FanThreadsScreen';
 import { StaffAbuseReportsScreen } from '../screens/moderation/StaffAbuseReportsScreen';
@@ -108,6 +110,12 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
     ACCOUNT_TAB,
   ],
   staff: [
+    {
+      name: 'StaffInboundShipments',
+      label: 'Inbound',
+      icon: PackageOpen,
+      component: StaffInboundShipmentsScreen,
+    },
     {
       name: 'StaffOrders',
       label: 'Orders',

@@ -40,7 +40,10 @@ export function useInputBoxStyle({
 }
 
 /** A sheet moves above the keyboard only for its own input component. */
-export function SheetAwareInput({ inputRef, ...inputProps }: TextInputProps & Pick<TextBoxProps, 'inputRef'>) {
+export function SheetAwareInput({
+  inputRef,
+  ...inputProps
+}: TextInputProps & Pick<TextBoxProps, 'inputRef'>) {
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   return <Input {...inputProps} ref={inputRef} />;
 }

@@ -1,4 +1,5 @@
 export * from './AddressFields';
+export * from './BankAccountFields';
 export * from './ChoiceField';
 export * from './DateTimeField';
 export * from './Field';

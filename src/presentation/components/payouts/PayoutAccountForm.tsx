@@ -27,13 +27,13 @@ import {
   useToast,
 } from '../common';
 import {
+  BankAccountFields,
   ChoiceField,
   FormScreen,
   submitForm,
   TextField,
   useSchemaForm,
 } from '../forms';
-import { BankAccountFields } from '../forms/BankAccountFields';
 
 const DETAILS_BY_METHOD = {
   bank: { icon: Landmark, description: 'Euros only' },
