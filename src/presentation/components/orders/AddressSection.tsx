@@ -22,7 +22,7 @@ export function AddressSection({
       <Card>
         <Row gap="sm">
           <Column fill>
-            <Typography selectable>{text}</Typography>
+            <Typography selectable aria-label={`${title}: ${text}`}>{text}</Typography>
           </Column>
           {copySubject ? (
             <CopyButton subject={copySubject} text={text} />

@@ -1,0 +1,40 @@
+/** Orders of a new shop and a new fan on the real test server, at each stage. */
+import { signInAccount } from './accounts';
+import {
+  createCreator,
+  createPaidOrder,
+  createProduct,
+  createStockedPremiumProduct,
+  TRACKING,
+} from './testData';
+
+export async function createSale({ tier = 'basic', quantity = 1 }: { tier?: 'basic' | 'premium'; quantity?: number } = {}) {
+  const creator = await createCreator();
+  const fan = await signInAccount('fan');
+  const product =
+    tier === 'premium' ? await createStockedPremiumProduct(creator) : await createProduct(creator);
+  const order = await createPaidOrder(fan, product, {
+    lines: [{ variantId: product.variants[0]!.id, quantity }],
+  });
+  return { creator, fan, order };
+}
+
+export async function createShippedSale({ quantity = 1 } = {}) {
+  const sale = await createSale({ quantity });
+  await sale.creator.api.request('patch', '/orders/{order_id}/ship', {
+    path: { order_id: sale.order.id },
+    body: TRACKING,
+  });
+  return sale;
+}
+
+export async function createSaleWithOpenReturn() {
+  const sale = await createShippedSale();
+  const path = { order_id: sale.order.id };
+  const { items } = await sale.fan.api.request('get', '/orders/{order_id}', { path });
+  await sale.fan.api.request('post', '/orders/{order_id}/withdraw', {
+    path,
+    body: { items: [{ orderItemId: items[0]!.id, quantity: 1 }] },
+  });
+  return sale;
+}
