@@ -9,13 +9,19 @@ it('requests one type of document for one order', () => {
 });
 
 it('requests every document of all open orders', () => {
-  expect(getShippingDocument('staff', 'all').path).toBe('/staff/orders/documents');
+  expect(getShippingDocument('staff', 'all').path).toBe(
+    '/staff/orders/documents',
+  );
 });
 
 it('names the file after the order number and the type', () => {
-  expect(getShippingDocument('creator', 'packing_slip', ORDER).fileName).toBe('order-1046-packing-slip.pdf');
+  expect(getShippingDocument('creator', 'packing_slip', ORDER).fileName).toBe(
+    'order-1046-packing-slip.pdf',
+  );
 });
 
 it('says that a label carries no postage', () => {
-  expect(getShippingDocument('creator', 'label', ORDER).notice).toMatch(/no postage/);
+  expect(getShippingDocument('creator', 'label', ORDER).notice).toMatch(
+    /no postage/,
+  );
 });

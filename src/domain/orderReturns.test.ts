@@ -1,4 +1,8 @@
-import { describeBuyerReturn, describeCreatorReturn, getStaffReturnBadge } from './orderReturns';
+import {
+  describeBuyerReturn,
+  describeCreatorReturn,
+  getStaffReturnBadge,
+} from './orderReturns';
 
 it('tells the buyer the refunded amount in their currency', () => {
   const description = describeBuyerReturn({
@@ -18,10 +22,15 @@ it.each([
 ] as const)(
   'tells the creator where refunded %s items are when isAwaitingForwarding is %s',
   (tier, isAwaitingForwarding, expectedText) => {
-    expect(describeCreatorReturn({ status: 'refunded', isAwaitingForwarding }, tier)).toContain(expectedText);
+    expect(
+      describeCreatorReturn({ status: 'refunded', isAwaitingForwarding }, tier),
+    ).toContain(expectedText);
   },
 );
 
 it('labels a refunded return that staff still have to forward', () => {
-  expect(getStaffReturnBadge({ status: 'refunded', isAwaitingForwarding: true }).label).toBe('To forward');
+  expect(
+    getStaffReturnBadge({ status: 'refunded', isAwaitingForwarding: true })
+      .label,
+  ).toBe('To forward');
 });

@@ -1,17 +1,40 @@
 import type {
   CreatorOrderReturn,
   FanOrderReturn,
+  OrderItemPreview,
   OrderReturnStatus,
   Tier,
 } from '../data/api/generated/types';
 import { formatMoney } from './money';
 import type { StatusBadge } from './orderStatus';
 
+export type QuantityByItemId = Record<string, number>;
+
 const BADGE_BY_STATUS: Record<OrderReturnStatus, StatusBadge> = {
   requested: { label: 'Open', tone: 'warning' },
   refunded: { label: 'Refunded', tone: 'success' },
   rejected: { label: 'Rejected', tone: 'error' },
 };
+
+/** Every returnable unit is selected until the buyer changes the item's quantity. */
+export function getWithdrawalQuantity(
+  item: OrderItemPreview,
+  quantityByItemId: QuantityByItemId,
+): number {
+  return quantityByItemId[item.id] ?? item.quantity;
+}
+
+export function selectWithdrawalItems(
+  returnableItems: OrderItemPreview[],
+  quantityByItemId: QuantityByItemId,
+): OrderItemPreview[] {
+  return returnableItems
+    .map(item => ({
+      ...item,
+      quantity: getWithdrawalQuantity(item, quantityByItemId),
+    }))
+    .filter(item => item.quantity > 0);
+}
 
 export function getReturnBadge(status: OrderReturnStatus): StatusBadge {
   return BADGE_BY_STATUS[status];
@@ -31,7 +54,10 @@ export function describeBuyerReturn({
   currency,
   refundMinor,
   rejectionReason,
-}: FanOrderReturn): string {
+}: Pick<
+  FanOrderReturn,
+  'status' | 'currency' | 'refundMinor' | 'rejectionReason'
+>): string {
   if (status === 'rejected') {
     return `We couldn't accept this return: ${rejectionReason}`;
   }

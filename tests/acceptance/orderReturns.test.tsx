@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { signInAccount } from '../support/accounts';
 import { renderApp } from '../support/renderApp';
-import { createSale, createSaleWithOpenReturn, createShippedSale } from '../support/testSales';
+import {
+  createSale,
+  createSaleWithOpenReturn,
+  createShippedSale,
+} from '../support/testSales';
 
 async function openReturnAsStaff(orderNumber: number) {
   const { user } = await renderApp({ account: await signInAccount('staff') });
@@ -16,7 +20,10 @@ async function openReturnAsStaff(orderNumber: number) {
 
 it('cancels an order from which the fan withdraws before it ships', async () => {
   const { fan, order } = await createSale();
-  const { user } = await renderApp({ account: fan, linkPath: `open/orders/${order.id}` });
+  const { user } = await renderApp({
+    account: fan,
+    linkPath: `open/orders/${order.id}`,
+  });
 
   await user.pressButton(/^Cancel order/);
   await user.pressButton('Continue');
@@ -27,7 +34,10 @@ it('cancels an order from which the fan withdraws before it ships', async () => 
 
 it('opens a return for only the units that the fan chose', async () => {
   const { fan, order } = await createShippedSale({ quantity: 3 });
-  const { user } = await renderApp({ account: fan, linkPath: `open/orders/${order.id}` });
+  const { user } = await renderApp({
+    account: fan,
+    linkPath: `open/orders/${order.id}`,
+  });
 
   await user.pressButton(/^Return items/);
   await user.pressButton('Decrease quantity of Harbor Tee');
@@ -35,9 +45,13 @@ it('opens a return for only the units that the fan chose', async () => {
   await user.pressButton('Confirm withdrawal');
   await screen.findByRole('button', { name: 'View return label' });
 
-  const { returns } = await fan.api.request('get', '/orders/{order_id}/returns', {
-    path: { order_id: order.id },
-  });
+  const { returns } = await fan.api.request(
+    'get',
+    '/orders/{order_id}/returns',
+    {
+      path: { order_id: order.id },
+    },
+  );
   expect(returns).toMatchObject([{ items: [{ quantity: 2 }] }]);
 });
 
@@ -48,7 +62,9 @@ it("shows staff the creator's address once they refund a Basic return", async ()
   await user.pressButton('Refund');
   await user.pressButton('Yes, refund');
 
-  expect(await screen.findByLabelText(/^Forward to: Maya Lindner/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Forward to: Maya Lindner/),
+  ).toBeOnTheScreen();
 });
 
 it('shows the fan why staff rejected a return', async () => {

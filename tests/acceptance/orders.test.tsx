@@ -13,7 +13,10 @@ async function openOnlyOrder(creator: TestAccount) {
   return user;
 }
 
-async function markShipped(user: ReturnType<typeof createUser>, trackingNumber: string) {
+async function markShipped(
+  user: ReturnType<typeof createUser>,
+  trackingNumber: string,
+) {
   await user.pressButton('Mark shipped');
   await user.pressButton('Carrier: Choose');
   await user.chooseOption('DHL');
@@ -33,9 +36,15 @@ it('acceptance 9: shows the creator a Premium order without address or ship acti
 
   await openOnlyOrder(creator);
 
-  expect(screen.queryByText(/Erika Mustermann|Beispielstraße/)).not.toBeOnTheScreen();
-  expect(screen.queryAllByRole('button', { name: /ship|label|cancel/i })).toHaveLength(0);
-  expect(screen.getByLabelText(/^Sender on the label: Fanfold/)).toBeOnTheScreen();
+  expect(
+    screen.queryByText(/Erika Mustermann|Beispielstraße/),
+  ).not.toBeOnTheScreen();
+  expect(
+    screen.queryAllByRole('button', { name: /ship|label|cancel/i }),
+  ).toHaveLength(0);
+  expect(
+    screen.getByLabelText(/^Sender on the label: Fanfold/),
+  ).toBeOnTheScreen();
 });
 
 it("acceptance 10: shows a shipped order and its tracking number in the fan's My Orders", async () => {
@@ -63,7 +72,10 @@ it('lets staff ship a Premium order that they find by its number', async () => {
 
 it('corrects a tracking number', async () => {
   const { creator, order } = await createShippedSale();
-  const { user } = await renderApp({ account: creator, linkPath: `open/sales/${order.id}` });
+  const { user } = await renderApp({
+    account: creator,
+    linkPath: `open/sales/${order.id}`,
+  });
 
   await user.pressButton('Correct tracking');
   await user.fillField('Tracking number', 'rb 1234-5678 5 gb');
@@ -84,10 +96,15 @@ it('leaves no earnings once the creator cancels and refunds', async () => {
 
 it('starts the return window when the fan marks the order as received', async () => {
   const { fan, order } = await createShippedSale();
-  const { user } = await renderApp({ account: fan, linkPath: `open/orders/${order.id}` });
+  const { user } = await renderApp({
+    account: fan,
+    linkPath: `open/orders/${order.id}`,
+  });
 
   await user.pressButton('Mark as received');
   await user.pressButton('Yes, it arrived');
 
-  expect(await screen.findByRole('button', { name: /^Return items.* until \d/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Return items.* until \d/ }),
+  ).toBeOnTheScreen();
 });

@@ -1,14 +1,32 @@
 import type { Page } from '@playwright/test';
 
 import { signInAccount } from '../support/accounts';
-import { chooseOption, expectText, fillField, pressButton, pressTab } from '../support/browser/actions';
+import {
+  chooseOption,
+  expectText,
+  fillField,
+  pressButton,
+  pressTab,
+} from '../support/browser/actions';
 import { test } from '../support/browser/fixtures';
-import { createCreator, createPaidOrder, createPendingPayment, createProduct } from '../support/testData';
-import { createSale, createSaleWithOpenReturn, createShippedSale } from '../support/testSales';
+import {
+  createCreator,
+  createPaidOrder,
+  createPendingPayment,
+  createProduct,
+} from '../support/testData';
+import {
+  createSale,
+  createSaleWithOpenReturn,
+  createShippedSale,
+} from '../support/testSales';
 import { captureScreen } from './captureScreen';
 
 function openFirstOrder(page: Page, badgeLabel: string) {
-  return page.getByRole('button', { name: ` · ${badgeLabel} · ` }).first().click();
+  return page
+    .getByRole('button', { name: ` · ${badgeLabel} · ` })
+    .first()
+    .click();
 }
 
 async function captureAt(page: Page, text: string, name: string) {
@@ -17,7 +35,9 @@ async function captureAt(page: Page, text: string, name: string) {
 }
 
 test('creator orders', async ({ openApp }) => {
-  const page = await openApp({ account: await signInAccount('creator', 'creator@example.com') });
+  const page = await openApp({
+    account: await signInAccount('creator', 'creator@example.com'),
+  });
   await pressTab(page, 'Orders');
   await captureScreen(page, 'creator-orders');
 
@@ -49,9 +69,12 @@ test('creator without orders', async ({ openApp }) => {
 });
 
 test('personalized edition with a long title', async ({ openApp }) => {
-  const creator = await createCreator({ displayName: 'The Midnight Harbor Lights Orchestra 🎻 Official' });
+  const creator = await createCreator({
+    displayName: 'The Midnight Harbor Lights Orchestra 🎻 Official',
+  });
   const product = await createProduct(creator, {
-    title: 'First Light, the signed and hand-numbered tenth anniversary double LP 🌅',
+    title:
+      'First Light, the signed and hand-numbered tenth anniversary double LP 🌅',
     personalizationPrompt: 'Who is it for?',
     editionSize: 200,
   });
@@ -62,13 +85,17 @@ test('personalized edition with a long title', async ({ openApp }) => {
       {
         variantId: product.variants[0]!.id,
         quantity: 2,
-        personalizationText: 'For Łukasz, who ran every single mile with me. Happy 40th! 🎉',
+        personalizationText:
+          'For Łukasz, who ran every single mile with me. Happy 40th! 🎉',
       },
     ],
   });
   await createPendingPayment(fan, await createProduct(creator));
 
-  const creatorPage = await openApp({ account: creator, path: `/open/sales/${order.id}` });
+  const creatorPage = await openApp({
+    account: creator,
+    path: `/open/sales/${order.id}`,
+  });
   await captureAt(creatorPage, 'Personalization', 'creator-order-personalized');
 
   const page = await openApp({ account: fan });
@@ -82,7 +109,9 @@ test('personalized edition with a long title', async ({ openApp }) => {
 });
 
 test('my orders', async ({ openApp }) => {
-  const page = await openApp({ account: await signInAccount('fan', 'fan@example.com') });
+  const page = await openApp({
+    account: await signInAccount('fan', 'fan@example.com'),
+  });
   await pressTab(page, 'My Orders');
   await captureScreen(page, 'my-orders');
 
@@ -108,7 +137,10 @@ test('fan without orders', async ({ openApp }) => {
 
 test('cancellation by the fan', async ({ openApp }) => {
   const { fan, order } = await createSale();
-  const page = await openApp({ account: fan, path: `/open/orders/${order.id}` });
+  const page = await openApp({
+    account: fan,
+    path: `/open/orders/${order.id}`,
+  });
   await pressButton(page, /^Cancel order/);
   await captureScreen(page, 'my-order-cancel');
 
@@ -120,7 +152,10 @@ test('cancellation by the fan', async ({ openApp }) => {
 
 test('return by the fan', async ({ openApp }) => {
   const { creator, fan, order } = await createShippedSale({ quantity: 2 });
-  const page = await openApp({ account: fan, path: `/open/orders/${order.id}` });
+  const page = await openApp({
+    account: fan,
+    path: `/open/orders/${order.id}`,
+  });
   await pressButton(page, /^Return items/);
   await captureScreen(page, 'return-request');
 
@@ -130,12 +165,17 @@ test('return by the fan', async ({ openApp }) => {
   await pressButton(page, 'Confirm withdrawal');
   await captureAt(page, 'View return label', 'my-order-return');
 
-  const creatorPage = await openApp({ account: creator, path: `/open/sales/${order.id}` });
+  const creatorPage = await openApp({
+    account: creator,
+    path: `/open/sales/${order.id}`,
+  });
   await captureAt(creatorPage, 'Correct tracking', 'creator-order-return');
 });
 
 test('staff orders', async ({ openApp }) => {
-  const page = await openApp({ account: await signInAccount('staff', 'staff@example.com') });
+  const page = await openApp({
+    account: await signInAccount('staff', 'staff@example.com'),
+  });
   await pressTab(page, 'Orders');
   await captureScreen(page, 'staff-orders');
 

@@ -7,6 +7,7 @@ import type {
   OrderItemPreview,
   Tracking,
 } from '../../src/data/api/generated/types';
+import type { Handlers } from './FakeApiServer';
 
 export const ORDER_ITEM: OrderItemPreview = {
   id: 'item-1',
@@ -26,7 +27,15 @@ export const ORDER_TRACKING: Tracking = {
 function buildAddress(name: string): FormattedAddress {
   return {
     lines: [name, 'Hafenweg 1', '10115 Berlin'],
-    fields: { name, line1: 'Hafenweg 1', line2: '', city: 'Berlin', region: '', postalCode: '10115', country: 'DE' },
+    fields: {
+      name,
+      line1: 'Hafenweg 1',
+      line2: '',
+      city: 'Berlin',
+      region: '',
+      postalCode: '10115',
+      country: 'DE',
+    },
   };
 }
 
@@ -85,7 +94,7 @@ export const FAN_ORDER: FanOrder = {
   canConfirmDelivery: false,
 };
 
-export const RETURN_OVERVIEW: FanReturnOverview = {
+const RETURN_OVERVIEW: FanReturnOverview = {
   returns: [],
   canWithdraw: true,
   isCancellation: false,
@@ -93,3 +102,14 @@ export const RETURN_OVERVIEW: FanReturnOverview = {
   returnDeadline: null,
   warehouseAddress: buildAddress('Fanfold Returns'),
 };
+
+/** Serves FAN_ORDER, of which the two units of ORDER_ITEM are returnable. */
+export function buildBuyerOrderHandlers(
+  overrides: Partial<FanOrder> = {},
+): Handlers {
+  return {
+    'GET /orders/order-1': () => ({ body: { ...FAN_ORDER, ...overrides } }),
+    'GET /orders/order-1/invoices': () => ({ body: { items: [] } }),
+    'GET /orders/order-1/returns': () => ({ body: RETURN_OVERVIEW }),
+  };
+}

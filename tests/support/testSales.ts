@@ -8,11 +8,16 @@ import {
   TRACKING,
 } from './testData';
 
-export async function createSale({ tier = 'basic', quantity = 1 }: { tier?: 'basic' | 'premium'; quantity?: number } = {}) {
+export async function createSale({
+  tier = 'basic',
+  quantity = 1,
+}: { tier?: 'basic' | 'premium'; quantity?: number } = {}) {
   const creator = await createCreator();
   const fan = await signInAccount('fan');
   const product =
-    tier === 'premium' ? await createStockedPremiumProduct(creator) : await createProduct(creator);
+    tier === 'premium'
+      ? await createStockedPremiumProduct(creator)
+      : await createProduct(creator);
   const order = await createPaidOrder(fan, product, {
     lines: [{ variantId: product.variants[0]!.id, quantity }],
   });
@@ -31,7 +36,9 @@ export async function createShippedSale({ quantity = 1 } = {}) {
 export async function createSaleWithOpenReturn() {
   const sale = await createShippedSale();
   const path = { order_id: sale.order.id };
-  const { items } = await sale.fan.api.request('get', '/orders/{order_id}', { path });
+  const { items } = await sale.fan.api.request('get', '/orders/{order_id}', {
+    path,
+  });
   await sale.fan.api.request('post', '/orders/{order_id}/withdraw', {
     path,
     body: { items: [{ orderItemId: items[0]!.id, quantity: 1 }] },

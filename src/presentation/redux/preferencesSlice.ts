@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { v4 as generateUuid } from 'uuid';
 
+import type { Carrier } from '../../data/api/generated/types';
 import type { Region } from '../../domain/regions';
 
 interface PreferencesState {
@@ -8,6 +9,8 @@ interface PreferencesState {
   region: Region | null;
   /** Lets the server count a guest's shop view once a day. */
   visitorId: string;
+  /** Preselected for the next parcel. */
+  lastCarrier: Carrier | null;
 }
 
 export const preferencesSlice = createSlice({
@@ -15,18 +18,23 @@ export const preferencesSlice = createSlice({
   initialState: (): PreferencesState => ({
     region: null,
     visitorId: generateUuid(),
+    lastCarrier: null,
   }),
   reducers: {
     setRegion(state, action: PayloadAction<Region>) {
       state.region = action.payload;
     },
+    setLastCarrier(state, action: PayloadAction<Carrier>) {
+      state.lastCarrier = action.payload;
+    },
   },
   selectors: {
     selectChosenRegion: state => state.region,
     selectVisitorId: state => state.visitorId,
+    selectLastCarrier: state => state.lastCarrier,
   },
 });
 
-export const { setRegion } = preferencesSlice.actions;
-export const { selectChosenRegion, selectVisitorId } =
+export const { setRegion, setLastCarrier } = preferencesSlice.actions;
+export const { selectChosenRegion, selectVisitorId, selectLastCarrier } =
   preferencesSlice.selectors;

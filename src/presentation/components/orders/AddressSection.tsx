@@ -22,7 +22,9 @@ export function AddressSection({
       <Card>
         <Row gap="sm">
           <Column fill>
-            <Typography selectable aria-label={`${title}: ${text}`}>{text}</Typography>
+            <Typography selectable aria-label={`${title}: ${text}`}>
+              {text}
+            </Typography>
           </Column>
           {copySubject ? (
             <CopyButton subject={copySubject} text={text} />

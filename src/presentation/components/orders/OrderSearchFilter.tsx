@@ -4,6 +4,7 @@ import { sizes, spacing } from '../../theme';
 import { FilterChips, SearchInput } from '../common';
 
 interface OrderSearchFilterProps<Status> {
+  searchLabel?: string;
   searchText: string;
   onChangeSearchText(text: string): void;
   statusOptions: { value: Status; label: string; count?: number }[];
@@ -13,6 +14,7 @@ interface OrderSearchFilterProps<Status> {
 
 /** A search covers every status, so it hides the status chips. */
 export function OrderSearchFilter<Status>({
+  searchLabel = 'Search by order number',
   searchText,
   onChangeSearchText,
   statusOptions,
@@ -23,7 +25,7 @@ export function OrderSearchFilter<Status>({
     <>
       <View style={styles.search}>
         <SearchInput
-          label="Search by order number"
+          label={searchLabel}
           value={searchText}
           onChangeText={onChangeSearchText}
         />

@@ -6,7 +6,12 @@ import type { CreatorOrder } from '../../../data/api/generated/types';
 import { ShippingSections } from './ShippingSections';
 
 function renderSections(overrides: Partial<CreatorOrder> = {}) {
-  return renderComponent(<ShippingSections shipper="creator" order={{ ...CREATOR_ORDER, ...overrides }} />);
+  return renderComponent(
+    <ShippingSections
+      shipper="creator"
+      order={{ ...CREATOR_ORDER, ...overrides }}
+    />,
+  );
 }
 
 it.each([
@@ -29,9 +34,20 @@ it('says that labels carry no postage', async () => {
 it.each([
   [1, true],
   [0, false],
-])('offers %i customs declarations when crossesCustomsBorder is %s', async (expectedCount, crossesCustomsBorder) => {
-  await renderSections({ crossesCustomsBorder });
-  await screen.findByText('Documents');
+])(
+  'offers %i customs declarations when crossesCustomsBorder is %s',
+  async (expectedCount, crossesCustomsBorder) => {
+    await renderSections({ crossesCustomsBorder });
+    await screen.findByText('Documents');
 
-  expect(screen.queryAllByRole('button', { name: 'Customs declaration' })).toHaveLength(expectedCount);
+    expect(
+      screen.queryAllByRole('button', { name: 'Customs declaration' }),
+    ).toHaveLength(expectedCount);
+  },
+);
+
+it('explains an address that is no longer available', async () => {
+  await renderSections({ shippingAddress: null });
+
+  expect(await screen.findByText(/no longer shown/)).toBeOnTheScreen();
 });

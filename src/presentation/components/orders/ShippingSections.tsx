@@ -5,6 +5,7 @@ import type {
 import type { Shipper } from '../../../domain/orderDocuments';
 import { useCorrectOrderTracking } from '../../hooks/orders';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { Notice } from '../common';
 import { AddressSection } from './AddressSection';
 import { OrderDocumentsSection } from './ShippingDocuments';
 import { TrackingCard } from './TrackingCard';
@@ -38,6 +39,12 @@ export function ShippingSections({ shipper, order }: ShippingSectionsProps) {
           title="Ship to"
           address={order.shippingAddress}
           copySubject="shipping address"
+        />
+      )}
+      {!order.shippingAddress && (
+        <Notice
+          tone="neutral"
+          message="To protect the buyer, their address is no longer shown."
         />
       )}
       {order.canShip && (

@@ -2,19 +2,48 @@ import { screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../../../../tests/support/renderComponent';
 import { ApiError } from '../../../data/api/ApiError';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { Button } from '../common';
 import { TrackingSheet } from './TrackingSheet';
 
-function renderSheet(onSubmit = jest.fn()) {
-  return renderComponent(
-    <TrackingSheet title="Add tracking" submitLabel="Save" onSubmit={onSubmit} onClose={jest.fn()} />,
-    { handlers: { 'GET /carriers': () => ({ body: { items: [{ carrier: 'dhl', name: 'DHL' }] } }) } },
+function ShipButton({ onSubmit }: { onSubmit(): Promise<unknown> }) {
+  const sheet = useDisclosure();
+  return sheet.isOpen ? (
+    <TrackingSheet
+      title="Add tracking"
+      submitLabel="Save"
+      onSubmit={onSubmit}
+      onClose={sheet.close}
+    />
+  ) : (
+    <Button label="Ship" onPress={sheet.open} />
   );
 }
 
-it('requires a carrier', async () => {
-  const { user } = await renderSheet();
+async function openSheet(onSubmit = jest.fn()) {
+  const { user } = await renderComponent(<ShipButton onSubmit={onSubmit} />, {
+    handlers: {
+      'GET /carriers': () => ({
+        body: { items: [{ carrier: 'dhl', name: 'DHL' }] },
+      }),
+    },
+  });
+  await user.pressButton('Ship');
+  return user;
+}
 
-  await user.fillField('Tracking number', 'JJD000390007');
+async function submitDhlTracking(onSubmit = jest.fn()) {
+  const user = await openSheet(onSubmit);
+  await user.pressButton('Carrier: Choose');
+  await user.chooseOption('DHL');
+  await user.fillField('Tracking number', '123');
+  await user.pressButton('Save');
+  return user;
+}
+
+it('requires a carrier', async () => {
+  const user = await openSheet();
+
   await user.pressButton('Save');
 
   expect(await screen.findByText('Choose a carrier.')).toBeOnTheScreen();
@@ -26,12 +55,20 @@ it('shows why the server refused the tracking number', async () => {
     message: 'Refused.',
     fieldErrors: { trackingNumber: 'This number is too short.' },
   });
-  const { user } = await renderSheet(jest.fn().mockRejectedValue(error));
 
-  await user.pressButton('Carrier: Choose');
-  await user.chooseOption('DHL');
-  await user.fillField('Tracking number', '123');
-  await user.pressButton('Save');
+  await submitDhlTracking(jest.fn().mockRejectedValue(error));
 
-  expect(await screen.findByText('This number is too short.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This number is too short.'),
+  ).toBeOnTheScreen();
+});
+
+it('preselects the carrier of the previous parcel', async () => {
+  const user = await submitDhlTracking();
+
+  await user.pressButton('Ship');
+
+  expect(
+    await screen.findByRole('button', { name: 'Carrier: DHL' }),
+  ).toBeOnTheScreen();
 });

@@ -1,6 +1,12 @@
+import { useDispatch, useSelector } from 'react-redux';
+
 import type { TrackingRequest } from '../../../data/api/generated/types';
 import { trackingFormSchema } from '../../../domain/forms/trackingForm';
 import { useCarriers } from '../../hooks/carriers';
+import {
+  selectLastCarrier,
+  setLastCarrier,
+} from '../../redux/preferencesSlice';
 import { Button, QueryView, Sheet, Typography } from '../common';
 import {
   FormError,
@@ -28,15 +34,18 @@ export function TrackingSheet({
   onSubmit,
   onClose,
 }: TrackingSheetProps) {
+  const dispatch = useDispatch();
+  const lastCarrier = useSelector(selectLastCarrier);
   const carriersQuery = useCarriers();
   const form = useSchemaForm(trackingFormSchema, {
-    carrier: initialTracking?.carrier ?? null,
+    carrier: initialTracking?.carrier ?? lastCarrier,
     trackingNumber: initialTracking?.trackingNumber ?? '',
   });
 
   function handleSubmit() {
     return submitForm(form, async request => {
       await onSubmit(request);
+      dispatch(setLastCarrier(request.carrier));
       onClose();
     });
   }

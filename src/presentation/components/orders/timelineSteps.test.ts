@@ -4,13 +4,18 @@ import { buildTimelineSteps } from './timelineSteps';
 function buildHistory(...statuses: OrderStatus[]) {
   return {
     status: statuses.at(-1)!,
-    timeline: statuses.map(status => ({ status, occurredAt: '2020-01-05T09:12:00' })),
+    timeline: statuses.map(status => ({
+      status,
+      occurredAt: '2020-01-05T09:12:00',
+    })),
     cancellationSource: null,
   };
 }
 
 it('lists the past events and then the remaining steps', () => {
-  expect(buildTimelineSteps(buildHistory('pending_payment', 'paid', 'shipped'))).toEqual([
+  expect(
+    buildTimelineSteps(buildHistory('pending_payment', 'paid', 'shipped')),
+  ).toEqual([
     { title: 'Ordered', detail: '5 Jan 2020, 09:12', status: 'done' },
     { title: 'Paid', detail: '5 Jan 2020, 09:12', status: 'done' },
     { title: 'Shipped', detail: '5 Jan 2020, 09:12', status: 'done' },
@@ -19,7 +24,10 @@ it('lists the past events and then the remaining steps', () => {
 });
 
 it('names the payment method if the order has one', () => {
-  const steps = buildTimelineSteps({ ...buildHistory('pending_payment', 'paid'), paymentMethod: 'card' });
+  const steps = buildTimelineSteps({
+    ...buildHistory('pending_payment', 'paid'),
+    paymentMethod: 'card',
+  });
 
   expect(steps[1]?.title).toBe('Paid by card');
 });
