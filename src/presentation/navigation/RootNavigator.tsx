@@ -47,9 +47,8 @@ export function RootNavigator() {
   const navigationKey = `account-${useSelector(selectSignOutCount)}`;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Home" component={HomeNavigator} />
-
       <Stack.Group navigationKey={navigationKey}>
+        <Stack.Screen name="Home" component={HomeNavigator} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Shop" component={ShopScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
