@@ -60,7 +60,7 @@ it('compares conversion in percentage points', () => {
     { conversionRate: 0.035 },
   );
 
-  expect(metric.change?.text).toBe('+1.5 pts');
+  expect(metric.change?.text).toBe('+1.5 pt');
 });
 
 it('shows no conversion for a period without views', () => {
@@ -70,5 +70,5 @@ it('shows no conversion for a period without views', () => {
       { conversionRate: 0.02 },
       { conversionRate: null },
     ),
-  ).toMatchObject({ value: 'No views', change: null });
+  ).toMatchObject({ value: 'n/a', change: null });
 });

@@ -14,7 +14,8 @@ export interface PeriodMetric {
   change: MetricChange | null;
 }
 
-type SummedField = Extract<keyof PeriodTotals, `${string}${'Count' | 'Minor'}`>;
+type SummedField =
+  'revenueMinor' | 'orderCount' | 'unitCount' | 'viewCount' | 'messageCount';
 
 /** Returns the totals of a period, each compared with the period before it. */
 export function buildPeriodMetrics({
@@ -56,8 +57,13 @@ export function buildPeriodMetrics({
   ];
 }
 
+/** Rounds a rate as it is shown, so that two rates and their difference agree. */
+function roundToPermille(rate: number): number {
+  return Math.round(rate * 1000);
+}
+
 function formatRate(rate: number | null): string {
-  return rate === null ? 'No views' : `${(rate * 100).toFixed(1)}%`;
+  return rate === null ? 'n/a' : `${(roundToPermille(rate) / 10).toFixed(1)}%`;
 }
 
 function compareTotals(current: number, previous: number): MetricChange | null {
@@ -75,10 +81,10 @@ function compareRates(
   if (current === null || previous === null) {
     return null;
   }
-  // Rounds each rate as it is shown, so that the three figures agree.
-  const pointDifference =
-    (Math.round(current * 1000) - Math.round(previous * 1000)) / 10;
-  return buildChange(pointDifference, ' pts');
+  return buildChange(
+    (roundToPermille(current) - roundToPermille(previous)) / 10,
+    ' pt',
+  );
 }
 
 function buildChange(difference: number, unit: string): MetricChange {

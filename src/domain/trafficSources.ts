@@ -1,12 +1,8 @@
 import type { TrafficSource } from '../data/api/generated/types';
+import { SOCIAL_LINK_LABELS } from './socialLinks';
 
 export const TRAFFIC_SOURCE_LABELS: Record<TrafficSource, string> = {
+  ...SOCIAL_LINK_LABELS,
   direct: 'Direct',
-  instagram: 'Instagram',
-  tiktok: 'TikTok',
-  youtube: 'YouTube',
-  x: 'X',
-  twitch: 'Twitch',
-  discord: 'Discord',
   newsletter: 'Newsletter',
 };

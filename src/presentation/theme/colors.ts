@@ -41,7 +41,7 @@ export const darkColors: Colors = {
   warningContainer: '#38280C',
   error: '#FF8C96',
   errorContainer: '#3C161C',
-  chartSecondary: '#7A3F96',
+  chartSecondary: '#A25CC4',
   onGradient: '#FFFFFF',
   shadow: '#00000066',
 };

@@ -13,11 +13,11 @@ interface ChecklistStep {
   onPress?(): void;
 }
 
-/** The steps from a new shop to its first sale, after which it renders nothing. */
+/** The steps to a shop's first sale. Renders nothing after that sale or during a suspension. */
 export function SetupChecklist({ dashboard }: { dashboard: Dashboard }) {
   const navigation = useNavigation();
-  const { checklist, hasProducts } = dashboard;
-  if (checklist.hasSale) {
+  const { checklist, hasProducts, suspension } = dashboard;
+  if (checklist.hasSale || suspension) {
     return null;
   }
 
@@ -41,7 +41,7 @@ export function SetupChecklist({ dashboard }: { dashboard: Dashboard }) {
     {
       title: 'Make your first sale',
       isDone: false,
-      hint: 'It shows up here the moment a fan pays.',
+      hint: 'You will see it here right away.',
     },
   ];
   const doneCount = steps.filter(step => step.isDone).length;

@@ -1,15 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Shirt from 'lucide-react-native/icons/shirt';
 
-import type {
-  Dashboard,
-  SuspensionNotice,
-} from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import type { Dashboard } from '../../../data/api/generated/types';
 import { LowStockList } from '../../components/analytics/LowStockList';
 import { SalesChart } from '../../components/analytics/SalesChart';
 import {
-  Notice,
   QueryView,
   Screen,
   ScrollContent,
@@ -20,6 +15,7 @@ import { LiveBadge } from '../../components/dashboard/LiveBadge';
 import { RevenueCard } from '../../components/dashboard/RevenueCard';
 import { SetupChecklist } from '../../components/dashboard/SetupChecklist';
 import { Shortcuts } from '../../components/dashboard/Shortcuts';
+import { SuspensionAlert } from '../../components/dashboard/SuspensionAlert';
 import { useDashboard } from '../../hooks/stats';
 
 export function DashboardScreen() {
@@ -48,19 +44,6 @@ export function DashboardScreen() {
   );
 }
 
-function SuspensionAlert({ suspension }: { suspension: SuspensionNotice }) {
-  const effect = "Fans can't find it or buy from it.";
-  return (
-    <Notice
-      tone="error"
-      title={`Your shop was suspended on ${formatDate(suspension.suspendedAt)}`}
-      message={
-        suspension.reason ? `${effect} Reason: ${suspension.reason}` : effect
-      }
-    />
-  );
-}
-
 function SalesOverview({ dashboard }: { dashboard: Dashboard }) {
   return (
     <>
@@ -84,7 +67,7 @@ function EmptyShopOverview({ dashboard }: { dashboard: Dashboard }) {
       <StatusView
         icon={Shirt}
         title="List your first product"
-        message="Your shop is open. Give your fans something to buy."
+        message="Give your fans something to buy."
         action={{
           label: 'Add a product',
           requiresConnection: true,
