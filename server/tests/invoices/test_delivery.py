@@ -4,6 +4,7 @@ from unittest.mock import patch
 import pytest
 from sqlalchemy import select
 
+from fanfold.core.live_updates import get_user_room
 from fanfold.core.outbox import process_outbox
 from fanfold.integrations.services import get_services
 from fanfold.invoices.models import Invoice
@@ -11,6 +12,7 @@ from fanfold.settings import get_settings
 from tests.factories.orders import create_cancelled_order, create_paid_order
 from tests.support.background import run_outbox, run_task
 from tests.support.database import record_queries
+from tests.support.live_updates import record_invalidations
 from tests.support.pdf import extract_pdf_text
 
 
@@ -26,6 +28,13 @@ def download_invoice(session, client):
 def run_outbox_without_storage(session):
     with patch.object(get_services().file_store, "write_file", side_effect=OSError):
         run_task(session, process_outbox)
+
+
+def test_stored_invoice_invalidates_the_buyers_orders(session, order):
+    with record_invalidations() as invalidations:
+        run_outbox(session)
+
+    assert (get_user_room(order.buyer_id), "orders") in invalidations
 
 
 def test_list_returns_invoice_before_credit_note(session, fan, fan_client, variant):

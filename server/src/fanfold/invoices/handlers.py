@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session, selectinload
 
 from fanfold.auth.notifications import send_user_email
 from fanfold.core.app_links import build_app_link
+from fanfold.core.live_updates import get_user_room, invalidate_resources
 from fanfold.core.money import format_money
 from fanfold.core.outbox import publish_event, subscribe_to
 from fanfold.integrations.mail.email import Email, EmailAttachment, EmailButton
@@ -44,11 +45,13 @@ def credit_reversed_order(session: Session, event: OrderReversed) -> None:
 @subscribe_to(InvoiceIssued)
 def store_invoice_pdf(session: Session, event: InvoiceIssued) -> None:
     invoice = session.get_one(Invoice, event.invoice_id)
+    order = session.get_one(Order, invoice.order_id)
     # No transaction stays open during the upload.
     session.commit()
     content = render_pdf(f"{event.sheet.heading} {invoice.number}", [event.sheet])
     get_services().file_store.write_file(invoice.file_key, content)
     publish_event(session, InvoiceStored(invoice_id=invoice.id))
+    invalidate_resources(session, [get_user_room(order.buyer_id)], ["orders"])
 
 
 @subscribe_to(InvoiceStored)
