@@ -19,7 +19,8 @@ import {
   POLLED_QUERY_OPTIONS,
 } from '../../data/cache/queryOptions';
 import { useApi } from '../runtime/RuntimeContext';
-import { useOrderMutation } from './orders';
+import { ORDER_RESOURCES } from './orders';
+import { useResourceMutation } from './useResourceMutation';
 
 export function useStaffOrderReturns(
   status: StaffReturnFilter,
@@ -44,23 +45,27 @@ export function useStaffOrderReturn(orderReturnId: string) {
 }
 
 export function useWithdrawFromOrder(orderId: string) {
-  return useOrderMutation((api, body: WithdrawalRequest) =>
+  return useResourceMutation(ORDER_RESOURCES, (api, body: WithdrawalRequest) =>
     withdrawFromOrder(api, orderId, body),
   );
 }
 
 export function useRefundOrderReturn(orderReturnId: string) {
-  return useOrderMutation(api => refundOrderReturn(api, orderReturnId));
+  return useResourceMutation(ORDER_RESOURCES, api =>
+    refundOrderReturn(api, orderReturnId),
+  );
 }
 
 export function useRejectOrderReturn(orderReturnId: string) {
-  return useOrderMutation((api, body: RejectReturnRequest) =>
-    rejectOrderReturn(api, orderReturnId, body),
+  return useResourceMutation(
+    ORDER_RESOURCES,
+    (api, body: RejectReturnRequest) =>
+      rejectOrderReturn(api, orderReturnId, body),
   );
 }
 
 export function useForwardOrderReturn(orderReturnId: string) {
-  return useOrderMutation((api, body: TrackingRequest) =>
+  return useResourceMutation(ORDER_RESOURCES, (api, body: TrackingRequest) =>
     forwardOrderReturn(api, orderReturnId, body),
   );
 }

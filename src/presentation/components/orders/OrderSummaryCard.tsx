@@ -59,17 +59,23 @@ export function OrderSummaryCard({
       <Row gap="md">
         <Thumbnail url={items[0]?.imageUrl} size={64} />
         <Column fill>
-          <Row justify="space-between" gap="sm">
+          <Row gap="sm">
             <Column fill>
               <Typography variant="bodyStrong" numberOfLines={1}>
                 {title}
               </Typography>
             </Column>
-            <Typography variant="bodyStrong">{amount}</Typography>
+            {amount ? (
+              <Typography variant="bodyStrong">{amount}</Typography>
+            ) : null}
           </Row>
           <Typography numberOfLines={2}>{itemSummary}</Typography>
-          <Row justify="space-between" wrap style={styles.statusRow}>
-            <Typography variant="caption" color="textSecondary">
+          <Row wrap style={styles.statusRow}>
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              style={styles.caption}
+            >
               {caption}
             </Typography>
             <Badge {...badge} />
@@ -92,6 +98,8 @@ export function OrderSummaryCard({
 }
 
 const styles = StyleSheet.create({
+  // The badge moves to its own line only when a large font leaves the caption less than flexBasis.
+  caption: { flexBasis: 56, flexGrow: 1 },
   card: { padding: spacing.md },
   statusRow: { columnGap: spacing.xs },
 });

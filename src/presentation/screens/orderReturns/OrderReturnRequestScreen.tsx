@@ -46,7 +46,7 @@ export function OrderReturnRequestScreen({
         quantity,
       })),
     });
-    showToast('Withdrawal confirmed. Your receipt comes by email.');
+    showToast('Withdrawal confirmed');
     navigation.popTo('BuyerOrder', { orderId });
   }
 
@@ -76,7 +76,10 @@ export function OrderReturnRequestScreen({
       {overviewSnapshot && (
         <ConfirmSheet
           title="Withdraw from this purchase?"
-          message={selectedItems.map(formatItem).join('\n')}
+          message={[
+            'We email you a receipt for your withdrawal from:',
+            ...selectedItems.map(formatItem),
+          ].join('\n')}
           confirmLabel="Confirm withdrawal"
           variant="primary"
           onConfirm={handleConfirm}
