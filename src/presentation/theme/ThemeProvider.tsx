@@ -51,12 +51,13 @@ export function AccentThemeProvider({
 }
 
 function applyAccent({ colors, isDark }: Theme, accentColor: string): Theme {
+  const legibleOnSurface = ensureTextContrast(accentColor, colors.surface);
+  // A tint of the accent itself is invisible if the accent is close to the background.
   const primaryContainer = mixColors(
     colors.background,
-    accentColor,
+    legibleOnSurface,
     isDark ? 0.26 : 0.12,
   );
-  const legibleOnSurface = ensureTextContrast(accentColor, colors.surface);
   return {
     isDark,
     colors: {

@@ -1,16 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Quote } from '../../../data/api/generated/types';
+import { findParcelProblem } from '../../../domain/cart';
 import { formatMoney } from '../../../domain/money';
 import { useSignInRequirement } from '../../hooks/useSignInRequirement';
-import { Button, Column, Row, Typography } from '../common';
+import { Button, Column, Notice, Row, Typography } from '../common';
 
 export function CartFooter({ quote }: { quote: Quote | undefined }) {
   const navigation = useNavigation();
   const requireSignIn = useSignInRequirement();
   return (
     <>
-      {quote && (
+      {quote?.problem && (
+        <Notice
+          tone="warning"
+          message={
+            findParcelProblem(quote)?.message ??
+            'Change or remove the marked items to check out.'
+          }
+        />
+      )}
+      {quote && !quote.problem && (
         <Row accessible gap="md">
           <Column fill>
             <Typography variant="bodyStrong">Subtotal</Typography>

@@ -15,7 +15,6 @@ import {
   Card,
   Column,
   IconButton,
-  Notice,
   QuantityStepper,
   Row,
   Thumbnail,
@@ -80,20 +79,24 @@ export const CartLineCard = memo(function CartLineCard({
         />
       </Row>
       {errorMessage !== null && (
-        <Notice
-          tone="error"
-          message={errorMessage}
-          action={
-            canReduceQuantity && (
-              <Button
-                label={`Change to ${availableQuantity}`}
-                variant="link"
-                size="small"
-                onPress={() => changeQuantity(availableQuantity)}
-              />
-            )
-          }
-        />
+        <Row wrap justify="space-between" gap="sm">
+          <Typography
+            variant="label"
+            color="error"
+            role="alert"
+            aria-live="polite"
+          >
+            {errorMessage}
+          </Typography>
+          {canReduceQuantity && (
+            <Button
+              label={`Change to ${availableQuantity}`}
+              variant="tonal"
+              size="small"
+              onPress={() => changeQuantity(availableQuantity)}
+            />
+          )}
+        </Row>
       )}
     </Card>
   );

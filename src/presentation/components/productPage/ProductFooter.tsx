@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { StyleSheet, View } from 'react-native';
 
 import type { PublicVariant } from '../../../data/api/generated/types';
 import { formatDateTime } from '../../../domain/dates';
@@ -12,8 +13,15 @@ import {
 } from '../../hooks/usePurchaseSelection';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useSignInRequirement } from '../../hooks/useSignInRequirement';
-import { sizes } from '../../theme';
-import { Button, Column, IconButton, Notice, Row, useToast } from '../common';
+import { radii, sizes, spacing, useTheme } from '../../theme';
+import {
+  Button,
+  Column,
+  IconButton,
+  Row,
+  Typography,
+  useToast,
+} from '../common';
 import { AddToCartButton } from './AddToCartButton';
 
 interface ProductFooterProps extends PurchaseFormProps {
@@ -59,15 +67,27 @@ function PrimaryAction({
   const isUpcoming = useRemainingSeconds(releaseTimeMs ?? 0) > 0;
 
   if (isUpcoming && product.releaseAt) {
-    return <Notice message={`On sale ${formatDateTime(product.releaseAt)}`} />;
+    return <StatusPill text={`On sale ${formatDateTime(product.releaseAt)}`} />;
   }
   if (!product.shipsToCountry) {
-    return <Notice tone="warning" message="Not available in your country" />;
+    return <StatusPill text="Not available in your country" />;
   }
   if (variant?.availableQuantity === 0) {
     return <RestockAlertButton productId={product.id} variant={variant} />;
   }
   return <AddToCartButton product={product} form={form} linkRef={linkRef} />;
+}
+
+/** Replaces the button with the reason why there is none. A disabled label would lack contrast. */
+function StatusPill({ text }: { text: string }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.statusPill, { backgroundColor: colors.surface }]}>
+      <Typography variant="bodyStrong" color="textSecondary" align="center">
+        {text}
+      </Typography>
+    </View>
+  );
 }
 
 interface RestockAlertButtonProps {
@@ -105,3 +125,12 @@ function RestockAlertButton({ productId, variant }: RestockAlertButtonProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  statusPill: {
+    borderRadius: radii.pill,
+    justifyContent: 'center',
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+  },
+});

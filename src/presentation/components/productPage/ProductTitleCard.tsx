@@ -56,7 +56,12 @@ export function ProductTitleCard({
             {' · '}
           </Typography>
         )}
-        <Touchable role="link" hitSlop={SHOP_LINK_HIT_SLOP} onPress={openShop}>
+        <Touchable
+          role="link"
+          hitSlop={SHOP_LINK_HIT_SLOP}
+          onPress={openShop}
+          style={styles.shopLink}
+        >
           <Typography variant="captionStrong" color="primaryText">
             by {shop.displayName}
           </Typography>
@@ -78,4 +83,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   priceRow: { marginBottom: spacing.sm },
+  shopLink: { flexShrink: 1 },
 });

@@ -18,30 +18,35 @@ export function PurchaseFields({ product, form }: PurchaseFormProps) {
   const variantSheet = useDisclosure();
   const pickerLabel = getVariantPickerLabel(product.variants);
   const hasVariantLabels = product.variants.some(({ label }) => label !== '');
+  const isSoldOut = variant?.availableQuantity === 0;
 
   return (
     <>
-      <Row align="flex-start" gap="sm">
-        {hasVariantLabels && (
-          <Column fill>
-            <Field label={pickerLabel}>
-              <PickerButton
-                label={pickerLabel}
-                valueText={variant?.label}
-                onPress={variantSheet.open}
-              />
-            </Field>
-          </Column>
-        )}
-        <Column fill>
-          <Field label="Quantity" errorMessage={limitMessage}>
-            <QuantityStepper
-              value={quantity}
-              onChange={value => form.setValue('quantity', value)}
-            />
-          </Field>
-        </Column>
-      </Row>
+      {(hasVariantLabels || !isSoldOut) && (
+        <Row align="flex-start" gap="sm">
+          {hasVariantLabels && (
+            <Column fill>
+              <Field label={pickerLabel}>
+                <PickerButton
+                  label={pickerLabel}
+                  valueText={variant?.label}
+                  onPress={variantSheet.open}
+                />
+              </Field>
+            </Column>
+          )}
+          {!isSoldOut && (
+            <Column fill>
+              <Field label="Quantity" errorMessage={limitMessage}>
+                <QuantityStepper
+                  value={quantity}
+                  onChange={value => form.setValue('quantity', value)}
+                />
+              </Field>
+            </Column>
+          )}
+        </Row>
+      )}
       {variant?.hasPendingReservations && (
         <Notice
           tone="warning"
@@ -49,7 +54,7 @@ export function PurchaseFields({ product, form }: PurchaseFormProps) {
           message="Other fans are paying for the last ones. If they don't finish, some may come back."
         />
       )}
-      {product.personalizationPrompt !== null && (
+      {!isSoldOut && product.personalizationPrompt !== null && (
         <TextField
           control={form.control}
           name="personalizationText"

@@ -9,5 +9,8 @@ import { Badge } from '../common';
 export function StockWarningBadge({ product, form }: PurchaseFormProps) {
   const { variant } = usePurchaseSelection({ product, form });
   const warning = getStockWarning(variant ? [variant] : product.variants);
-  return warning !== null && <Badge label={warning} tone="warning" />;
+  const isReleased = product.releaseAt === null;
+  return (
+    isReleased && warning !== null && <Badge label={warning} tone="warning" />
+  );
 }

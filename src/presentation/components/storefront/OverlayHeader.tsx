@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -10,6 +10,7 @@ import { sizes, spacing, useTheme } from '../../theme';
 import { BackButton, Row, Typography } from '../common';
 
 const FADE_DURATION_MS = 150;
+const SCRIM_ALPHA_HEX = '80';
 
 export function useOverlayHeaderHeight(): number {
   return useSafeAreaInsets().top + sizes.touchTarget + spacing.md;
@@ -37,6 +38,7 @@ export function OverlayHeader({
 
   return (
     <Row gap="sm" style={[styles.header, { height, paddingTop }]}>
+      <StatusBarScrim height={paddingTop} />
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
@@ -56,6 +58,13 @@ export function OverlayHeader({
   );
 }
 
+/** A fade from the background color, which keeps the status bar legible on any image. */
+function StatusBarScrim({ height }: { height: number }) {
+  const { colors } = useTheme();
+  const boxShadow = `0 0 ${height}px ${height}px ${colors.background}${SCRIM_ALPHA_HEX}`;
+  return <View style={[styles.scrim, { boxShadow }]} />;
+}
+
 const styles = StyleSheet.create({
   background: { borderBottomWidth: 1 },
   header: {
@@ -66,5 +75,6 @@ const styles = StyleSheet.create({
     top: 0,
     zIndex: 1,
   },
+  scrim: { height: 1, left: 0, position: 'absolute', right: 0, top: -1 },
   title: { flex: 1 },
 });

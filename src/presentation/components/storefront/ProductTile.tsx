@@ -86,7 +86,7 @@ function CoverImage({ url, isSoldOut }: { url: string; isSoldOut: boolean }) {
 const styles = StyleSheet.create({
   cover: { aspectRatio: 1, borderRadius: radii.card, overflow: 'hidden' },
   gridBadge: { left: spacing.sm, position: 'absolute', top: spacing.sm },
-  gridTile: { gap: 6 },
+  gridTile: { gap: 6, paddingBottom: spacing.xs },
   listCover: { width: 104 },
   listTile: { alignItems: 'center', flexDirection: 'row', padding: spacing.sm },
   // iOS ignores the grayscale filter, so the opacity has to work alone.

@@ -51,7 +51,7 @@ export function ShopBranding({
   );
 }
 
-/** The banner image, or a tint of the accent for a shop without one. */
+/** The banner image, or the accent color for a shop without one. */
 export function ShopBanner({
   url,
   height,
@@ -61,10 +61,7 @@ export function ShopBanner({
 }) {
   const { colors } = useTheme();
   return (
-    <View
-      aria-hidden
-      style={{ height, backgroundColor: colors.primaryContainer }}
-    >
+    <View aria-hidden style={{ height, backgroundColor: colors.primary }}>
       {url ? (
         <Image source={{ uri: url }} style={StyleSheet.absoluteFill} />
       ) : null}

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { getErrorMessage } from '../../../data/api/ApiError';
 import {
   type CartShop,
-  findParcelProblem,
   getCartLineKey,
   getCartLineStatus,
   sumQuantities,
@@ -47,7 +46,6 @@ function FilledCart({ shop }: { shop: CartShop }) {
   // Offline, no response will replace the quote of the cart's previous contents.
   const quote =
     isOffline && quoteQuery.isPlaceholderData ? undefined : quoteQuery.data;
-  const parcelProblem = quote && findParcelProblem(quote);
 
   return (
     <Screen title="Cart" footer={<CartFooter quote={quote} />}>
@@ -66,9 +64,6 @@ function FilledCart({ shop }: { shop: CartShop }) {
               />
             }
           />
-        )}
-        {parcelProblem && (
-          <Notice tone="error" message={parcelProblem.message} />
         )}
         <Section
           title={formatCount(sumQuantities(lines), 'item')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { hasErrorStatus } from '../../../data/api/ApiError';
 import { CartButton } from '../../components/cart/CartButton';
@@ -20,6 +21,7 @@ import {
   useRecordShopView,
 } from '../../hooks/storefront';
 import type { StackScreenProps } from '../../navigation/routeParams';
+import { selectCartItemCount } from '../../redux/cartSlice';
 import { AccentThemeProvider } from '../../theme';
 
 const BANNER_HEIGHT_BELOW_HEADER = 60;
@@ -33,6 +35,7 @@ function ShopPage({ slug, linkRef }: { slug: string; linkRef?: string }) {
   const navigation = useNavigation();
   const shopQuery = usePublicShop(slug);
   const productsQuery = usePublicProducts(slug);
+  const hasCartItems = useSelector(selectCartItemCount) > 0;
   const headerHeight = useOverlayHeaderHeight();
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   useRecordShopView(slug, linkRef);
@@ -57,7 +60,7 @@ function ShopPage({ slug, linkRef }: { slug: string; linkRef?: string }) {
       <Screen>
         <OverlayHeader title={shop.displayName} isOpaque={isHeaderOpaque}>
           <ShareLinkButton name={shop.displayName} url={shop.url} />
-          <CartButton />
+          {hasCartItems && <CartButton />}
           <ShopMenuButton shop={shop} />
         </OverlayHeader>
         <PaginatedList
