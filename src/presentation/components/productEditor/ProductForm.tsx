@@ -15,7 +15,7 @@ import { ShippingFields } from './ShippingFields';
 import { TierField } from './TierField';
 import { useIsBasicTier } from './useIsBasicTier';
 import { useSubmitProduct } from './useSubmitProduct';
-import { VariantFields } from './VariantFields';
+import { VariantFields, VariantListError } from './VariantFields';
 
 interface ProductFormProps {
   title: string;
@@ -39,7 +39,12 @@ export function ProductForm({
       <FormScreen
         title={title}
         control={form.control}
-        footer={<SaveButtons product={product} onSave={submitProduct} />}
+        footer={
+          <>
+            <VariantListError />
+            <SaveButtons product={product} onSave={submitProduct} />
+          </>
+        }
       >
         {product?.takedownReason ? (
           <Notice

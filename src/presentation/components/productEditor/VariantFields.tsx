@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -8,7 +8,7 @@ import {
   type ProductFormValues,
 } from '../../../domain/forms/productForm';
 import { sizes } from '../../theme';
-import { Button, Column, Row, Typography } from '../common';
+import { Button, Column, Notice, Row, Typography } from '../common';
 import { Field, FieldArrayRow, TextField } from '../forms';
 import { useIsBasicTier } from './useIsBasicTier';
 
@@ -73,6 +73,13 @@ export function VariantFields() {
       </Row>
     </Column>
   );
+}
+
+/** Shows the server's error for the list as a whole, such as a refused removal. */
+export function VariantListError() {
+  const { errors } = useFormState<ProductFormValues>({ name: 'variants' });
+  const message = errors.variants?.message;
+  return message ? <Notice tone="error" message={message} /> : null;
 }
 
 function StockField({
