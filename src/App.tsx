@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { PendingPurchaseObservers } from './presentation/components/checkout/PendingPurchases';
 import { RootNavigator } from './presentation/navigation/RootNavigator';
 import { AppProviders } from './presentation/runtime/AppProviders';
 import { AppRuntime } from './presentation/runtime/AppRuntime';
@@ -22,6 +23,7 @@ export function App({ services, config }: AppProps) {
     runtime && (
       <AppProviders runtime={runtime}>
         <RootNavigator />
+        <PendingPurchaseObservers />
       </AppProviders>
     )
   );

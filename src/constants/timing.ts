@@ -4,6 +4,7 @@ export const RECONNECT_INTERVAL_MS = 5_000;
 export const POLL_INTERVAL_MS = 30_000;
 export const INVALIDATION_INTERVAL_MS = 500;
 export const SOCKET_AUTH_RETRY_DELAY_MS = 30_000;
+export const PAYMENT_POLL_INTERVAL_MS = 3_000;
 export const INPUT_DEBOUNCE_MS = 250;
 export const TOAST_DURATION_MS = 4_000;
 export const CODE_RESEND_DELAY_MS = 30_000;

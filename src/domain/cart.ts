@@ -1,6 +1,7 @@
 import { constraints } from '../data/api/generated/constraints';
 import type {
   CartProblem,
+  CartLineRequest,
   Currency,
   PublicProduct,
   PublicVariant,
@@ -56,7 +57,7 @@ export function buildCartLine(
 }
 
 /** Units of a variant share a line only if they have the same personalization. */
-export function getCartLineKey(line: CartLine): string {
+export function getCartLineKey(line: CartLineRequest): string {
   return `${line.variantId}:${line.personalizationText ?? ''}`;
 }
 

@@ -30,6 +30,8 @@ export const RETURN_ADDRESS: Address = {
   name: 'Maya Lindner',
   line1: 'Privatweg 3',
 };
+/** The fake bank never answers a debit of this account. */
+export const NO_RESPONSE_IBAN = 'DE35370400440532013002';
 export const TRACKING = {
   carrier: 'dhl',
   trackingNumber: '00340434161094042557',

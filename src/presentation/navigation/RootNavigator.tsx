@@ -9,6 +9,10 @@ import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { PrivacyAndSecurityScreen } from '../screens/account/PrivacyAndSecurityScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
+import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
+import { OrderConfirmationScreen } from '../screens/checkout/OrderConfirmationScreen';
+import { PaymentScreen } from '../screens/checkout/PaymentScreen';
+import { ShippingAddressScreen } from '../screens/checkout/ShippingAddressScreen';
 import { AnalyticsScreen } from '../screens/dashboard/AnalyticsScreen';
 import { ShareScreen } from '../screens/dashboard/ShareScreen';
 import { DiscountCodeEditorScreen } from '../screens/discounts/DiscountCodeEditorScreen';
@@ -106,6 +110,16 @@ export function RootNavigator() {
         <Stack.Screen
           name="EarningsStatement"
           component={EarningsStatementScreen}
+        />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen
+          name="ShippingAddress"
+          component={ShippingAddressScreen}
+        />
+        <Stack.Screen name="Payment" component={PaymentScreen} />
+        <Stack.Screen
+          name="OrderConfirmation"
+          component={OrderConfirmationScreen}
         />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
         <Stack.Screen

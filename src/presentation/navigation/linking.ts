@@ -12,6 +12,7 @@ export function createLinkingOptions(
       screens: {
         Shop: 's/:slug',
         Product: 's/:slug/p/:productId',
+        Payment: 'open/payments/:orderId',
         BuyerOrder: 'open/orders/:orderId',
         CreatorOrder: 'open/sales/:orderId',
         Thread: 'open/threads/:threadId?',

@@ -70,7 +70,19 @@ export const cartSlice = createSlice({
       );
       return lines.length > 0 ? { ...state, lines } : initialState;
     },
-    clearCart: () => initialState,
+    /** Keeps the units that were added after the checkout. */
+    removePurchasedLines(state, action: PayloadAction<CartLineRequest[]>) {
+      for (const purchasedLine of action.payload) {
+        const line = findLine(state, getCartLineKey(purchasedLine));
+        if (line) {
+          line.quantity -= purchasedLine.quantity;
+        }
+      }
+      state.lines = state.lines.filter(line => line.quantity > 0);
+      if (state.lines.length === 0) {
+        Object.assign(state, initialState);
+      }
+    },
   },
   extraReducers: builder => {
     builder.addCase(endSession, () => initialState);
@@ -83,8 +95,12 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { addCartLine, setCartLineQuantity, removeCartLine, clearCart } =
-  cartSlice.actions;
+export const {
+  addCartLine,
+  setCartLineQuantity,
+  removeCartLine,
+  removePurchasedLines,
+} = cartSlice.actions;
 export const {
   selectCartShop,
   selectCartLines,

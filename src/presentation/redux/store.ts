@@ -2,6 +2,7 @@ import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
 import type { KeyValueStorage } from '../../services/DeviceServices';
 import { cartSlice } from './cartSlice';
+import { pendingPurchasesSlice } from './pendingPurchasesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { unsentMessagesSlice } from './unsentMessagesSlice';
@@ -10,6 +11,7 @@ const STORAGE_KEY = 'state.v1';
 
 const rootReducer = combineSlices(
   cartSlice,
+  pendingPurchasesSlice,
   preferencesSlice,
   sessionSlice,
   unsentMessagesSlice,

@@ -15,7 +15,7 @@ const THIRD_PARTY_MESSAGE =
   /^Failed to load resource|^WebSocket connection to|props\.pointerEvents is deprecated|"shadow\*" style props/;
 
 /** Opens the app on a new device at `path`, signed in if `account` is given. */
-type OpenApp = (options?: {
+export type OpenApp = (options?: {
   account?: TestAccount;
   path?: string;
 }) => Promise<Page>;

@@ -1,0 +1,65 @@
+/** The fan's steps from a product page to a payment. */
+import type { Page } from '@playwright/test';
+
+import { BERLIN_ADDRESS } from '../testData';
+import { chooseOption, fillField, pressButton } from './actions';
+
+/** The fake PayPal server's test cards. */
+export const CARD_NUMBERS = {
+  approved: '4111 1111 1111 1111',
+  insufficientFunds: '4000 0000 0000 9995',
+  threeDSecure: '4000 0000 0000 3220',
+  slow: '4000 0000 0000 0077',
+};
+
+export async function checkOutProduct(page: Page) {
+  await pressButton(page, 'Add to cart');
+  await pressButton(page, 'View cart');
+  await pressButton(page, /^Check out/);
+}
+
+export async function fillAddress(page: Page, address = BERLIN_ADDRESS) {
+  await fillField(page, 'Full name', address.name);
+  await fillField(page, 'Street and number', address.line1);
+  await fillField(page, 'City', address.city);
+  await fillField(page, 'Postal code', address.postalCode);
+}
+
+export async function enterShippingAddress(page: Page) {
+  await pressButton(page, 'Continue to address');
+  await fillAddress(page);
+  await pressButton(page, 'Use this address');
+}
+
+export async function choosePaymentMethod(page: Page, name: RegExp) {
+  await pressButton(page, /^Card, /);
+  await chooseOption(page, name);
+}
+
+export async function applyDiscountCode(page: Page, code: string) {
+  await pressButton(page, 'Add a code');
+  await fillField(page, 'Discount code', code);
+  await pressButton(page, 'Apply code');
+}
+
+function getWebView(page: Page) {
+  return page.getByTitle('Web page').contentFrame();
+}
+
+export function pressWebViewButton(page: Page, name: string | RegExp) {
+  return getWebView(page).getByRole('button', { name }).click();
+}
+
+export async function submitCard(page: Page, cardNumber: string) {
+  const webView = getWebView(page);
+  await webView.getByLabel('Card number').fill(cardNumber);
+  await webView.getByLabel('Expiry date').fill('12 / 99');
+  await webView.getByLabel('Security code').fill('123');
+  await pressWebViewButton(page, /^Pay /);
+}
+
+export async function submitSepaMandate(page: Page, iban: string) {
+  await fillField(page, 'IBAN', iban);
+  await page.getByRole('switch', { name: 'I accept this mandate' }).check();
+  await pressButton(page, /^Buy now/);
+}

@@ -1,0 +1,136 @@
+/** Renders the checkout screens against scripted responses. */
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, screen } from '@testing-library/react-native';
+
+import type { PaymentState, Quote } from '../../src/data/api/generated/types';
+import { PendingPurchaseObservers } from '../../src/presentation/components/checkout/PendingPurchases';
+import type { RootStackParamList } from '../../src/presentation/navigation/routeParams';
+import {
+  addCartLine,
+  type CartAddition,
+} from '../../src/presentation/redux/cartSlice';
+import { loadStore } from '../../src/presentation/redux/store';
+import { CheckoutScreen } from '../../src/presentation/screens/checkout/CheckoutScreen';
+import { OrderConfirmationScreen } from '../../src/presentation/screens/checkout/OrderConfirmationScreen';
+import { PaymentScreen } from '../../src/presentation/screens/checkout/PaymentScreen';
+import type { Handlers } from './FakeApiServer';
+import {
+  createFakeDeviceServices,
+  type FakeDeviceServices,
+} from './fakeDeviceServices';
+import { renderComponent } from './renderComponent';
+import { BERLIN_ADDRESS } from './testData';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export const CART_ADDITION: CartAddition = {
+  shop: {
+    id: 'shop-1',
+    slug: 'harbor-lights',
+    displayName: 'Harbor Lights',
+    avatarUrl: null,
+    accentColor: '#C2410C',
+  },
+  line: {
+    productId: 'product-1',
+    variantId: 'variant-1',
+    quantity: 2,
+    personalizationText: null,
+    title: 'Harbor Tee',
+    variantLabel: 'M',
+    thumbnailUrl: '',
+    priceMinor: 1000,
+    currency: 'EUR',
+  },
+};
+
+export function buildQuote({
+  totalMinor = 2500,
+  ...overrides
+}: Partial<Quote> & { totalMinor?: number } = {}): Quote {
+  return {
+    currency: 'EUR',
+    lines: [],
+    cartTotalMinor: 2000,
+    pricesIncludeVat: false,
+    problem: null,
+    parcels: [],
+    totals: {
+      itemsMinor: 2000,
+      discountMinor: 0,
+      subtotalMinor: 2000,
+      shippingMinor: totalMinor - 2000,
+      vatMinor: 0,
+      dutiesMinor: 0,
+      totalMinor,
+      vatRate: 0,
+    },
+    discount: null,
+    discountError: null,
+    paymentMethods: [
+      { method: 'card', unavailableReason: null, mandateText: null },
+    ],
+    sellerName: 'Fanfold GmbH',
+    returnWindowDays: 14,
+    ...overrides,
+  };
+}
+
+export function buildPayment(
+  overrides: Partial<PaymentState> = {},
+): PaymentState {
+  const { status = 'pending' } = overrides;
+  return {
+    orderId: 'order-1',
+    method: 'card',
+    status,
+    failureReason: null,
+    currency: 'EUR',
+    totalMinor: 2500,
+    paypalOrderId: '5O1',
+    approvalUrl: status === 'pending' ? 'https://fanfold.example/card' : null,
+    returnUrl: 'https://fanfold.example/return',
+    cancelUrl: 'https://fanfold.example/cancel',
+    serverTime: '2020-01-01T12:00:00Z',
+    expiresAt: '2020-01-01T12:30:00Z',
+    sepaDebit: null,
+    shop: CART_ADDITION.shop,
+    orders: [],
+    ...overrides,
+  };
+}
+
+export async function renderCheckout(handlers: Handlers = {}) {
+  const device = createFakeDeviceServices();
+  const store = await loadStore(device.keyValueStorage);
+  store.dispatch(addCartLine(CART_ADDITION));
+  return renderComponent(
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="Payment" component={PaymentScreen} />
+        <Stack.Screen
+          name="OrderConfirmation"
+          component={OrderConfirmationScreen}
+        />
+      </Stack.Navigator>
+      <PendingPurchaseObservers />
+    </>,
+    {
+      device,
+      role: 'fan',
+      handlers: {
+        'GET /checkout/address': () => ({ body: { address: BERLIN_ADDRESS } }),
+        'POST /quotes': () => ({ body: buildQuote() }),
+        'POST /orders': () => ({ body: buildPayment() }),
+        ...handlers,
+      },
+    },
+  );
+}
+
+/** Acts as the page in the WebView. Returns whether the app lets `url` load. */
+export async function navigateWebView(device: FakeDeviceServices, url: string) {
+  await screen.findByLabelText('Web page');
+  return act(async () => device.WebView.mock.lastCall![0].shouldLoadUrl(url));
+}
