@@ -124,3 +124,16 @@ it('does not persist the return address', async () => {
     RETURN_ADDRESS.line1,
   );
 });
+
+it('returns to the low-stock filter after a restock', async () => {
+  const creator = await createCreator();
+  await createProduct(creator, { stock: 2 });
+  const { user } = await renderApp({ account: creator });
+  await user.pressButton('Low stock: 1');
+
+  await user.pressButton(/^Harbor Tee/);
+  await user.fillField('Stock', '20');
+  await user.pressButton('Save');
+
+  expect(await screen.findByText('Nothing is running low')).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import {
   pressButton,
   pressTab,
 } from '../support/browser/actions';
-import { test } from '../support/browser/fixtures';
+import { expect, test } from '../support/browser/fixtures';
 import { SAMPLE_IMAGE } from '../support/sampleImage';
 import { createCreator, createProduct } from '../support/testData';
 import { captureScreen } from './captureScreen';
@@ -63,6 +63,15 @@ test('new product', async ({ openApp }) => {
   await pickFile(page, Buffer.from(SAMPLE_IMAGE.uri.split(',')[1]!, 'base64'));
   await captureScreen(page, 'product-editor-uploads');
 
+  await pressButton(page, 'Photo 1, upload failed');
+  await captureScreen(page, 'product-editor-photo-actions');
+  await pressButton(page, 'Remove');
+
+  await page.evaluate("localStorage.setItem('dev.photoPermission', 'denied')");
+  await pressButton(page, 'Add photos');
+  await captureScreen(page, 'product-editor-photo-access');
+  await pressButton(page, 'Not now');
+
   await pressButton(page, /^Customs category/);
   await captureScreen(page, 'product-editor-customs');
 
@@ -71,6 +80,7 @@ test('new product', async ({ openApp }) => {
   await captureScreen(page, 'product-editor-sizes');
 
   await pressButton(page, /^Make it a drop/);
+  await expect(page.getByLabel('Edition size')).toBeInViewport();
   await captureScreen(page, 'product-editor-release');
 });
 

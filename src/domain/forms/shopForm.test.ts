@@ -10,7 +10,8 @@ it.each([
   ['🌼 Björk’s Straße', 'bjorks-strasse'],
   ['ＤＪ Søren', 'dj-soren'],
   ['もち', ''],
-  ['The Very Long Sunday Mornings Club', 'the-very-long-sunday-mornings'],
+  ['The Very Long Sunday Afternoons Club', 'the-very-long-sunday'],
+  ['a'.repeat(31), 'a'.repeat(30)],
 ])('suggests for %p the slug %p', (displayName, expectedSlug) => {
   expect(suggestSlug(displayName)).toBe(expectedSlug);
 });

@@ -92,15 +92,21 @@ export type ShopFormValues = z.input<typeof shopFormSchema>;
 
 /** Returns "run-with-me" for "Run With Me", and "" for a name without Latin letters or digits. */
 export function suggestSlug(displayName: string): string {
-  return displayName
+  const slug = displayName
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|['’]/g, '')
     .replace(/[^a-z0-9]/g, character => ASCII_BY_LETTER[character] ?? ' ')
     .trim()
-    .replace(/ +/g, '-')
-    .slice(0, MAX_SLUG_LENGTH)
-    .replace(/-$/, '');
+    .replace(/ +/g, '-');
+  if (slug.length <= MAX_SLUG_LENGTH) {
+    return slug;
+  }
+  const hyphenIndex = slug.lastIndexOf('-', MAX_SLUG_LENGTH);
+  return slug.slice(
+    0,
+    hyphenIndex >= MIN_SLUG_LENGTH ? hyphenIndex : MAX_SLUG_LENGTH,
+  );
 }
 
 export function createBlankShopValues(

@@ -56,7 +56,7 @@ export function ProductForm({
         <ProductImagesField />
         <TextField control={form.control} name="title" label="Title" />
         <PriceFields />
-        <TierField isLocked={product?.canChangeTier === false} />
+        <TierField product={product} />
         <ShippingFields />
         <VariantFields />
         <TextField

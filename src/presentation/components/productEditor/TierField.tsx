@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { ProductFormValues } from '../../../domain/forms/productForm';
-import { TIER_LABELS } from '../../../domain/products';
+import { type EditableProduct, TIER_LABELS } from '../../../domain/products';
 import { usePricePreview } from '../../hooks/products';
-import { Column, Notice } from '../common';
+import { Button, Column, Notice } from '../common';
 import { ChoiceField } from '../forms';
 
 const TIERS = [
@@ -35,11 +36,19 @@ function appendFee(summary: string, feePercent: number | undefined): string {
   return `${summary} ${feePercent === 0 ? 'No' : `${feePercent}%`} fee.`;
 }
 
-export function TierField({ isLocked }: { isLocked: boolean }) {
+export function TierField({
+  product,
+}: {
+  product: EditableProduct | undefined;
+}) {
+  const navigation = useNavigation();
   const { control } = useFormContext<ProductFormValues>();
   const [tier, currency] = useWatch({ control, name: ['tier', 'currency'] });
   // The fee percentages are the same for every price.
   const preview = usePricePreview({ priceMinor: 0, currency }).data;
+  const isLocked = product?.canChangeTier === false;
+  // A kit can hold only products that are already saved as Premium.
+  const canRequestKit = product?.tier === 'premium' && tier === 'premium';
   const options = TIERS.map(({ value, summary }) => ({
     value,
     label: TIER_LABELS[value],
@@ -60,7 +69,20 @@ export function TierField({ isLocked }: { isLocked: boolean }) {
             : undefined
         }
       />
-      <Notice {...NOTICE_BY_TIER[tier]} />
+      <Notice
+        {...NOTICE_BY_TIER[tier]}
+        action={
+          canRequestKit && (
+            <Button
+              label="Request a kit"
+              variant="link"
+              size="small"
+              requiresConnection
+              onPress={() => navigation.navigate('KitRequest')}
+            />
+          )
+        }
+      />
     </Column>
   );
 }

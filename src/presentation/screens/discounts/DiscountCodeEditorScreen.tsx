@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { discountCodeFormSchema } from '../../../domain/forms/discountCodeForm';
 import { Button } from '../../components/common';
 import {
@@ -8,11 +10,9 @@ import {
   useSchemaForm,
 } from '../../components/forms';
 import { useCreateDiscountCode } from '../../hooks/discountCodes';
-import type { StackScreenProps } from '../../navigation/routeParams';
 
-export function DiscountCodeEditorScreen({
-  navigation,
-}: StackScreenProps<'DiscountCodeEditor'>) {
+export function DiscountCodeEditorScreen() {
+  const navigation = useNavigation();
   const createDiscountCode = useCreateDiscountCode();
   const form = useSchemaForm(discountCodeFormSchema, {
     code: '',

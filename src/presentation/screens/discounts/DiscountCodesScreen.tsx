@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState } from 'react';
 
@@ -14,11 +15,9 @@ import {
   useDiscountCodes,
   useEndDiscountCode,
 } from '../../hooks/discountCodes';
-import type { StackScreenProps } from '../../navigation/routeParams';
 
-export function DiscountCodesScreen({
-  navigation,
-}: StackScreenProps<'DiscountCodes'>) {
+export function DiscountCodesScreen() {
+  const navigation = useNavigation();
   const query = useDiscountCodes();
   const endDiscountCode = useEndDiscountCode();
   const [codeToEnd, setCodeToEnd] = useState<DiscountCodeDetails | null>(null);
