@@ -11,8 +11,9 @@ import { storeSession } from '../storedSession';
 import { getServerUrls } from '../testServer';
 
 // Chromium logs each error response, and libraries use props that react-native-web deprecates.
+// The bottom sheet's web build warns about its FlatList.
 const THIRD_PARTY_MESSAGE =
-  /^Failed to load resource|^WebSocket connection to|props\.pointerEvents is deprecated|"shadow\*" style props/;
+  /^Failed to load resource|^WebSocket connection to|props\.pointerEvents is deprecated|"shadow\*" style props|^could not find scrollable ref/;
 
 /** Opens the app on a new device at `path`, signed in if `account` is given. */
 export type OpenApp = (options?: {
