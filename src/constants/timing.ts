@@ -1,5 +1,6 @@
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const UPLOAD_TIMEOUT_MS = 180_000;
+export const DOWNLOAD_TIMEOUT_MS = 120_000;
 export const RECONNECT_INTERVAL_MS = 5_000;
 export const POLL_INTERVAL_MS = 30_000;
 export const INVALIDATION_INTERVAL_MS = 500;
