@@ -29,9 +29,19 @@ function openFirstOrder(page: Page, badgeLabel: string) {
     .click();
 }
 
-async function captureAt(page: Page, text: string, name: string) {
+async function captureScreenAtText(page: Page, text: string, name: string) {
   await page.getByText(text, { exact: true }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, name);
+}
+
+async function captureDocument(
+  page: Page,
+  buttonName: string | RegExp,
+  name: string,
+) {
+  await pressButton(page, buttonName);
+  await captureScreenAtText(page, 'Print or share', name);
+  await pressButton(page, 'Back');
 }
 
 test('creator orders', async ({ openApp }) => {
@@ -43,7 +53,7 @@ test('creator orders', async ({ openApp }) => {
 
   await pressButton(page, 'Print open orders');
   await captureScreen(page, 'creator-orders-print');
-  await pressButton(page, 'Close');
+  await captureDocument(page, 'All documents', 'document-open-orders');
 
   await openFirstOrder(page, 'Premium');
   await captureScreen(page, 'creator-order-premium');
@@ -57,7 +67,7 @@ test('creator orders', async ({ openApp }) => {
   await captureScreen(page, 'creator-order-tracking-errors');
   await pressButton(page, 'Close');
 
-  await captureAt(page, 'Cancel and refund', 'creator-order-end');
+  await captureScreenAtText(page, 'Cancel and refund', 'creator-order-end');
   await pressButton(page, 'Cancel and refund');
   await captureScreen(page, 'creator-order-cancel');
 });
@@ -96,7 +106,11 @@ test('personalized edition with a long title', async ({ openApp }) => {
     account: creator,
     path: `/open/sales/${order.id}`,
   });
-  await captureAt(creatorPage, 'Personalization', 'creator-order-personalized');
+  await captureScreenAtText(
+    creatorPage,
+    'Personalization',
+    'creator-order-personalized',
+  );
 
   const page = await openApp({ account: fan });
   await pressTab(page, 'My Orders');
@@ -117,7 +131,7 @@ test('my orders', async ({ openApp }) => {
 
   await openFirstOrder(page, 'Shipped');
   await captureScreen(page, 'my-order');
-  await captureAt(page, 'Total', 'my-order-end');
+  await captureScreenAtText(page, 'Total', 'my-order-end');
 
   await pressButton(page, 'Mark as received');
   await captureScreen(page, 'my-order-received');
@@ -128,7 +142,7 @@ test('fan without orders', async ({ openApp }) => {
     account: await signInAccount('fan'),
     path: '/open/orders/00000000-0000-4000-8000-000000000000',
   });
-  await captureAt(page, 'Retry', 'my-order-error');
+  await captureScreenAtText(page, 'Retry', 'my-order-error');
 
   await pressButton(page, 'Back');
   await pressTab(page, 'My Orders');
@@ -147,7 +161,8 @@ test('cancellation by the fan', async ({ openApp }) => {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Confirm withdrawal');
   await expectText(page, 'View credit note');
-  await captureAt(page, 'Refunds', 'my-order-cancelled');
+  await captureScreenAtText(page, 'Refunds', 'my-order-cancelled');
+  await captureDocument(page, /^View credit note/, 'document-credit-note');
 });
 
 test('return by the fan', async ({ openApp }) => {
@@ -163,13 +178,18 @@ test('return by the fan', async ({ openApp }) => {
   await captureScreen(page, 'return-request-confirm');
 
   await pressButton(page, 'Confirm withdrawal');
-  await captureAt(page, 'View return label', 'my-order-return');
+  await captureScreenAtText(page, 'View return label', 'my-order-return');
+  await captureDocument(page, 'View return label', 'document-return-label');
 
   const creatorPage = await openApp({
     account: creator,
     path: `/open/sales/${order.id}`,
   });
-  await captureAt(creatorPage, 'Correct tracking', 'creator-order-return');
+  await captureScreenAtText(
+    creatorPage,
+    'Correct tracking',
+    'creator-order-return',
+  );
 });
 
 test('staff orders', async ({ openApp }) => {
@@ -181,10 +201,15 @@ test('staff orders', async ({ openApp }) => {
 
   await openFirstOrder(page, 'To ship');
   await captureScreen(page, 'staff-order');
+  await captureDocument(page, 'Address label', 'document-label');
   await pressButton(page, 'Back');
 
   await fillField(page, 'Search by order number', '7');
-  await captureAt(page, 'No order with this number', 'staff-orders-empty');
+  await captureScreenAtText(
+    page,
+    'No order with this number',
+    'staff-orders-empty',
+  );
 });
 
 test('staff returns', async ({ openApp }) => {
@@ -205,7 +230,8 @@ test('staff returns', async ({ openApp }) => {
   await captureScreen(page, 'staff-return-refund');
 
   await pressButton(page, 'Yes, refund');
-  await captureAt(page, 'Forward to', 'staff-return-forward');
+  await captureScreenAtText(page, 'Forward to', 'staff-return-forward');
+  await captureDocument(page, /^Forwarding label/, 'document-forwarding-label');
 
   await pressButton(page, 'Mark forwarded');
   await pressButton(page, 'Carrier: Choose');
@@ -213,5 +239,9 @@ test('staff returns', async ({ openApp }) => {
   await chooseOption(page, 'GLS');
   await fillField(page, 'Tracking number', 'ZF12345678');
   await pressButton(page, 'Confirm forwarding');
-  await captureAt(page, 'Forwarded to the creator', 'staff-return-forwarded');
+  await captureScreenAtText(
+    page,
+    'Forwarded to the creator',
+    'staff-return-forwarded',
+  );
 });
