@@ -1,4 +1,8 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
 import type {
   RejectReturnRequest,
@@ -31,6 +35,7 @@ export function useStaffOrderReturns(
     ...PAGINATED_QUERY_OPTIONS,
     ...POLLED_QUERY_OPTIONS,
     queryKey: ['orderReturns', 'list', status, search],
+    placeholderData: search ? keepPreviousData : undefined,
     queryFn: ({ pageParam }) =>
       fetchStaffOrderReturns(api, { status, search, cursor: pageParam }),
   });

@@ -1,4 +1,8 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
 import type {
   OrderStatus,
@@ -77,6 +81,7 @@ export function useStaffOrders(status: OrderStatus, search: string) {
     ...PAGINATED_QUERY_OPTIONS,
     ...POLLED_QUERY_OPTIONS,
     queryKey: ['orders', 'staffList', status, search],
+    placeholderData: search ? keepPreviousData : undefined,
     queryFn: ({ pageParam }) =>
       fetchStaffOrders(api, { status, search, cursor: pageParam }),
   });
