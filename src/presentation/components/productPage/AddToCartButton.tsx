@@ -7,6 +7,7 @@ import {
   type PurchaseValues,
 } from '../../../domain/forms/purchaseForm';
 import { resolvePurchaseSelection } from '../../../domain/purchaseSelection';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOpenCart } from '../../hooks/useOpenCart';
 import {
   type PurchaseFormProps,
@@ -21,7 +22,6 @@ import { Button, ConfirmSheet } from '../common';
 import { submitForm } from '../forms';
 import { AddedToCartSheet } from './AddedToCartSheet';
 import { VariantSheet } from './VariantSheet';
-import { useDisclosure } from '../../hooks/useDisclosure';
 
 /** Asks for a missing variant, and for consent to replace another shop's items, before adding. */
 export function AddToCartButton({
