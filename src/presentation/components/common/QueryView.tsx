@@ -7,14 +7,14 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { Skeleton } from './Skeleton';
 import { StatusView } from './StatusView';
 
-interface QueryViewProps<Data> {
-  query: {
-    data: Data | undefined;
-    error: Error | null;
-    refetch(): Promise<unknown>;
-  };
+export interface QueryFallbackProps {
+  query: { error: Error | null; refetch(): Promise<unknown> };
   /** The heights of the skeleton's blocks. The default resembles a list. */
   skeletonHeights?: number[];
+}
+
+interface QueryViewProps<Data> extends QueryFallbackProps {
+  query: QueryFallbackProps['query'] & { data: Data | undefined };
   children(data: Data): ReactNode;
 }
 
@@ -24,11 +24,17 @@ export function QueryView<Data>({
   skeletonHeights,
   children,
 }: QueryViewProps<Data>) {
+  return query.data === undefined ? (
+    <QueryFallback query={query} skeletonHeights={skeletonHeights} />
+  ) : (
+    children(query.data)
+  );
+}
+
+/** The offline, error or loading state of a query without data. */
+export function QueryFallback({ query, skeletonHeights }: QueryFallbackProps) {
   const isOffline = useIsOffline();
 
-  if (query.data !== undefined) {
-    return children(query.data);
-  }
   if (isOffline) {
     return (
       <StatusView

@@ -51,7 +51,7 @@ export function PurchaseFields({ product, form }: PurchaseFormProps) {
         <Notice
           tone="warning"
           icon={Hourglass}
-          message="Other fans are paying for the last ones. If they don't finish, some may come back."
+          message="The last ones are reserved at checkout. If they aren't paid for, some may come back."
         />
       )}
       {!isSoldOut && product.personalizationPrompt !== null && (

@@ -48,6 +48,19 @@ it('offers a restock alert instead of adding a sold-out variant', async () => {
   expect(getCartLines()).toEqual([]);
 });
 
+it('counts the unit in the cart when it caps the quantity', async () => {
+  const { user } = await renderProduct({
+    variants: [buildVariant({ availableQuantity: 2 })],
+  });
+  await user.pressButton('Add to cart');
+  await user.pressButton('Keep shopping');
+
+  await user.pressButton('Increase quantity');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Only 2 left');
+  expect(screen.getByLabelText('Quantity 1')).toBeOnTheScreen();
+});
+
 it('says that reserved units may come back', async () => {
   const variant = buildVariant({
     availableQuantity: 0,
