@@ -49,6 +49,11 @@ test('creator orders', async ({ openApp }) => {
     account: await signInAccount('creator', 'creator@example.com'),
   });
   await pressTab(page, 'Orders');
+  await pressButton(page, /^Delivered \d/);
+  await captureScreen(page, 'creator-orders-delivered');
+
+  await pressTab(page, 'Dashboard');
+  await pressButton(page, /^Open orders/);
   await captureScreen(page, 'creator-orders');
 
   await pressButton(page, 'Print open orders');

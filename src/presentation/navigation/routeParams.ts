@@ -10,6 +10,7 @@ import type {
   StatsDayCount,
   ThreadRole,
 } from '../../data/api/generated/types';
+import type { PdfDocument } from '../../domain/orderDocuments';
 import type { ProductFilter } from '../../domain/products';
 import type { ThreadOrigin } from '../../domain/threads';
 
@@ -69,12 +70,7 @@ export type RootStackParamList = {
   /** The first message that is sent refers to the given product or order. */
   Thread: { threadId: string } | ThreadOrigin;
   ThreadOrders: { threadId: string; role: ThreadRole };
-  DocumentViewer: {
-    title: string;
-    path: string;
-    fileName: string;
-    notice?: string;
-  };
+  DocumentViewer: PdfDocument;
   AbuseReportForm: {
     targetType: AbuseTargetType;
     targetId: string;
