@@ -1,7 +1,7 @@
 import { constraints } from '../data/api/generated/constraints';
 import type {
-  CartProblem,
   CartLineRequest,
+  CartProblem,
   Currency,
   PublicProduct,
   PublicVariant,
