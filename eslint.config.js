@@ -111,6 +111,20 @@ module.exports = defineConfig(
           message: "React Native's implementation is not compliant.",
         })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Property[key.name=/^(currencyDisplay|notation|signDisplay)$/]',
+          message: 'Hermes supports this Intl option on only one platform.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+          message:
+            'On a phone this component ignores aria-* props. Use accessibility* props.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'formatToParts', message: 'Hermes lacks it on iOS.' },

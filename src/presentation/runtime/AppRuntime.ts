@@ -134,8 +134,11 @@ export class AppRuntime {
       return;
     }
     await this.api.tokenManager.loadTokens();
-    await (this.api.tokenManager.tokens
-      ? persistQueryClientRestore(this.persistOptions)
-      : this.clearSession());
+    if (this.api.tokenManager.tokens) {
+      // An unreadable cache is discarded, and must not keep the app from starting.
+      await persistQueryClientRestore(this.persistOptions).catch(console.error);
+    } else {
+      await this.clearSession();
+    }
   }
 }

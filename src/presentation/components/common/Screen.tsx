@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { createContext, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { sizes, spacing, useTheme } from '../../theme';
 import { IconButton } from './Button';
+import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { Column, Row } from './Layout';
 import { Notice } from './Notice';
 import { Typography } from './Typography';
@@ -45,9 +46,7 @@ export function Screen({
   const Header = tabBarHeight === undefined ? StackHeader : TabHeader;
 
   return (
-    // Android is edge to edge, so the window does not resize for the keyboard on either platform.
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAvoidingContainer
       keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[styles.screen, { backgroundColor: colors.background }]}
     >
@@ -78,7 +77,7 @@ export function Screen({
           {footer}
         </Column>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 }
 

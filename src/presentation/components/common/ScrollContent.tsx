@@ -87,6 +87,10 @@ export function ScrollContent({
       }}
       onLayout={event => {
         viewport.current.height = event.nativeEvent.layout.height;
+        // On Android, the viewport shrinks only after keyboardDidShow.
+        if (Keyboard.isVisible()) {
+          scrollIntoView(TextInput.State.currentlyFocusedInput());
+        }
       }}
       contentContainerStyle={styles.content}
     >

@@ -24,7 +24,8 @@ export function SwitchField<Values extends FieldValues, Output>({
         subtitle={hint}
         trailing={
           <Switch
-            aria-label={label}
+            // The native Switch ignores aria-label.
+            accessibilityLabel={label}
             value={value}
             onValueChange={onChange}
             thumbColor={colors.onGradient}

@@ -1,0 +1,23 @@
+import { createFakeDeviceServices } from '../../../tests/support/fakeDeviceServices';
+import { storeSession } from '../../../tests/support/storedSession';
+import { AppRuntime } from './AppRuntime';
+
+afterEach(() => jest.restoreAllMocks());
+
+it('starts signed in when the stored query cache is unreadable', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+  const device = createFakeDeviceServices();
+  await storeSession(
+    device,
+    { accessToken: 'access', refreshToken: 'refresh' },
+    'fan',
+  );
+  await device.keyValueStorage.setItem('queryCache', '{"truncated');
+
+  const runtime = await AppRuntime.load(device, {
+    apiUrl: 'https://fanfold.invalid',
+  });
+
+  expect(runtime.api.tokenManager.tokens?.accessToken).toBe('access');
+});
