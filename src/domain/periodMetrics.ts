@@ -1,4 +1,4 @@
-import type { PeriodTotals, ShopStats } from '../data/api/generated/types';
+import type { ShopStats } from '../data/api/generated/types';
 import { formatMoney } from './money';
 
 export interface MetricChange {

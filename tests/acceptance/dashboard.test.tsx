@@ -107,15 +107,27 @@ describe('the socket', () => {
     await waitFor(() => expect(connection.isConnected).toBe(true));
   });
 
-  it('is closed in the background and opens again in the foreground', async () => {
+  it('closes in the background', async () => {
     const { connection } = await startRuntime();
     await waitUntil(() => connection.isConnected);
 
     setAppState('background');
+
     expect(connection.isConnected).toBe(false);
+  });
+
+  it('invalidates cached queries when it reconnects in the foreground', async () => {
+    const { runtime, connection } = await startRuntime();
+    await waitUntil(() => connection.isConnected);
+    runtime.queryClient.setQueryData(['orders'], []);
+    setAppState('background');
 
     setAppState('active');
-    await waitFor(() => expect(connection.isConnected).toBe(true));
+    await waitUntil(() => connection.isConnected);
+
+    expect(runtime.queryClient.getQueryState(['orders'])?.isInvalidated).toBe(
+      true,
+    );
   });
 
   it('closes on sign-out', async () => {

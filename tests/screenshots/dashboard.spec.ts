@@ -101,7 +101,7 @@ test('suspended shop', async ({ openApp }) => {
   await captureScreen(page, 'dashboard-suspended');
 });
 
-test('dashboard error', async ({ openApp }) => {
+test('server errors', async ({ openApp }) => {
   const page = await openApp({ account: await createCreator() });
   await expectText(page, 'List your first product');
   await page.route(/\/(dashboard|stats\?.*)$/, route =>

@@ -46,11 +46,6 @@ function ProductShare({ productId }: { productId: string }) {
             name={product.title}
             url={product.url}
             shareLinks={product.shareLinks}
-            warning={
-              product.status === 'published'
-                ? undefined
-                : "Fans can't open this link until you publish the product."
-            }
           />
         )}
       </QueryView>
