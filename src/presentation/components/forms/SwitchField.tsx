@@ -10,7 +10,8 @@ export function SwitchField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-}: ControlledFieldProps<Values, Output, boolean>) {
+  onToggle,
+}: ControlledFieldProps<Values, Output, boolean> & { onToggle?(): void }) {
   const { colors } = useTheme();
   const {
     field: { ref, value, onChange },
@@ -27,7 +28,10 @@ export function SwitchField<Values extends FieldValues, Output>({
             // The native Switch ignores aria-label.
             accessibilityLabel={label}
             value={value}
-            onValueChange={onChange}
+            onValueChange={isOn => {
+              onChange(isOn);
+              onToggle?.();
+            }}
             thumbColor={colors.onGradient}
             trackColor={{ false: colors.textSecondary, true: colors.primary }}
           />

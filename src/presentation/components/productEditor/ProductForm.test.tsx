@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildErrorResponse,
@@ -157,6 +157,38 @@ describe('variants', () => {
     await user.pressButton('Save');
 
     expect(await screen.findByText("You can't remove M.")).toBeOnTheScreen();
+  });
+});
+
+describe('customs', () => {
+  it('clears its error when international sale is turned off', async () => {
+    const { user } = await renderProductForm(
+      rejectFields({ tariffCode: 'Choose one.' }),
+    );
+    await user.pressButton('Save');
+    await screen.findByText('Choose one.');
+
+    fireEvent(
+      screen.getByLabelText('Sell internationally'),
+      'valueChange',
+      false,
+    );
+
+    await waitFor(() =>
+      expect(screen.queryByText('Choose one.')).not.toBeOnTheScreen(),
+    );
+  });
+
+  it('saves the tariff code of a preset', async () => {
+    const items = [{ label: 'Vinyl record', tariffCode: '852380' }];
+    const { user, saveProduct } = await renderProductForm({
+      'GET /tariff-presets': () => ({ body: { items } }),
+    });
+
+    await user.pressButton(/^Customs category/);
+    await user.chooseOption('Vinyl record · 8523.80');
+
+    expect(await saveProduct()).toMatchObject({ tariffCode: '852380' });
   });
 });
 

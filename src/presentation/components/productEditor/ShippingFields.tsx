@@ -6,7 +6,7 @@ import { SelectField, SwitchField, TextField } from '../forms';
 import { TariffCodeField } from './TariffCodeField';
 
 export function ShippingFields() {
-  const { control } = useFormContext<ProductFormValues>();
+  const { control, clearErrors } = useFormContext<ProductFormValues>();
   return (
     <>
       <TariffCodeField />
@@ -21,6 +21,7 @@ export function ShippingFields() {
         name="isSoldInternationally"
         label="Sell internationally"
         hint="Turn off to sell only where parcels pass no customs. You can then skip the two fields above."
+        onToggle={() => clearErrors(['tariffCode', 'originCountry'])}
       />
       <TextField
         control={control}

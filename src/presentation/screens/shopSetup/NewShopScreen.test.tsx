@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Handlers } from '../../../../tests/support/FakeApiServer';
 import { createFakeDeviceServices } from '../../../../tests/support/fakeDeviceServices';
@@ -50,6 +50,29 @@ it('shows the typed name in the preview', async () => {
   expect(
     screen.getByRole('heading', { name: 'Run With Me' }),
   ).toBeOnTheScreen();
+});
+
+it("saves the picked branding with the device's time zone", async () => {
+  const { user, server } = await renderComponent(<NewShopScreen />, {
+    handlers: { 'POST /media': () => ({ body: { id: 'image-1' } }) },
+  });
+  await user.fillField('Shop name', 'Miles');
+  await user.fillField('Full name', 'Maya Lindner');
+  await user.fillField('Street and number', 'Privatweg 3');
+
+  await user.chooseOption('Teal');
+  await user.pressButton('Add avatar');
+  await screen.findByLabelText('Avatar');
+  await user.pressButton('Open my shop');
+
+  await waitFor(() =>
+    expect(server.getRequests('PUT /shops/miles')[0]?.body).toMatchObject({
+      accentColor: '#0D9488',
+      avatarImageId: 'image-1',
+      bannerImageId: null,
+      timeZone: 'Europe/Berlin',
+    }),
+  );
 });
 
 it('omits the postal code in a country that has none', async () => {
