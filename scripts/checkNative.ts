@@ -1,13 +1,8 @@
 /** Runs the steps of a release build that need neither Xcode nor the Android SDK. */
-import { execFileSync } from 'node:child_process';
-import {
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-} from 'node:fs';
+import { execFile } from 'node:child_process';
+import { existsSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
+import { promisify } from 'node:util';
 
 import { dependencies } from '../package.json';
 
@@ -25,10 +20,11 @@ interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
-function runReactNative(commandLine: string): string {
-  return execFileSync('react-native', commandLine.split(' '), {
-    encoding: 'utf8',
-  });
+/** Returns the standard output. No argument in `commandLine` may contain a space. */
+async function runCommand(commandLine: string): Promise<string> {
+  const [program = '', ...programArguments] = commandLine.split(' ');
+  const { stdout } = await promisify(execFile)(program, programArguments);
+  return stdout;
 }
 
 function reportFailure(message: string): void {
@@ -37,12 +33,12 @@ function reportFailure(message: string): void {
 }
 
 function hasNativeCode(packageName: string): boolean {
-  return readdirSync(`node_modules/${packageName}`).includes('android');
+  return existsSync(`node_modules/${packageName}/android`);
 }
 
-function checkAutolinking(platform: Platform): void {
+async function checkAutolinking(platform: Platform): Promise<void> {
   const config: AutolinkingConfig = JSON.parse(
-    runReactNative(`config --platform ${platform}`),
+    await runCommand(`react-native config --platform ${platform}`),
   );
   const linkedNames = Object.keys(config.dependencies).filter(
     name => config.dependencies[name]?.platforms[platform],
@@ -55,19 +51,19 @@ function checkAutolinking(platform: Platform): void {
   }
 }
 
-function runCodegen(platform: Platform): void {
-  runReactNative(
-    `codegen --platform ${platform} --outputPath ${OUTPUT_DIRECTORY}/codegen`,
+async function runCodegen(platform: Platform): Promise<void> {
+  await runCommand(
+    `react-native codegen --platform ${platform} --outputPath ${OUTPUT_DIRECTORY}/${platform}-codegen`,
   );
   console.log(`${platform}: codegen succeeded`);
 }
 
 /** Returns the bundle's path. The source map has the same path with the suffix ".map". */
-function buildBundle(platform: Platform): string {
+async function buildBundle(platform: Platform): Promise<string> {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
   // Gradle and Xcode also disable minification for Hermes.
-  runReactNative(
-    `bundle --platform ${platform} --entry-file index.js --dev false --minify false` +
+  await runCommand(
+    `react-native bundle --platform ${platform} --entry-file index.js --dev false --minify false` +
       ` --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`,
   );
   return bundlePath;
@@ -84,11 +80,15 @@ function checkBundleSources(bundlePath: string): void {
   }
 }
 
-function checkBytecodeSize(platform: Platform, bundlePath: string): void {
+async function checkBytecodeSize(
+  platform: Platform,
+  bundlePath: string,
+): Promise<void> {
   const bytecodePath = `${bundlePath}.hbc`;
   // The flags that Gradle passes. The source map keeps debug information out of the bytecode.
-  const flags = '-w -emit-binary -O -output-source-map'.split(' ');
-  execFileSync(HERMES_COMPILER, [...flags, '-out', bytecodePath, bundlePath]);
+  await runCommand(
+    `${HERMES_COMPILER} -w -emit-binary -O -output-source-map -out ${bytecodePath} ${bundlePath}`,
+  );
 
   const megabytes = statSync(bytecodePath).size / 1_000_000;
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode`);
@@ -97,12 +97,17 @@ function checkBytecodeSize(platform: Platform, bundlePath: string): void {
   }
 }
 
+async function checkPlatform(platform: Platform): Promise<void> {
+  await checkAutolinking(platform);
+  await runCodegen(platform);
+  const bundlePath = await buildBundle(platform);
+  checkBundleSources(bundlePath);
+  await checkBytecodeSize(platform, bundlePath);
+}
+
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+// The platforms run concurrently, because the Hermes compiler uses one core.
 for (const platform of PLATFORMS) {
-  checkAutolinking(platform);
-  runCodegen(platform);
-  const bundlePath = buildBundle(platform);
-  checkBundleSources(bundlePath);
-  checkBytecodeSize(platform, bundlePath);
+  checkPlatform(platform).catch((error: Error) => reportFailure(error.message));
 }
