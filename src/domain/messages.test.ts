@@ -1,5 +1,5 @@
 import { buildMessage } from '../../tests/support/fakeThreads';
-import { buildMessageListItems, getMessageLengthError } from './messages';
+import { buildMessageListItems, formatLastMessageTime, getMessageLengthError } from './messages';
 
 const PENDING_MESSAGE = {
   clientMessageId: 'client-1',
@@ -7,10 +7,10 @@ const PENDING_MESSAGE = {
   sentAt: '2027-01-08T11:00',
 };
 
-describe('buildMessageListItems', () => {
-  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00') }));
-  afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00') }));
+afterEach(() => jest.useRealTimers());
 
+describe('buildMessageListItems', () => {
   it('labels the first message of each local day', () => {
     const messages = [
       buildMessage(4, { sentAt: '2027-01-08T09:00' }),
@@ -41,6 +41,15 @@ describe('buildMessageListItems', () => {
     const items = buildMessageListItems([storedMessage], [PENDING_MESSAGE]);
 
     expect(items.map(item => item.message)).toEqual([storedMessage]);
+  });
+});
+
+describe('formatLastMessageTime', () => {
+  it.each([
+    ['2027-01-08T09:12', '09:12'],
+    ['2027-01-07T09:12', 'Yesterday'],
+  ])('formats %s as "%s"', (timestamp, expectedText) => {
+    expect(formatLastMessageTime(timestamp)).toBe(expectedText);
   });
 });
 

@@ -7,7 +7,7 @@ import type {
   SendMessageRequest,
   ThreadMessage,
 } from '../data/api/generated/types';
-import { formatDate } from './dates';
+import { formatDate, formatTime } from './dates';
 import { countCodePoints, formatCount } from './text';
 
 /** A message that the user has submitted and the server has not confirmed. */
@@ -62,6 +62,11 @@ function formatDayLabel(timestamp: string): string {
     return 'Today';
   }
   return isYesterday(timestamp) ? 'Yesterday' : formatDate(timestamp);
+}
+
+/** Returns "09:12" for today, or else the day. "4 min ago" would go stale in a memoized row. */
+export function formatLastMessageTime(timestamp: string): string {
+  return isToday(timestamp) ? formatTime(timestamp) : formatDayLabel(timestamp);
 }
 
 export function getMessageLengthError(text: string): string | undefined {

@@ -102,7 +102,7 @@ test('thread without messages', async ({ openApp }) => {
     account: await signInAccount('fan'),
     path: `/s/${creator.shop.slug}/p/${product.id}`,
   });
-  await pressButton(page, /^(Message|Ask)/);
+  await pressButton(page, 'Message Harbor Lights');
   await expectText(page, 'Say hello');
   await captureScreen(page, 'thread-empty');
 });

@@ -73,7 +73,7 @@ export function useSendMessage(threadId: string) {
       store.dispatch(removePendingMessage({ threadId, clientMessageId }));
     },
     onError: error => showToast(reportError(error)),
-    // A failure may be the first sign of a block.
+    // Also refetches after a failure, because `canSend` may have changed.
     onSettled: () =>
       void queryClient.invalidateQueries({ queryKey: threadKeys.all }),
   });
@@ -128,6 +128,7 @@ export function useMarkMessagesRead(
   const { mutate: markRead } = useMutation({
     mutationFn: (sequenceNumber: number) =>
       markThreadRead(api, threadId, sequenceNumber),
+    retry: 1,
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: threadKeys.inbox });
       void queryClient.invalidateQueries({ queryKey: ['stats'] });

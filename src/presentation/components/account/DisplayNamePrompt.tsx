@@ -14,7 +14,7 @@ export function DisplayNamePrompt() {
   }
   return (
     <Notice
-      message={`Creators you write to see you as “${account.displayName}”.`}
+      message={`Creators see you as “${account.displayName}”.`}
       action={
         <Button
           label="Choose a name"

@@ -1,21 +1,22 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Store from 'lucide-react-native/icons/store';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import type { Role } from '../../../data/api/generated/types';
 import type { SignUpRole } from '../../../domain/forms/signInForm';
-import { useAddRole } from '../../hooks/account';
-import { selectActiveRole, switchRole } from '../../redux/sessionSlice';
+import { canUseRole } from '../../../domain/roles';
+import { useActiveRole, useAddRole } from '../../hooks/account';
+import { switchRole } from '../../redux/sessionSlice';
 import { Card, MenuRow } from '../common';
 
 export function RoleMenu({ roles }: { roles: Role[] }) {
   const dispatch = useDispatch();
-  const activeRole = useSelector(selectActiveRole);
+  const activeRole = useActiveRole();
   const addRole = useAddRole();
 
   async function activateRole(role: SignUpRole) {
-    if (!roles.includes(role)) {
+    if (!canUseRole(roles, role)) {
       await addRole.mutateAsync(role);
     }
     dispatch(switchRole(role));
@@ -31,6 +32,7 @@ export function RoleMenu({ roles }: { roles: Role[] }) {
               ? 'Switch to selling'
               : 'Open your own shop'
           }
+          requiresConnection={!roles.includes('creator')}
           onPress={() => activateRole('creator')}
         />
       )}

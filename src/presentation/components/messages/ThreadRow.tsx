@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ThreadSummary } from '../../../data/api/generated/types';
-import { formatRelativeTime } from '../../../domain/dates';
+import { formatLastMessageTime } from '../../../domain/messages';
 import { joinDetails } from '../../../domain/text';
 import { useDraft, usePendingMessages } from '../../hooks/messages';
 import { type ColorName, spacing } from '../../theme';
@@ -18,7 +18,7 @@ export const ThreadRow = memo(function ThreadRow({
   const navigation = useNavigation();
   const preview = useThreadPreview(thread);
   const { counterpart, unreadCount } = thread;
-  const time = formatRelativeTime(thread.lastMessageAt);
+  const time = formatLastMessageTime(thread.lastMessageAt);
 
   return (
     <Card

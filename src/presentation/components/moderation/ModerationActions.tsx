@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { StaffAbuseReport } from '../../../data/api/generated/types';
@@ -8,17 +7,16 @@ import { ModerationReasonSheet } from './ModerationReasonSheet';
 
 type Decision = 'takedown' | 'suspension' | 'dismissal';
 
-export function ModerationActions({ report }: { report: StaffAbuseReport }) {
-  const navigation = useNavigation();
+interface ModerationActionsProps {
+  report: StaffAbuseReport;
+  onDismissed(): void;
+}
+
+export function ModerationActions({ report, onDismissed }: ModerationActionsProps) {
   const { takeDownProduct, suspendShop, dismissReport } =
     useModerationDecisions(report);
   const [decision, setDecision] = useState<Decision | null>(null);
   const closeSheet = () => setDecision(null);
-
-  async function handleDismiss() {
-    await dismissReport();
-    navigation.goBack();
-  }
 
   return (
     <>
@@ -74,7 +72,7 @@ export function ModerationActions({ report }: { report: StaffAbuseReport }) {
           message={`The ${report.targetType} stays as it is, and nobody is notified.`}
           confirmLabel="Yes, dismiss it"
           variant="primary"
-          onConfirm={handleDismiss}
+          onConfirm={() => dismissReport().then(onDismissed)}
           onClose={closeSheet}
         />
       )}

@@ -14,16 +14,15 @@ import {
 import { useSignOutEverywhere } from '../../hooks/account';
 import { useShareDownload } from '../../hooks/files';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import type { StackScreenProps } from '../../navigation/routeParams';
+import { useNavigation } from '@react-navigation/native';
 
 const EXPORT_FILE = {
   fileName: 'fanfold-data.json',
   mimeType: 'application/json',
 };
 
-export function PrivacyAndSecurityScreen({
-  navigation,
-}: StackScreenProps<'PrivacyAndSecurity'>) {
+export function PrivacyAndSecurityScreen() {
+  const navigation = useNavigation();
   const shareDownload = useShareDownload();
   const signOutEverywhere = useSignOutEverywhere();
   const signOutSheet = useDisclosure();

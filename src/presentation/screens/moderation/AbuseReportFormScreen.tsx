@@ -53,7 +53,6 @@ export function AbuseReportFormScreen({
         control={form.control}
         name="reason"
         label="What's wrong?"
-        placeholder="Choose a reason"
         options={REASON_OPTIONS}
       />
       <TextField

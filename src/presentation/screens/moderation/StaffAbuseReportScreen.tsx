@@ -6,6 +6,7 @@ import { useAbuseReport } from '../../hooks/abuseReports';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
 export function StaffAbuseReportScreen({
+  navigation,
   route,
 }: StackScreenProps<'StaffAbuseReport'>) {
   const reportQuery = useAbuseReport(route.params.abuseReportId);
@@ -16,7 +17,7 @@ export function StaffAbuseReportScreen({
   return (
     <Screen
       title="Report"
-      footer={hasActions && <ModerationActions report={data} />}
+      footer={hasActions && <ModerationActions report={data} onDismissed={navigation.goBack} />}
     >
       <QueryView query={reportQuery} skeletonHeights={[96, 240, 64]}>
         {report => (
