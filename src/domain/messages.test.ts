@@ -1,5 +1,9 @@
 import { buildMessage } from '../../tests/support/fakeThreads';
-import { buildMessageListItems, formatLastMessageTime, getMessageLengthError } from './messages';
+import {
+  buildMessageListItems,
+  formatLastMessageTime,
+  getMessageLengthError,
+} from './messages';
 
 const PENDING_MESSAGE = {
   clientMessageId: 'client-1',

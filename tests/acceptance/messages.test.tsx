@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { fetchMessages } from '../../src/data/api/threads';
@@ -84,7 +86,9 @@ it('refuses messages from a fan whom the creator has blocked', async () => {
 });
 
 it('emails the creator why a reported message led to a suspension', async () => {
-  const { creator, fan, threadId, linkPath } = await createThread('Cash Only');
+  // All tests share one report queue.
+  const shopName = `Shop ${randomUUID().slice(0, 8)}`;
+  const { creator, fan, threadId, linkPath } = await createThread(shopName);
   await createMessage(creator, threadId, { text: 'Pay me directly' });
   const { user: fanUser } = await renderApp({ account: fan, linkPath });
   await fanUser.pressButton(/^Pay me directly/);
@@ -97,7 +101,7 @@ it('emails the creator why a reported message led to a suspension', async () => 
 
   const { user } = await renderApp({ account: await signInAccount('staff') });
   await user.pressTab(/Reports/);
-  await user.pressButton(/Message from Cash Only/);
+  await user.pressButton(new RegExp(`Message from ${shopName}`));
   await user.pressButton('Suspend shop');
   await user.fillField('Reason', 'You asked a fan to pay outside Fanfold.');
   await user.pressButton('Yes, suspend it');

@@ -1,6 +1,4 @@
 import { setThreadBlocked } from '../../src/data/api/blocks';
-import { createCreator, createPaidOrder, createProduct } from '../support/testData';
-import { createFanThread } from '../support/threads';
 import { generateEmail, signInAccount } from '../support/accounts';
 import {
   expectText,
@@ -9,6 +7,12 @@ import {
   pressTab,
 } from '../support/browser/actions';
 import { test } from '../support/browser/fixtures';
+import {
+  createCreator,
+  createPaidOrder,
+  createProduct,
+} from '../support/testData';
+import { createFanThread } from '../support/threads';
 import { captureScreen } from './captureScreen';
 
 test('welcome', async ({ openApp }) => {

@@ -14,6 +14,7 @@ interface NoticeProps {
   title?: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** A Button of the variant "link". */
   action?: ReactNode;
 }
 
@@ -49,12 +50,14 @@ export function Notice({
         <Typography variant="footnote" color={foreground}>
           {message}
         </Typography>
-        {action}
+        {action ? <Column style={styles.action}>{action}</Column> : null}
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  // Offsets the button's padding, so that its label aligns with the message.
+  action: { marginBottom: -spacing.sm, marginLeft: -spacing.xs },
   notice: { borderRadius: radii.input, padding: spacing.md },
 });

@@ -98,7 +98,11 @@ describe('sending', () => {
 
     await waitFor(() =>
       expect(server.getRequests(SEND_ROUTE).map(({ body }) => body)).toEqual([
-        { clientMessageId: expect.any(String), text: 'Hello', orderId: 'order-1' },
+        {
+          clientMessageId: expect.any(String),
+          text: 'Hello',
+          orderId: 'order-1',
+        },
         { clientMessageId: expect.any(String), text: 'Thanks' },
       ]),
     );
@@ -127,7 +131,10 @@ describe('sending', () => {
 
   it('has no input when the thread accepts no messages', async () => {
     await renderConversation(
-      createThreadHandlers([], { canSend: false, sendRestriction: 'unavailable' }),
+      createThreadHandlers([], {
+        canSend: false,
+        sendRestriction: 'unavailable',
+      }),
     );
     await screen.findByText("You can't send messages in this conversation.");
 

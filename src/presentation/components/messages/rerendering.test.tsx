@@ -32,7 +32,10 @@ function wrapInProfiler<Props extends object>(
 
 beforeAll(() => {
   const Bubble = wrapInProfiler(bubbleModule.MessageBubble, ({ text }) => text);
-  const Composer = wrapInProfiler(composerModule.MessageComposer, () => 'composer');
+  const Composer = wrapInProfiler(
+    composerModule.MessageComposer,
+    () => 'composer',
+  );
   const Menu = wrapInProfiler(menuModule.ThreadMenu, () => 'header');
   // Each ThreadRow renders one CounterpartAvatar, which is not memoized.
   const Avatar = wrapInProfiler(

@@ -12,7 +12,10 @@ interface ModerationActionsProps {
   onDismissed(): void;
 }
 
-export function ModerationActions({ report, onDismissed }: ModerationActionsProps) {
+export function ModerationActions({
+  report,
+  onDismissed,
+}: ModerationActionsProps) {
   const { takeDownProduct, suspendShop, dismissReport } =
     useModerationDecisions(report);
   const [decision, setDecision] = useState<Decision | null>(null);

@@ -47,7 +47,9 @@ it('shows a guest the ship-to country and currency', async () => {
 it("opens the support URL from the server's settings", async () => {
   const { user, device } = await renderComponent(<AccountScreen />, {
     handlers: {
-      'GET /links': () => ({ body: { supportUrl: 'https://example.com/help' } }),
+      'GET /links': () => ({
+        body: { supportUrl: 'https://example.com/help' },
+      }),
     },
   });
 

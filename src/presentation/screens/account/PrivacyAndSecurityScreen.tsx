@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Download from 'lucide-react-native/icons/download';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -14,7 +15,6 @@ import {
 import { useSignOutEverywhere } from '../../hooks/account';
 import { useShareDownload } from '../../hooks/files';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useNavigation } from '@react-navigation/native';
 
 const EXPORT_FILE = {
   fileName: 'fanfold-data.json',

@@ -17,7 +17,11 @@ export function StaffAbuseReportScreen({
   return (
     <Screen
       title="Report"
-      footer={hasActions && <ModerationActions report={data} onDismissed={navigation.goBack} />}
+      footer={
+        hasActions && (
+          <ModerationActions report={data} onDismissed={navigation.goBack} />
+        )
+      }
     >
       <QueryView query={reportQuery} skeletonHeights={[96, 240, 64]}>
         {report => (
