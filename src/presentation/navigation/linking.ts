@@ -15,7 +15,7 @@ export function createLinkingOptions(
         Payment: 'open/payments/:orderId',
         BuyerOrder: 'open/orders/:orderId',
         CreatorOrder: 'open/sales/:orderId',
-        Thread: 'open/threads/:threadId?',
+        Thread: 'open/threads/:threadId',
         ProductsTabRedirect: 'open/products',
         Payouts: 'open/payouts',
         InboundShipment: 'open/inbound/:inboundShipmentId',
