@@ -5,7 +5,14 @@ import type {
 } from '../../../data/api/generated/types';
 import { formatDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
-import { Badge, type BadgeProps, Card, ListRow, Section } from '../common';
+import {
+  Badge,
+  type BadgeProps,
+  Card,
+  ListRow,
+  Notice,
+  Section,
+} from '../common';
 
 const BADGE_BY_STATUS: Record<RefundStatus, BadgeProps> = {
   pending: { label: 'On its way', tone: 'warning' },
@@ -31,6 +38,12 @@ export function RefundsSection({ refunds, currency }: RefundsSectionProps) {
           />
         ))}
       </Card>
+      {refunds.some(refund => refund.status === 'failed') && (
+        <Notice
+          tone="warning"
+          message="A refund didn't go through. We still owe it to you."
+        />
+      )}
     </Section>
   );
 }
