@@ -1,6 +1,6 @@
-import { useToast } from '../components/common/Toast';
 import { useDeviceServices } from '../runtime/RuntimeContext';
 import { useRecordLinkShare } from './stats';
+import { useCopyText } from './useCopyText';
 
 interface ShareActions {
   copyLink(url: string): void;
@@ -10,15 +10,14 @@ interface ShareActions {
 
 /** The ways for a creator to pass on a link. Each also completes that step of the checklist. */
 export function useShareActions(): ShareActions {
-  const { clipboard, shareSheet } = useDeviceServices();
-  const showToast = useToast();
+  const { shareSheet } = useDeviceServices();
+  const copyText = useCopyText();
   // Its failure is not shown, because the link was shared all the same.
   const { mutate: recordLinkShare } = useRecordLinkShare();
 
   return {
     copyLink(url) {
-      clipboard.copyText(url);
-      showToast('Link copied');
+      copyText(url, 'Link copied');
       recordLinkShare();
     },
     async shareLink(link) {

@@ -7,7 +7,7 @@ import type {
 import { formatDateTime } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
-import { useDeviceServices } from '../../runtime/RuntimeContext';
+import { useCopyText } from '../../hooks/useCopyText';
 import {
   Badge,
   type BadgeProps,
@@ -16,7 +16,6 @@ import {
   Column,
   Row,
   Typography,
-  useToast,
 } from '../common';
 
 const BADGE_BY_STATUS: Record<DiscountCodeStatus, BadgeProps> = {
@@ -36,12 +35,10 @@ export function DiscountCodeCard({
 }: DiscountCodeCardProps) {
   const { code, percent, status, expiresAt, useCount, maxUseCount } =
     discountCode;
-  const { clipboard } = useDeviceServices();
-  const showToast = useToast();
+  const copyText = useCopyText();
 
   function copyCode() {
-    clipboard.copyText(code);
-    showToast('Code copied');
+    copyText(code, 'Code copied');
   }
 
   return (

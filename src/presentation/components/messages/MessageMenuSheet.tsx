@@ -1,8 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 
-import { useDeviceServices } from '../../runtime/RuntimeContext';
-import { Card, MenuRow, Sheet, Typography, useToast } from '../common';
+import { useCopyText } from '../../hooks/useCopyText';
+import { Card, MenuRow, Sheet, Typography } from '../common';
 
 interface MessageMenuSheetProps {
   text: string;
@@ -16,12 +16,10 @@ export function MessageMenuSheet({
   onClose,
   children,
 }: MessageMenuSheetProps) {
-  const { clipboard } = useDeviceServices();
-  const showToast = useToast();
+  const copyText = useCopyText();
 
-  function copyText() {
-    clipboard.copyText(text);
-    showToast('Copied');
+  function handleCopy() {
+    copyText(text, 'Copied');
     onClose();
   }
 
@@ -35,7 +33,7 @@ export function MessageMenuSheet({
           icon={Copy}
           title="Copy text"
           trailing={false}
-          onPress={copyText}
+          onPress={handleCopy}
         />
         {children}
       </Card>

@@ -1,5 +1,5 @@
-import { useDeviceServices } from '../../runtime/RuntimeContext';
-import { Button, useToast } from '../common';
+import { useCopyText } from '../../hooks/useCopyText';
+import { Button } from '../common';
 
 interface CopyButtonProps {
   /** Names `text` in the toast and for screen readers, such as "tracking number". */
@@ -8,12 +8,10 @@ interface CopyButtonProps {
 }
 
 export function CopyButton({ subject, text }: CopyButtonProps) {
-  const { clipboard } = useDeviceServices();
-  const showToast = useToast();
+  const copyText = useCopyText();
 
   function handlePress() {
-    clipboard.copyText(text);
-    showToast(`Copied the ${subject}`);
+    copyText(text, `Copied the ${subject}`);
   }
 
   return (

@@ -4,22 +4,20 @@ import Flag from 'lucide-react-native/icons/flag';
 import Link from 'lucide-react-native/icons/link';
 
 import type { PublicShop } from '../../../data/api/generated/types';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSignInRequirement } from '../../hooks/useSignInRequirement';
-import { useDeviceServices } from '../../runtime/RuntimeContext';
-import { Card, IconButton, MenuRow, Sheet, useToast } from '../common';
+import { Card, IconButton, MenuRow, Sheet } from '../common';
 
 export function ShopMenuButton({ shop }: { shop: PublicShop }) {
   const navigation = useNavigation();
   const requireSignIn = useSignInRequirement();
-  const { clipboard } = useDeviceServices();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const sheet = useDisclosure();
 
   function copyLink() {
     sheet.close();
-    clipboard.copyText(shop.url);
-    showToast('Link copied');
+    copyText(shop.url, 'Link copied');
   }
 
   function reportShop() {
