@@ -5,10 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { PaymentState, Quote } from '../../src/data/api/generated/types';
 import { PendingPurchaseObservers } from '../../src/presentation/components/checkout/PendingPurchases';
 import type { RootStackParamList } from '../../src/presentation/navigation/routeParams';
-import {
-  addCartLine,
-  type CartAddition,
-} from '../../src/presentation/redux/cartSlice';
+import { addCartLine } from '../../src/presentation/redux/cartSlice';
 import { loadStore } from '../../src/presentation/redux/store';
 import { CheckoutScreen } from '../../src/presentation/screens/checkout/CheckoutScreen';
 import { OrderConfirmationScreen } from '../../src/presentation/screens/checkout/OrderConfirmationScreen';
@@ -19,42 +16,16 @@ import {
   type FakeDeviceServices,
 } from './fakeDeviceServices';
 import { renderComponent } from './renderComponent';
+import { buildLine, buildQuote, SHOP } from './storefrontFixtures';
 import { BERLIN_ADDRESS } from './testData';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export const CART_ADDITION: CartAddition = {
-  shop: {
-    id: 'shop-1',
-    slug: 'harbor-lights',
-    displayName: 'Harbor Lights',
-    avatarUrl: null,
-    accentColor: '#C2410C',
-  },
-  line: {
-    productId: 'product-1',
-    variantId: 'variant-1',
-    quantity: 2,
-    personalizationText: null,
-    title: 'Harbor Tee',
-    variantLabel: 'M',
-    thumbnailUrl: '',
-    priceMinor: 1000,
-    currency: 'EUR',
-  },
-};
-
-export function buildQuote({
+export function buildCheckoutQuote({
   totalMinor = 2500,
   ...overrides
 }: Partial<Quote> & { totalMinor?: number } = {}): Quote {
-  return {
-    currency: 'EUR',
-    lines: [],
-    cartTotalMinor: 2000,
-    pricesIncludeVat: false,
-    problem: null,
-    parcels: [],
+  return buildQuote({
     totals: {
       itemsMinor: 2000,
       discountMinor: 0,
@@ -65,15 +36,11 @@ export function buildQuote({
       totalMinor,
       vatRate: 0,
     },
-    discount: null,
-    discountError: null,
     paymentMethods: [
       { method: 'card', unavailableReason: null, mandateText: null },
     ],
-    sellerName: 'Fanfold GmbH',
-    returnWindowDays: 14,
     ...overrides,
-  };
+  });
 }
 
 export function buildPayment(
@@ -94,7 +61,7 @@ export function buildPayment(
     serverTime: '2020-01-01T12:00:00Z',
     expiresAt: '2020-01-01T12:30:00Z',
     sepaDebit: null,
-    shop: CART_ADDITION.shop,
+    shop: SHOP,
     orders: [],
     ...overrides,
   };
@@ -103,7 +70,7 @@ export function buildPayment(
 export async function renderCheckout(handlers: Handlers = {}) {
   const device = createFakeDeviceServices();
   const store = await loadStore(device.keyValueStorage);
-  store.dispatch(addCartLine(CART_ADDITION));
+  store.dispatch(addCartLine({ shop: SHOP, line: buildLine({ quantity: 2 }) }));
   return renderComponent(
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

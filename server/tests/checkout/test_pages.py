@@ -40,7 +40,7 @@ def test_card_page_closes_with_its_payment(fan_client, guest_client, card_paymen
 def test_page_links_back_to_the_order_in_the_app(guest_client, payment, url_field):
     page = fetch_page(guest_client, payment[url_field])
 
-    assert f'href="fanfold://open/orders/{payment["orderId"]}"' in page.text
+    assert f'href="fanfold://open/payments/{payment["orderId"]}"' in page.text
 
 
 def test_unknown_payment_gets_an_html_page(guest_client):

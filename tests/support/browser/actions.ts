@@ -19,6 +19,13 @@ export function fillField(page: Page, name: Name, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
+/** Picks from an open sheet that has a search input, and waits until the sheet has closed. */
+export async function chooseSearchedOption(page: Page, name: string) {
+  await fillField(page, 'Search', name);
+  await chooseOption(page, name);
+  await expect(page.getByRole('radio', { name })).toHaveCount(0);
+}
+
 export function expectText(page: Page, text: Name) {
   const uncoveredElements = page.locator(':not([aria-hidden="true"] *)');
   return expect(

@@ -42,13 +42,15 @@ export function OptionSheet<Value extends string>({
   onClose,
 }: OptionSheetProps<Value>) {
   function renderOption(option: Option<Value>) {
+    if (option.disabled) {
+      return <DisabledOption key={option.value} {...option} />;
+    }
     const isSelected = option.value === value;
     return (
       <Touchable
         key={option.value}
         role="radio"
         aria-checked={isSelected}
-        disabled={option.disabled}
         onPress={() => {
           onClose();
           onSelect(option.value);
@@ -74,6 +76,20 @@ export function OptionSheet<Value extends string>({
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup">{options.map(renderOption)}</View>
     </Sheet>
+  );
+}
+
+/** Not dimmed like a disabled Touchable, because its description gives the reason. */
+function DisabledOption({ label, description, icon }: Option<string>) {
+  return (
+    <View accessible role="radio" aria-checked={false} aria-disabled>
+      <ListRow
+        title={label}
+        titleColor="textSecondary"
+        subtitle={description}
+        leading={icon && <IconCircle icon={icon} tone="neutral" />}
+      />
+    </View>
   );
 }
 

@@ -6,7 +6,7 @@ import {
 } from '../../../../tests/support/FakeApiServer';
 import {
   buildPayment,
-  buildQuote,
+  buildCheckoutQuote,
   renderCheckout,
 } from '../../../../tests/support/renderCheckout';
 
@@ -57,7 +57,7 @@ it('shows the new total after a 409', async () => {
   });
   await screen.findByText('Buy now · €25.00');
   server.handlers['POST /quotes'] = () => ({
-    body: buildQuote({ totalMinor: 2700 }),
+    body: buildCheckoutQuote({ totalMinor: 2700 }),
   });
 
   await user.pressButton(/^Buy now/);
@@ -71,7 +71,7 @@ it('shows "Only 1 left" when another buyer took the stock', async () => {
   });
   await screen.findByText(/^Buy now/);
   server.handlers['POST /quotes'] = () => ({
-    body: buildQuote({
+    body: buildCheckoutQuote({
       problem: { code: 'insufficient_stock', message: 'Only 1 left' },
     }),
   });
@@ -89,7 +89,7 @@ it('disables a payment method that does not apply, with the reason', async () =>
   } as const;
   const { user } = await renderCheckout({
     'POST /quotes': () => ({
-      body: buildQuote({ paymentMethods: [sepaOption] }),
+      body: buildCheckoutQuote({ paymentMethods: [sepaOption] }),
     }),
   });
 

@@ -7,10 +7,10 @@ import {
 } from '../../../../tests/support/FakeApiServer';
 import {
   buildPayment,
-  CART_ADDITION,
   navigateWebView,
   renderCheckout,
 } from '../../../../tests/support/renderCheckout';
+import { buildLine, SHOP } from '../../../../tests/support/storefrontFixtures';
 import type { PaymentState } from '../../../data/api/generated/types';
 import { addCartLine, selectCartItemCount } from '../../redux/cartSlice';
 
@@ -139,9 +139,9 @@ it('keeps the units that were added to the cart during the payment', async () =>
   const { device, runtime } = await renderPayment({
     [CONFIRM]: createPaymentHandler({ status: 'paid' }),
   });
-  const line = { ...CART_ADDITION.line, quantity: 1 };
+  const line = buildLine({ quantity: 1 });
   await act(async () =>
-    runtime.store.dispatch(addCartLine({ ...CART_ADDITION, line })),
+    runtime.store.dispatch(addCartLine({ shop: SHOP, line })),
   );
 
   await navigateWebView(device, returnUrl);

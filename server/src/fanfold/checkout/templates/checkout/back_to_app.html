@@ -6,7 +6,7 @@
 
 {% block actions %}
   {% if order_id %}
-    <a class="button" href="fanfold://open/orders/{{ order_id }}">Back to Fanfold</a>
+    <a class="button" href="fanfold://open/payments/{{ order_id }}">Back to Fanfold</a>
   {% else %}
     <a class="button" href="fanfold://">Open Fanfold</a>
   {% endif %}
