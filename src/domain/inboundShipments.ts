@@ -5,6 +5,7 @@ import type {
 } from '../data/api/generated/types';
 import { type PdfDocument, POSTAGE_NOTICE } from './orderDocuments';
 import type { StatusBadge } from './orderStatus';
+import type { ProductGroup } from './warehouseStock';
 
 interface ShipmentState {
   status: InboundShipmentStatus;
@@ -15,6 +16,8 @@ interface ShipmentReference {
   id: string;
   number: number;
 }
+
+type LineGroup = ProductGroup<InboundLine & { id: string }>;
 
 // The warning tone marks the statuses in which that role acts next.
 const BADGES_BY_ROLE: Record<
@@ -52,6 +55,22 @@ export function getDifferenceBadge(difference: number): StatusBadge {
   return difference < 0
     ? { label: `${-difference} missing`, tone: 'error' }
     : { label: `${difference} extra`, tone: 'warning' };
+}
+
+export function groupLinesByProduct(lines: InboundLine[]): LineGroup[] {
+  const groupByProductId = new Map<string, LineGroup>();
+  for (const line of lines) {
+    const { productId: id, title, thumbnailUrl } = line;
+    const group = groupByProductId.get(id) ?? {
+      id,
+      title,
+      thumbnailUrl,
+      variants: [],
+    };
+    group.variants.push({ ...line, id: line.variantId });
+    groupByProductId.set(id, group);
+  }
+  return [...groupByProductId.values()];
 }
 
 /** Returns `lines` as they will be once `counts` is saved. */

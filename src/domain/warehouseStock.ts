@@ -6,6 +6,14 @@ import type {
 import type { StatusBadge } from './orderStatus';
 import { joinDetails } from './text';
 
+/** A product with one row of data for each of its variants. */
+export interface ProductGroup<Variant> {
+  id: string;
+  title: string;
+  thumbnailUrl: string | null;
+  variants: Variant[];
+}
+
 export const LABEL_BY_CORRECTION_REASON: Record<StockCorrectionReason, string> =
   {
     damaged: 'Damaged',
@@ -15,7 +23,7 @@ export const LABEL_BY_CORRECTION_REASON: Record<StockCorrectionReason, string> =
   };
 
 /** The only variant of a product without options has an empty label. */
-export function getVariantName({ label }: WarehouseVariant): string {
+export function getVariantName(label: string): string {
   return label || 'Standard';
 }
 

@@ -4,10 +4,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
-import PackageOpen from 'lucide-react-native/icons/package-open';
 import Shirt from 'lucide-react-native/icons/shirt';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ComponentType } from 'react';
 
 import type { Role } from '../../data/api/generated/types';
@@ -113,7 +113,7 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
     {
       name: 'StaffInboundShipments',
       label: 'Inbound',
-      icon: PackageOpen,
+      icon: Warehouse,
       component: StaffInboundShipmentsScreen,
     },
     {

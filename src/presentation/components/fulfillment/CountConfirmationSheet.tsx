@@ -1,7 +1,7 @@
 import type { InboundLine } from '../../../data/api/generated/types';
 import { formatCount } from '../../../domain/text';
 import { ConfirmSheet } from '../common';
-import { InboundLinesCard } from './InboundSections';
+import { InboundLineCards } from './InboundSections';
 
 interface CountConfirmationSheetProps {
   countedLines: InboundLine[];
@@ -34,7 +34,7 @@ export function CountConfirmationSheet({
       onConfirm={onConfirm}
       onClose={onClose}
     >
-      {hasDifference && <InboundLinesCard lines={differingLines} />}
+      <InboundLineCards lines={differingLines} />
     </ConfirmSheet>
   );
 }

@@ -80,7 +80,7 @@ function VariantStockRow({ variant }: { variant: WarehouseVariant }) {
   const badge = findLowStockBadge(variant);
   return (
     <ListRow
-      title={getVariantName(variant)}
+      title={getVariantName(variant.label)}
       subtitle={describeVariantStock(variant)}
       trailing={badge && <Badge {...badge} />}
     />

@@ -10,9 +10,13 @@ import type {
   Tracking,
 } from '../../../data/api/generated/types';
 import { formatDateTime } from '../../../domain/dates';
-import { getDifferenceBadge } from '../../../domain/inboundShipments';
+import {
+  getDifferenceBadge,
+  groupLinesByProduct,
+} from '../../../domain/inboundShipments';
 import type { PdfDocument } from '../../../domain/orderDocuments';
 import { formatCount, joinDetails } from '../../../domain/text';
+import { getVariantName } from '../../../domain/warehouseStock';
 import {
   Badge,
   Card,
@@ -20,11 +24,11 @@ import {
   ListRow,
   MenuRow,
   Section,
-  Thumbnail,
   Timeline,
   Typography,
 } from '../common';
 import { TrackingCard } from '../orders/TrackingCard';
+import { WarehouseProductCard } from './WarehouseProductCard';
 
 const STEP_TITLE_BY_STATUS: Record<InboundShipmentStatus, string> = {
   kit_requested: 'Kit requested',
@@ -70,35 +74,39 @@ export function InboundContentsSection({
         </Typography>
       }
     >
-      <InboundLinesCard lines={lines} />
+      <InboundLineCards lines={lines} />
     </Section>
   );
 }
 
-export function InboundLinesCard({ lines }: { lines: InboundLine[] }) {
+export function InboundLineCards({ lines }: { lines: InboundLine[] }) {
+  return groupLinesByProduct(lines).map(product => (
+    <WarehouseProductCard
+      key={product.id}
+      product={product}
+      renderVariant={line => <InboundLineRow line={line} />}
+    />
+  ));
+}
+
+function InboundLineRow({ line }: { line: InboundLine }) {
+  const { variantLabel, quantity, receivedQuantity, difference } = line;
   return (
-    <Card variant="rows">
-      {lines.map(line => (
-        <ListRow
-          key={line.variantId}
-          title={joinDetails(line.title, line.variantLabel)}
-          subtitle={
-            line.receivedQuantity === null
-              ? formatCount(line.quantity, 'unit')
-              : joinDetails(
-                  `Sent ${line.quantity}`,
-                  `Counted ${line.receivedQuantity}`,
-                )
-          }
-          leading={<Thumbnail url={line.thumbnailUrl} size={48} />}
-          trailing={
-            line.difference !== null && (
-              <Badge {...getDifferenceBadge(line.difference)} />
-            )
-          }
-        />
-      ))}
-    </Card>
+    <ListRow
+      title={getVariantName(variantLabel)}
+      subtitle={
+        receivedQuantity === null
+          ? null
+          : joinDetails(`Sent ${quantity}`, `Counted ${receivedQuantity}`)
+      }
+      trailing={
+        difference === null ? (
+          <Typography>{formatCount(quantity, 'unit')}</Typography>
+        ) : (
+          <Badge {...getDifferenceBadge(difference)} />
+        )
+      }
+    />
   );
 }
 

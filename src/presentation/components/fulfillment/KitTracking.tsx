@@ -1,41 +1,34 @@
 /** The staff's controls for the parcel that takes a kit to its creator. */
-import Truck from 'lucide-react-native/icons/truck';
-
 import type { StaffInboundShipment } from '../../../data/api/generated/types';
 import {
   useCorrectKitTracking,
   useSendKit,
 } from '../../hooks/inboundShipments';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { Button, useToast } from '../common';
+import { useToast } from '../common';
 import { TrackingSheet } from '../orders/TrackingSheet';
 import { InboundTrackingSection } from './InboundSections';
 
-export function SendKitButton({ shipmentId }: { shipmentId: string }) {
+export function SendKitSheet({
+  shipmentId,
+  onClose,
+}: {
+  shipmentId: string;
+  onClose(): void;
+}) {
   const showToast = useToast();
   const sendKit = useSendKit(shipmentId);
-  const sheet = useDisclosure();
   return (
-    <>
-      <Button
-        label="Mark kit sent"
-        icon={Truck}
-        onPress={sheet.open}
-        requiresConnection
-      />
-      {sheet.isOpen && (
-        <TrackingSheet
-          title="Add tracking"
-          message="Print the labels first. Once the kit is sent, they and the creator's address are hidden."
-          submitLabel="Confirm kit sent"
-          onSubmit={async request => {
-            await sendKit.mutateAsync(request);
-            showToast('Kit marked as sent');
-          }}
-          onClose={sheet.close}
-        />
-      )}
-    </>
+    <TrackingSheet
+      title="Add tracking"
+      message="Print the labels first. Once the kit is sent, they and the creator's address are hidden."
+      submitLabel="Confirm kit sent"
+      onSubmit={async request => {
+        await sendKit.mutateAsync(request);
+        showToast('Kit marked as sent');
+      }}
+      onClose={onClose}
+    />
   );
 }
 

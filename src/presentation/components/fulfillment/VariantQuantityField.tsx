@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -16,7 +15,6 @@ interface VariantQuantityFieldProps<Output> {
   accessibilityLabel: string;
   title: string;
   subtitle: string;
-  leading?: ReactNode;
   placeholder?: string;
 }
 
@@ -36,6 +34,8 @@ export function VariantQuantityField<Output>({
     control,
     name: `quantityByVariantId.${variantId}`,
     defaultValue: '',
+    // Drops the quantity of a variant that is archived while the form is open.
+    shouldUnregister: true,
   });
 
   const input = (

@@ -1,22 +1,19 @@
 import { Fragment, type ReactNode } from 'react';
 
-import type {
-  CreatorWarehouseProduct,
-  WarehouseVariant,
-} from '../../../data/api/generated/types';
+import type { ProductGroup } from '../../../domain/warehouseStock';
 import { Card, Divider, ListRow, Thumbnail } from '../common';
 
-interface WarehouseProductCardProps {
-  product: CreatorWarehouseProduct;
+interface WarehouseProductCardProps<Variant> {
+  product: ProductGroup<Variant>;
   subtitle?: string;
-  renderVariant(variant: WarehouseVariant): ReactNode;
+  renderVariant(variant: Variant): ReactNode;
 }
 
-export function WarehouseProductCard({
+export function WarehouseProductCard<Variant extends { id: string }>({
   product,
   subtitle,
   renderVariant,
-}: WarehouseProductCardProps) {
+}: WarehouseProductCardProps<Variant>) {
   return (
     <Card variant="rows">
       <ListRow

@@ -9,20 +9,25 @@ import { joinDetails } from '../../../domain/text';
 import { Badge, Card, Column, Notice, Row, Typography } from '../common';
 
 export function PayoutCard({ payout }: { payout: CreatorPayout }) {
+  const amount = formatMoney(payout.amountMinor, payout.currency);
+  const badge = BADGE_BY_PAYOUT_STATUS[payout.status];
+  const caption = joinDetails(
+    formatDate(payout.createdAt),
+    formatPayoutAccount(payout.destination),
+  );
   return (
     <Card>
-      <Column accessible gap="xs">
+      <Column
+        accessible
+        aria-label={joinDetails(amount, badge.label, caption)}
+        gap="xs"
+      >
         <Row justify="space-between" gap="sm">
-          <Typography variant="bodyStrong">
-            {formatMoney(payout.amountMinor, payout.currency)}
-          </Typography>
-          <Badge {...BADGE_BY_PAYOUT_STATUS[payout.status]} />
+          <Typography variant="bodyStrong">{amount}</Typography>
+          <Badge {...badge} />
         </Row>
         <Typography variant="caption" color="textSecondary">
-          {joinDetails(
-            formatDate(payout.createdAt),
-            formatPayoutAccount(payout.destination),
-          )}
+          {caption}
         </Typography>
       </Column>
       {payout.failureReason ? (

@@ -53,7 +53,7 @@ export function RequestPayoutButton({
       {sheet.isOpen && account && (
         <ConfirmSheet
           title={`Pay out ${formatMoney(payableMinor, currency)}?`}
-          message={`We send it to ${account.maskedIdentifier} and charge no fee for it.`}
+          message={`We send it to ${account.maskedIdentifier}, free of charge.`}
           confirmLabel="Yes, pay out"
           variant="primary"
           onConfirm={handleConfirm}

@@ -45,8 +45,6 @@ export function InboundShipmentScreen({
         {shipment => (
           <>
             <InboundStatusNotice shipment={shipment} />
-            <InboundContentsSection contents={shipment.contents} />
-            <InboundTimelineCard steps={shipment.timeline} />
             <InboundTrackingSection
               title="Your parcel to us"
               tracking={shipment.inboundTracking}
@@ -64,6 +62,8 @@ export function InboundShipmentScreen({
                 description="A copy of the label in your kit"
               />
             )}
+            <InboundContentsSection contents={shipment.contents} />
+            <InboundTimelineCard steps={shipment.timeline} />
             {shipment.canCancel && (
               <CancelKitRequestButton shipmentId={shipment.id} />
             )}

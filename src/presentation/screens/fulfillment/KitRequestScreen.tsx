@@ -75,7 +75,7 @@ export function KitRequestScreen({
                 control={form.control}
                 variantId={variant.id}
                 accessibilityLabel={`Quantity of ${joinDetails(product.title, variant.label)}`}
-                title={getVariantName(variant)}
+                title={getVariantName(variant.label)}
                 subtitle={describeVariantStock(variant)}
                 placeholder="0"
               />

@@ -3,18 +3,10 @@ import { useState } from 'react';
 import type { ReceiveInboundRequest } from '../../../data/api/generated/types';
 import { inboundCountFormSchema } from '../../../domain/forms/warehouseForms';
 import { applyCounts, formatKitTitle } from '../../../domain/inboundShipments';
-import { joinDetails } from '../../../domain/text';
-import {
-  Button,
-  Card,
-  QueryView,
-  Section,
-  Thumbnail,
-  useToast,
-} from '../../components/common';
+import { Button, QueryView, useToast } from '../../components/common';
 import { FormScreen, submitForm, useSchemaForm } from '../../components/forms';
 import { CountConfirmationSheet } from '../../components/fulfillment/CountConfirmationSheet';
-import { VariantQuantityField } from '../../components/fulfillment/VariantQuantityField';
+import { CountFields } from '../../components/fulfillment/CountFields';
 import {
   useReceiveInboundShipment,
   useStaffInboundShipment,
@@ -35,15 +27,6 @@ export function StaffInboundCountScreen({
   const [unconfirmedCount, setUnconfirmedCount] =
     useState<ReceiveInboundRequest | null>(null);
   const lines = shipmentQuery.data?.contents.lines ?? [];
-
-  function fillSentQuantities() {
-    for (const { variantId, quantity } of lines) {
-      form.setValue(`quantityByVariantId.${variantId}`, String(quantity), {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-    }
-  }
 
   function handleConfirm() {
     return submitForm(form, async request => {
@@ -67,38 +50,9 @@ export function StaffInboundCountScreen({
         />
       }
     >
-      <Section
-        title="How many arrived?"
-        action={
-          <Button
-            label="All as sent"
-            variant="link"
-            size="small"
-            onPress={fillSentQuantities}
-          />
-        }
-      >
-        <QueryView query={shipmentQuery}>
-          {() => (
-            <Card variant="rows">
-              {lines.map(line => {
-                const itemName = joinDetails(line.title, line.variantLabel);
-                return (
-                  <VariantQuantityField
-                    key={line.variantId}
-                    control={form.control}
-                    variantId={line.variantId}
-                    accessibilityLabel={`Counted units of ${itemName}`}
-                    title={itemName}
-                    subtitle={`Sent ${line.quantity}`}
-                    leading={<Thumbnail url={line.thumbnailUrl} size={48} />}
-                  />
-                );
-              })}
-            </Card>
-          )}
-        </QueryView>
-      </Section>
+      <QueryView query={shipmentQuery}>
+        {() => <CountFields form={form} lines={lines} />}
+      </QueryView>
       {unconfirmedCount && (
         <CountConfirmationSheet
           countedLines={applyCounts(lines, unconfirmedCount.lines)}

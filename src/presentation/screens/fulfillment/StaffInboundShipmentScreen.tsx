@@ -1,4 +1,5 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Truck from 'lucide-react-native/icons/truck';
 
 import type { StaffInboundShipment } from '../../../data/api/generated/types';
 import {
@@ -21,11 +22,12 @@ import {
 } from '../../components/fulfillment/InboundSections';
 import {
   KitTrackingSection,
-  SendKitButton,
+  SendKitSheet,
 } from '../../components/fulfillment/KitTracking';
 import { AddressSection } from '../../components/orders/AddressSection';
 import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { useStaffInboundShipment } from '../../hooks/inboundShipments';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
 export function StaffInboundShipmentScreen({
@@ -34,9 +36,15 @@ export function StaffInboundShipmentScreen({
 }: StackScreenProps<'StaffInboundShipment'>) {
   const shipmentQuery = useStaffInboundShipment(route.params.inboundShipmentId);
   const shipment = shipmentQuery.data;
+  const sendSheet = useDisclosure();
 
   const sendButton = shipment?.canSendKit && (
-    <SendKitButton shipmentId={shipment.id} />
+    <Button
+      label="Mark kit sent"
+      icon={Truck}
+      onPress={sendSheet.open}
+      requiresConnection
+    />
   );
   const receiveButton = shipment?.canReceive && (
     <Button
@@ -55,6 +63,9 @@ export function StaffInboundShipmentScreen({
       <OrderQueryView query={shipmentQuery}>
         {data => <ShipmentDetails shipment={data} />}
       </OrderQueryView>
+      {shipment && sendSheet.isOpen && (
+        <SendKitSheet shipmentId={shipment.id} onClose={sendSheet.close} />
+      )}
     </Screen>
   );
 }

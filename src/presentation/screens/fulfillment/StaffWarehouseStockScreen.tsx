@@ -31,10 +31,10 @@ export function StaffWarehouseStockScreen() {
   const stockQuery = useStaffWarehouseStock(search);
 
   function renderVariant({ productTitle, variant }: CorrectionTarget) {
-    const correctButton = variant.fulfillmentStock > 0 && (
+    const removeButton = variant.fulfillmentStock > 0 && (
       <Button
-        label="Correct"
-        accessibilityLabel={`Correct stock of ${joinDetails(productTitle, variant.label)}`}
+        label="Remove"
+        accessibilityLabel={`Remove stock of ${joinDetails(productTitle, variant.label)}`}
         variant="link"
         size="small"
         onPress={() => setTarget({ productTitle, variant })}
@@ -43,9 +43,9 @@ export function StaffWarehouseStockScreen() {
     );
     return (
       <ListRow
-        title={getVariantName(variant)}
+        title={getVariantName(variant.label)}
         subtitle={describeVariantStock(variant)}
-        trailing={correctButton}
+        trailing={removeButton}
       />
     );
   }
