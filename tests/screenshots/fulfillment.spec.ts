@@ -113,10 +113,10 @@ test('a count and a stock correction', async ({ openApp }) => {
   await pressButton(staffPage, 'Stock');
   await captureScreen(staffPage, 'inbound-stock');
 
-  await staffPage
+  const removeButton = staffPage
     .getByRole('button', { name: /^Remove stock of Midnight/ })
-    .first()
-    .click();
+    .first();
+  await removeButton.click();
   await fillField(staffPage, 'Units to remove', '2');
   await fillField(
     staffPage,
@@ -129,6 +129,10 @@ test('a count and a stock correction', async ({ openApp }) => {
 
   await pressButton(staffPage, 'Remove units');
   await expectText(staffPage, '2 units removed from stock');
+  await removeButton.click();
+  await expectText(staffPage, 'Earlier corrections');
+  await captureScreen(staffPage, 'inbound-stock-correction-history');
+
   const page = await openApp({ account: creator });
   await pressButton(page, 'Fulfillment');
   await pressButton(page, /Count differs/);

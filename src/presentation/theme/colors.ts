@@ -3,6 +3,7 @@ export const lightColors = {
   surface: '#F4F5FB',
   card: '#FFFFFF',
   border: '#E4E7F2',
+  inputBorder: '#F4F5FB',
   text: '#10152E',
   textSecondary: '#5A6580',
   primary: '#3324F0',
@@ -29,6 +30,8 @@ export const darkColors: Colors = {
   surface: '#161C36',
   card: '#161C36',
   border: '#262E4F',
+  // Outlines an input on a card, which has the same fill.
+  inputBorder: '#343E68',
   text: '#F6F7FC',
   textSecondary: '#9BA6C0',
   primary: '#A5A1FF',

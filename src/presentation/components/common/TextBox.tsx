@@ -33,7 +33,7 @@ export function useInputBoxStyle({
     styles.box,
     {
       backgroundColor: colors.surface,
-      borderColor: isFocused ? colors.primaryText : colors.surface,
+      borderColor: isFocused ? colors.primaryText : colors.inputBorder,
     },
     hasError && { borderColor: colors.error },
   ];
