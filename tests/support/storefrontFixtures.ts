@@ -132,6 +132,8 @@ export function buildQuote(overrides: Partial<Quote> = {}): Quote {
     discount: null,
     discountError: null,
     paymentMethods: [],
+    sellerName: 'Fanfold GmbH',
+    returnWindowDays: 14,
     ...overrides,
   };
 }
