@@ -43,15 +43,19 @@ def drop_database(database_url: str) -> None:
     with _connect_to_server() as connection:
         statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
         connection.execute(statement.format(sql.Identifier(name)))
+    delete_redis_keys(name)
+
+
+def delete_redis_keys(prefix: str) -> None:
     with redis.Redis.from_url(REDIS_URL) as client:
-        for key in client.scan_iter(f"{name}:*", count=1000):
+        for key in client.scan_iter(f"{prefix}:*", count=1000):
             client.delete(key)
 
 
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new migrated database, and drop it afterwards."""
-    database_url = _build_database_url(f"fanfold_test_{uuid4().hex[:12]}")
+    database_url = build_database_url(f"fanfold_test_{uuid4().hex[:12]}")
     try:
         prepare_database(database_url)
         yield database_url
@@ -66,9 +70,9 @@ def _get_database_name(database_url: str) -> str:
     return name
 
 
-def _build_database_url(name: str) -> str:
+def build_database_url(name: str) -> str:
     return make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
 
 
 def _connect_to_server() -> psycopg.Connection:
-    return psycopg.connect(_build_database_url("postgres"), autocommit=True, connect_timeout=5)
+    return psycopg.connect(build_database_url("postgres"), autocommit=True, connect_timeout=5)
