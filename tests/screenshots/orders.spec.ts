@@ -49,7 +49,7 @@ test('creator orders', async ({ openApp }) => {
     account: await signInAccount('creator', 'creator@example.com'),
   });
   await pressTab(page, 'Orders');
-  await pressButton(page, /^Delivered \d/);
+  await pressButton(page, /^Delivered$/);
   await captureScreen(page, 'creator-orders-delivered');
 
   await pressTab(page, 'Dashboard');

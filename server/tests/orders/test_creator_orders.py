@@ -34,13 +34,13 @@ def test_list_filters_by_status(session, creator_client, variant):
     assert [item["number"] for item in items] == [shipped_order.number]
 
 
-def test_counts_ignore_the_status_filter(session, creator_client, variant):
+def test_open_order_count_ignores_the_status_filter(session, creator_client, variant):
     for create_order in (create_paid_order, create_paid_order, create_cancelled_order):
         create_order(session, variant)
 
-    counts = creator_client.get("/me/shop/orders?status=shipped").json["counts"]
+    page = creator_client.get("/me/shop/orders?status=shipped").json
 
-    assert counts == {"paid": 2, "shipped": 0, "delivered": 0, "cancelled": 1}
+    assert page["openOrderCount"] == 2
 
 
 @pytest.mark.parametrize("query", ["", "status=pending_payment", "status=failed"])

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -14,7 +14,7 @@ from fanfold.catalog.visibility import IS_PUBLISHED
 from fanfold.core.live_updates import get_shop_room, invalidate_resources
 from fanfold.messaging.models import ThreadRole
 from fanfold.messaging.unread import select_unread_count
-from fanfold.orders.models import Order, OrderStatus
+from fanfold.orders.creator_views import select_open_order_count
 from fanfold.shops.models import Shop
 
 DASHBOARD_DAY_COUNT = 30
@@ -22,13 +22,10 @@ DASHBOARD_DAY_COUNT = 30
 
 def fetch_dashboard(session: Session, shop: Shop) -> Dashboard:
     daily_sales = fetch_daily_sales(session, shop, get_current_period(shop, DASHBOARD_DAY_COUNT))
-    open_order_count = select(func.count()).where(
-        Order.shop_id == shop.id, Order.status == OrderStatus.PAID
-    )
     has_products = exists().where(Product.shop_id == shop.id)
     summary = session.execute(
         select(
-            open_order_count.label("open_order_count"),
+            select_open_order_count(shop.id).label("open_order_count"),
             select_unread_count(shop.owner_id, ThreadRole.CREATOR).label("unread_message_count"),
             has_products.label("has_products"),
             has_products.where(IS_PUBLISHED).label("has_published_product"),

@@ -32,17 +32,10 @@ class CreatorOrderSummary(Schema):
     paid_at: datetime
 
 
-class CreatorOrderCounts(Schema):
-    paid: int = 0
-    shipped: int = 0
-    delivered: int = 0
-    cancelled: int = 0
-
-
 class CreatorOrderPage(Page[CreatorOrderSummary]):
-    """`counts` ignores the status filter. Only the first page has it."""
+    """`open_order_count` ignores the status filter. Only the first page has it."""
 
-    counts: CreatorOrderCounts | None
+    open_order_count: int | None
 
 
 class CreatorOrderItem(Schema):

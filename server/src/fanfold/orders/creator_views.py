@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.catalog.models import Tier
@@ -12,7 +12,6 @@ from fanfold.ledger.models import EarningsHold
 from fanfold.ledger.service import sum_order_entries
 from fanfold.orders.creator_schemas import (
     CreatorOrder,
-    CreatorOrderCounts,
     CreatorOrderEarnings,
     CreatorOrderItem,
     CreatorOrderPage,
@@ -63,8 +62,10 @@ def fetch_creator_orders(
         )
         for row in rows
     ]
-    counts = None if query.cursor else _count_orders(session, shop_id)
-    return CreatorOrderPage(items=summaries, next_cursor=next_cursor, counts=counts)
+    open_order_count = None if query.cursor else session.scalar(select_open_order_count(shop_id))
+    return CreatorOrderPage(
+        items=summaries, next_cursor=next_cursor, open_order_count=open_order_count
+    )
 
 
 def fetch_creator_order(session: Session, shop_id: UUID, order_id: UUID) -> CreatorOrder:
@@ -96,11 +97,8 @@ def fetch_creator_order(session: Session, shop_id: UUID, order_id: UUID) -> Crea
     )
 
 
-def _count_orders(session: Session, shop_id: UUID) -> CreatorOrderCounts:
-    rows = session.execute(
-        select(Order.status, func.count()).where(build_sale_filter(shop_id)).group_by(Order.status)
-    )
-    return CreatorOrderCounts(**{status.value: order_count for status, order_count in rows})
+def select_open_order_count(shop_id: UUID) -> Select[int]:
+    return select(func.count()).where(Order.shop_id == shop_id, Order.status == OrderStatus.PAID)
 
 
 def _build_item(item: OrderItem) -> CreatorOrderItem:

@@ -24,7 +24,7 @@ async function renderWithOpenOrder(tier: Tier) {
   const buildPage = (status: string | undefined): CreatorOrderPage => ({
     items: status === 'paid' ? [order] : [],
     nextCursor: null,
-    counts: { paid: 1, shipped: 0, delivered: 0, cancelled: 0 },
+    openOrderCount: 1,
   });
   const { user } = await renderComponent(<CreatorOrdersScreen />, {
     handlers: {

@@ -23,9 +23,8 @@ export function CreatorOrdersScreen() {
   const navigation = useNavigation<Props['navigation']>();
   const filter = useRoute<Props['route']>().params?.filter ?? 'open';
   const ordersQuery = useCreatorOrders(filter === 'open' ? 'paid' : filter);
-  // The query of open orders keeps the counts on the chips while another filter loads.
+  // The query of open orders keeps the count on its chip while another filter loads.
   const openOrdersPage = useCreatorOrders('paid').data?.pages[0];
-  const counts = openOrdersPage?.counts;
 
   return (
     <Screen
@@ -39,10 +38,14 @@ export function CreatorOrdersScreen() {
     >
       <FilterChips<typeof filter>
         options={[
-          { value: 'open', label: 'Open', count: counts?.paid },
-          { value: 'shipped', label: 'Shipped', count: counts?.shipped },
-          { value: 'delivered', label: 'Delivered', count: counts?.delivered },
-          { value: 'cancelled', label: 'Cancelled', count: counts?.cancelled },
+          {
+            value: 'open',
+            label: 'Open',
+            count: openOrdersPage?.openOrderCount ?? undefined,
+          },
+          { value: 'shipped', label: 'Shipped' },
+          { value: 'delivered', label: 'Delivered' },
+          { value: 'cancelled', label: 'Cancelled' },
         ]}
         value={filter}
         onChange={value => navigation.setParams({ filter: value })}
