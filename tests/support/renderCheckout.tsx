@@ -88,7 +88,7 @@ export async function renderCheckout(handlers: Handlers = {}) {
       role: 'fan',
       handlers: {
         'GET /checkout/address': () => ({ body: { address: BERLIN_ADDRESS } }),
-        'POST /quotes': () => ({ body: buildQuote() }),
+        'POST /quotes': () => ({ body: buildCheckoutQuote() }),
         'POST /orders': () => ({ body: buildPayment() }),
         ...handlers,
       },
