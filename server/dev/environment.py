@@ -13,6 +13,7 @@ from fanfold.settings import Settings
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/fanfold")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost")
 
+COMPANY_IBAN = "DE02120300000000202051"
 COMPANY_ADDRESS = {
     "name": "Fanfold GmbH",
     "line1": "Musterstraße 1",
@@ -84,7 +85,7 @@ class LocalEnvironment:
             },
             "sepa": {
                 "creditor_id": "DE98ZZZ09999999999",
-                "iban": "DE02120300000000202051",
+                "iban": COMPANY_IBAN,
                 "bic": "BYLADEM1001",
             },
             "rate_table_directory": str(self.rate_table_directory),
