@@ -114,6 +114,18 @@ def test_capture_of_a_failed_payment_is_refunded(
     assert get_only_capture(fake_paypal)["status"] == "REFUNDED"
 
 
+def test_delayed_webhook_of_an_order_that_paypal_discarded_is_ignored(
+    session, guest_client, fake_paypal, approval_webhook
+):
+    post_webhook(guest_client, approval_webhook)
+    fail_payment(session, session.scalar(select(Payment.id)), "Timed out")
+    fake_paypal.reset_state()
+
+    run_outbox(session)
+
+    assert count_outbox_messages(session) == 0
+
+
 def test_chargeback_cancels_an_unshipped_order_without_a_refund(
     session, guest_client, fake_paypal, capture_id
 ):

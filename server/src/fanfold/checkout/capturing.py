@@ -50,16 +50,18 @@ def reconcile_payment(session: Session, payment: Payment) -> None:
         _apply_capture(session, payment.id, fetch_capture(client, payment.paypal_capture_id))
         return
 
-    is_capture_overdue = (
-        payment.status is PaymentStatus.CAPTURING
-        and get_current_time() >= payment.expires_at + CAPTURE_GRACE_PERIOD
-    )
-    if not is_capture_overdue:
+    if _can_advance_payment(payment):
         _advance_payment(session, payment, fetch_order(client, payment.paypal_order_id))
     elif capture := _find_capture(payment.paypal_order_id):
         _apply_capture(session, payment.id, capture)
     else:
         fail_payment(session, payment.id, failure_reasons.EXPIRED)
+
+
+def _can_advance_payment(payment: Payment) -> bool:
+    if payment.status is PaymentStatus.CAPTURING:
+        return get_current_time() < payment.expires_at + CAPTURE_GRACE_PERIOD
+    return payment.status is PaymentStatus.PENDING
 
 
 def _advance_payment(session: Session, payment: Payment, paypal_order: PayPalOrder) -> None:
