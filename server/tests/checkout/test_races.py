@@ -13,7 +13,8 @@ from fanfold.core.clock import get_current_time
 from fanfold.core.database import create_session
 from fanfold.core.outbox import process_outbox
 from fanfold.ledger.models import LedgerEntry
-from fanfold.orders.models import Order
+from fanfold.listings.editing import lock_shop_product
+from fanfold.orders.models import Order, OrderItem
 from fanfold.payments.models import Payment, PaymentStatus, Refund
 from tests.factories.catalog import create_variant
 from tests.factories.discounts import create_discount_code
@@ -189,6 +190,17 @@ def test_new_checkout_keeps_a_payment_whose_capture_is_starting(
     run_during_transaction(session, partial(post_order, fan_client, body))
 
     assert sorted(session.scalars(select(Payment.status))) == ["capturing", "pending"]
+
+
+def test_checkout_that_waits_for_an_edit_gets_the_new_edition_size(
+    session, fan_client, shop, variant
+):
+    body = build_order_body(fan_client, build_line(variant))
+    lock_shop_product(session, shop, variant.product_id).edition_size = 10
+
+    run_during_transaction(session, partial(post_order, fan_client, body))
+
+    assert session.scalar(select(OrderItem.edition_size)) == 10
 
 
 def test_concurrent_reconciliation_tasks_ask_paypal_once(

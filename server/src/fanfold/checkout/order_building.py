@@ -2,6 +2,9 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
+from fanfold.catalog.models import Product
 from fanfold.checkout.schemas import CreateOrderRequest
 from fanfold.orders.models import Order, OrderItem
 from fanfold.payments.models import Payment
@@ -63,6 +66,7 @@ def _build_item(position: int, item: ItemQuote) -> OrderItem:
         tariff_code=product.tariff_code,
         origin_country=product.origin_country,
         personalization_text=item.line.personalization_text,
-        edition_size=product.edition_size,
+        # Read by the INSERT, because an edit can change it until the stock is reserved.
+        edition_size=select(Product.edition_size).filter_by(id=product.id).scalar_subquery(),
         edition_numbers=[],
     )

@@ -76,7 +76,7 @@ def build_item_previews(
 
 def build_edition(item: OrderItem) -> OrderItemEdition | None:
     """Return None unless the item holds numbers, which it does from payment until cancellation."""
-    if item.edition_size is None or not item.edition_numbers:
+    if not item.edition_numbers or item.edition_size is None:
         return None
     numbers = [edition_number.number for edition_number in item.edition_numbers]
     return OrderItemEdition(numbers=numbers, size=item.edition_size)
