@@ -121,6 +121,16 @@ def test_returned_debit_emails_support_about_exported_refund(
     assert "after a refund of €29.75 was exported" in email.text
 
 
+def test_refund_returned_after_its_debit_is_not_owed_again(
+    refund, collection, refund_transfer, import_entries
+):
+    import_entries(collection.build_return("MD06"))
+
+    import_entries(refund_transfer.build_return("AC04"))
+
+    assert refund.status == "completed"
+
+
 def test_booked_transfer_pays_payout(payout, payout_transfer, import_entries):
     import_entries(payout_transfer)
 

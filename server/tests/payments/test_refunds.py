@@ -47,6 +47,11 @@ def list_refunded_values(fake_paypal):
     return [refund["amount"]["value"] for refund in refunds if refund["status"] == "COMPLETED"]
 
 
+def deliver_chargeback(session, client, fake_paypal):
+    fake_paypal.captures.reverse_capture(session.scalar(select(Payment.paypal_capture_id)))
+    deliver_webhook(session, client, fake_paypal, "PAYMENT.CAPTURE.REVERSED")
+
+
 def test_partial_refund_reaches_paypal(session, fake_paypal, refund):
     run_outbox(session)
 
@@ -106,6 +111,12 @@ def test_concurrent_attempts_report_a_failure_once(session, inbox, fake_paypal, 
 
     run_outbox(session)
     assert len(inbox.get_emails("support@example.com")) == 1
+
+
+def test_chargeback_completes_a_failed_refund(session, guest_client, fake_paypal, failed_refund):
+    deliver_chargeback(session, guest_client, fake_paypal)
+
+    assert failed_refund.status == "completed"
 
 
 def test_list_command_shows_a_failed_refund(session, failed_refund):

@@ -62,7 +62,6 @@ def find_due_refunds(session: Session, today: date) -> dict[UUID, SepaPayment]:
         .join(SepaMandate)
         .where(
             Refund.status == RefundStatus.PENDING,
-            Refund.amount_minor > 0,
             Payment.collected_at < get_end_of_day(last_collection_date),
             ~exists().where(PaymentReversal.payment_id == Payment.id),
             ~is_exported(Refund.id),

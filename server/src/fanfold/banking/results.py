@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fanfold.banking.due_payments import is_exported
@@ -13,7 +13,7 @@ from fanfold.core.outbox import publish_event
 from fanfold.integrations.sepa.return_reasons import get_return_reason
 from fanfold.payments.events import PaymentNeedsReview
 from fanfold.payments.models import Refund, RefundStatus
-from fanfold.payments.refunds import fail_refund
+from fanfold.payments.refunds import complete_reversed_refunds, fail_refund
 from fanfold.payouts.service import mark_payout_failed, mark_payout_paid
 
 
@@ -33,7 +33,7 @@ def record_return(session: Session, instruction: BankInstruction, return_code: s
     match instruction.type:
         case InstructionType.DEBIT:
             reverse_payment(session, instruction.source_id, get_return_reason(return_code))
-            _complete_unsent_refunds(session, instruction.source_id)
+            complete_reversed_refunds(session, instruction.source_id, ~is_exported(Refund.id))
             _report_exported_refunds(session, instruction.source_id)
         case InstructionType.REFUND:
             refund = session.get_one(Refund, instruction.source_id)
@@ -53,12 +53,3 @@ def _report_exported_refunds(session: Session, payment_id: UUID) -> None:
             "so the buyer has that money twice. Reclaim the refund."
         )
         publish_event(session, PaymentNeedsReview(payment_id=payment_id, description=description))
-
-
-def _complete_unsent_refunds(session: Session, payment_id: UUID) -> None:
-    """A returned debit gives the buyer the whole payment, including what these refunds owed."""
-    session.execute(
-        update(Refund)
-        .where(Refund.payment_id == payment_id, ~is_exported(Refund.id))
-        .values(status=RefundStatus.COMPLETED)
-    )

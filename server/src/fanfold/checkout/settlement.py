@@ -24,7 +24,7 @@ from fanfold.payments.models import (
     PaymentReversal,
     PaymentStatus,
 )
-from fanfold.payments.refunds import request_refund
+from fanfold.payments.refunds import is_payment_reversed, request_refund
 
 
 def record_collection(session: Session, payment_id: UUID) -> None:
@@ -57,7 +57,7 @@ def reverse_payment(
     A payment that is not settled fails with `reason`, and a later collection of it is ignored.
     """
     payment = lock_payment(session, payment_id)
-    if _is_reversed(session, payment):
+    if is_payment_reversed(session, payment.id):
         return
     session.add(
         PaymentReversal(
@@ -82,7 +82,7 @@ def collect_locked_payment(session: Session, payment: Payment) -> None:
         payment.status = PaymentStatus.PAID
         mark_orders_paid(session, payment.id)
         publish_event(session, PaymentSucceeded(payment_id=payment.id))
-    elif not _is_reversed(session, payment):
+    elif not is_payment_reversed(session, payment.id):
         request_refund(session, payment.id, payment.total_minor)
         publish_event(session, PaymentCollectedLate(payment_id=payment.id))
 
@@ -96,7 +96,3 @@ def release_locked_payment(session: Session, payment: Payment, reason: str) -> N
     if discount_code_id is not None:
         release_discount_use(session, discount_code_id)
     mark_orders_failed(session, payment.id)
-
-
-def _is_reversed(session: Session, payment: Payment) -> bool:
-    return session.get(PaymentReversal, payment.id) is not None

@@ -7,8 +7,8 @@ from sqlalchemy import select
 from fanfold.core.database import create_session, select_for_update
 from fanfold.core.money import format_money
 from fanfold.core.outbox import publish_event
+from fanfold.payments.events import RefundRequested
 from fanfold.payments.models import Payment, Refund, RefundStatus
-from fanfold.payments.refunds import RefundRequested
 
 commands = AppGroup("refunds", help="Follow up refunds that buyers are still owed.")
 

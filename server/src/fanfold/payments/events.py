@@ -22,6 +22,10 @@ class PaymentCollectedLate(Event):
     payment_id: UUID
 
 
+class RefundRequested(Event):
+    refund_id: UUID
+
+
 class PaymentNeedsReview(Event):
     """A failed refund or a partial reversal needs an action of the operator."""
 

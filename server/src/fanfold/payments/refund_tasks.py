@@ -15,8 +15,9 @@ from fanfold.integrations.paypal.amounts import build_amount
 from fanfold.integrations.paypal.captures import fetch_refund, refund_capture
 from fanfold.integrations.paypal.client import PayPalError, PayPalRefusalError
 from fanfold.integrations.services import get_services
+from fanfold.payments.events import RefundRequested
 from fanfold.payments.models import Payment, Refund, RefundStatus
-from fanfold.payments.refunds import RefundRequested, fail_refund
+from fanfold.payments.refunds import fail_refund
 
 logger = structlog.get_logger()
 

@@ -1,15 +1,12 @@
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.orm import Session
 
 from fanfold.core.money import format_money
-from fanfold.core.outbox import Event, publish_event
-from fanfold.payments.events import PaymentNeedsReview
-from fanfold.payments.models import Payment, Refund, RefundStatus
-
-
-class RefundRequested(Event):
-    refund_id: UUID
+from fanfold.core.outbox import publish_event
+from fanfold.payments.events import PaymentNeedsReview, RefundRequested
+from fanfold.payments.models import Payment, PaymentReversal, Refund, RefundStatus
 
 
 def request_refund(session: Session, payment_id: UUID, amount_minor: int) -> Refund:
@@ -26,7 +23,10 @@ def request_refund(session: Session, payment_id: UUID, amount_minor: int) -> Ref
 
 
 def fail_refund(session: Session, refund: Refund, reason: str) -> None:
-    """Mark a locked refund as failed, and tell the operator."""
+    """Fail a locked refund and tell the operator, unless a reversal has paid the buyer."""
+    if is_payment_reversed(session, refund.payment_id):
+        refund.status = RefundStatus.COMPLETED
+        return
     refund.status = RefundStatus.FAILED
     refund.failure_reason = reason
     payment = session.get_one(Payment, refund.payment_id)
@@ -35,3 +35,18 @@ def fail_refund(session: Session, refund: Refund, reason: str) -> None:
         f"so the buyer is still owed it. Fix the cause and run: fanfold refunds retry {refund.id}"
     )
     publish_event(session, PaymentNeedsReview(payment_id=payment.id, description=description))
+
+
+def complete_reversed_refunds(
+    session: Session, payment_id: UUID, *conditions: ColumnElement[bool]
+) -> None:
+    """A reversal gives the buyer the rest of the payment, including what these refunds owed."""
+    session.execute(
+        update(Refund)
+        .where(Refund.payment_id == payment_id, *conditions)
+        .values(status=RefundStatus.COMPLETED)
+    )
+
+
+def is_payment_reversed(session: Session, payment_id: UUID) -> bool:
+    return session.get(PaymentReversal, payment_id) is not None

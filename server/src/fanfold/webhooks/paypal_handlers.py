@@ -17,6 +17,7 @@ from fanfold.integrations.services import get_services
 from fanfold.payments.events import PaymentNeedsReview
 from fanfold.payments.models import Payment, Refund, RefundStatus
 from fanfold.payments.refund_tasks import reconcile_refund
+from fanfold.payments.refunds import complete_reversed_refunds
 from fanfold.webhooks.paypal_events import (
     PayPalCaptureDebited,
     PayPalOrderChanged,
@@ -88,6 +89,7 @@ def _record_unrequested_debit(
     )
     if is_fully_refunded or amount_minor + refunded_minor >= payment.total_minor:
         reverse_payment(session, payment.id, cause, amount_minor=amount_minor)
+        complete_reversed_refunds(session, payment.id)
         return
     description = (
         f"{cause}: {format_money(amount_minor, payment.currency)} of "
