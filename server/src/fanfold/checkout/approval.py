@@ -26,14 +26,13 @@ logger = structlog.get_logger()
 
 
 def create_paypal_order(session: Session, orders: Sequence[Order], address: Address) -> None:
-    """Commit the reservation, and then create the PayPal order for the payment of `orders`."""
+    """Create the PayPal order for the payment of `orders`, which the caller has committed."""
     payment = orders[0].payment
     body = {
         "intent": "CAPTURE",
         "purchase_units": [_build_purchase_unit(payment, orders, address)],
         "payment_source": _build_payment_source(payment),
     }
-    session.commit()
     try:
         paypal_order = create_order(get_services().paypal, body, f"create-{payment.id}")
     except PayPalUnavailableError as error:

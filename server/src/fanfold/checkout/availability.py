@@ -18,7 +18,7 @@ from fanfold.checkout.quote_schemas import (
 )
 from fanfold.core.clock import get_current_time
 from fanfold.core.errors import InvalidInputError
-from fanfold.orders.models import Order, OrderItem, OrderStatus
+from fanfold.orders.models import SOLD_OR_RESERVED_STATUSES, Order, OrderItem, OrderStatus
 from fanfold.payments.models import IS_UNAPPROVED, Payment
 from fanfold.pricing.config import get_pricing_config
 from fanfold.pricing.shipping import (
@@ -29,12 +29,6 @@ from fanfold.pricing.shipping import (
 )
 from fanfold.shops.models import Shop
 
-PURCHASE_STATUSES = [
-    OrderStatus.PENDING_PAYMENT,
-    OrderStatus.PAID,
-    OrderStatus.SHIPPED,
-    OrderStatus.DELIVERED,
-]
 UNAVAILABLE = CartProblem(
     code=CartProblemCode.UNAVAILABLE, message="This item is no longer available."
 )
@@ -125,7 +119,7 @@ def _count_units(
         return releasable_by_variant_id, purchased_by_product_id
     limited_product_ids = [product.id for product in products if product.purchase_limit]
     # Without a purchase limit, the query skips the buyer's order history.
-    statuses = PURCHASE_STATUSES if limited_product_ids else [OrderStatus.PENDING_PAYMENT]
+    statuses = SOLD_OR_RESERVED_STATUSES if limited_product_ids else (OrderStatus.PENDING_PAYMENT,)
     rows = session.execute(
         select(OrderItem.product_id, OrderItem.variant_id, OrderItem.quantity, IS_UNAPPROVED)
         .join_from(OrderItem, Order)

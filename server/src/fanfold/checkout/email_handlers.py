@@ -7,10 +7,10 @@ from sqlalchemy.orm import Session
 
 from fanfold.auth.notifications import send_user_email
 from fanfold.checkout.payment_states import get_debit_notice, load_payment_orders
-from fanfold.core.app_links import build_app_link
 from fanfold.core.money import format_money
 from fanfold.core.outbox import subscribe_to
-from fanfold.integrations.mail.email import Email, EmailButton
+from fanfold.integrations.mail.email import Email
+from fanfold.orders.emails import build_buyer_button
 from fanfold.orders.models import Order
 from fanfold.payments.events import (
     PaymentCollectedLate,
@@ -34,7 +34,7 @@ def send_order_confirmation_email(session: Session, event: PaymentSucceeded) -> 
         heading="Thanks for your order",
         paragraphs=[f"We've received your payment for {_name_orders(orders)}. {shipping_text}"],
         rows=_build_receipt_rows(orders),
-        button=_build_order_button(orders),
+        button=build_buyer_button(orders[0]),
     )
     send_user_email(session, orders[0].buyer_id, email)
 
@@ -50,7 +50,7 @@ def send_payment_failed_email(session: Session, event: PaymentFailed) -> None:
             f"We won't ship {_name_orders(orders)}. "
             "If your money still reaches us, we'll refund it in full.",
         ],
-        button=_build_order_button(orders),
+        button=build_buyer_button(orders[0]),
     )
     send_user_email(session, orders[0].buyer_id, email)
 
@@ -67,7 +67,7 @@ def send_late_payment_email(session: Session, event: PaymentCollectedLate) -> No
             "us after we had released the items, so nothing will ship.",
             f"We're sending {total} back the way you paid. You don't need to do anything.",
         ],
-        button=_build_order_button(orders),
+        button=build_buyer_button(orders[0]),
     )
     send_user_email(session, orders[0].buyer_id, email)
 
@@ -93,7 +93,7 @@ def send_sepa_prenotification_email(session: Session, event: SepaMandateSigned) 
             ("Creditor ID", event.creditor_id),
             ("Amount", total),
         ],
-        button=_build_order_button(orders),
+        button=build_buyer_button(orders[0]),
     )
     send_user_email(session, orders[0].buyer_id, email)
 
@@ -105,10 +105,6 @@ def _name_orders(orders: Sequence[Order]) -> str:
 
 def _format_total(orders: Sequence[Order]) -> str:
     return format_money(orders[0].payment.total_minor, orders[0].currency)
-
-
-def _build_order_button(orders: Sequence[Order]) -> EmailButton:
-    return EmailButton("View order", build_app_link(f"orders/{orders[0].id}"))
 
 
 def _build_receipt_rows(orders: Sequence[Order]) -> list[tuple[str, str]]:

@@ -16,7 +16,6 @@ from fanfold.checkout.schemas import (
 from fanfold.checkout.urls import build_payment_page_url
 from fanfold.core.clock import get_current_time
 from fanfold.integrations.sepa.accounts import mask_iban
-from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.orders.models import Order, OrderItem
 from fanfold.orders.views import build_edition
 from fanfold.payments.models import PaymentMethod, SepaMandate
@@ -86,7 +85,7 @@ def _build_item(item: OrderItem) -> CheckoutItem:
     return CheckoutItem(
         title=item.title,
         variant_label=item.variant_label,
-        image_url=build_image_url(item.image_id, ImageSize.THUMBNAIL),
+        image_url=item.image_url,
         quantity=item.quantity,
         personalization_text=item.personalization_text,
         edition=build_edition(item),

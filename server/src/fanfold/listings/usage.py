@@ -10,10 +10,9 @@ from sqlalchemy.orm import Session
 
 from fanfold.catalog.models import Product, Variant
 from fanfold.fulfillment.models import InboundShipment, InboundShipmentLine, InboundShipmentStatus
-from fanfold.orders.models import Order, OrderItem, OrderStatus
+from fanfold.orders.models import SOLD_OR_RESERVED_STATUSES, Order, OrderItem, OrderStatus
 
 UNSHIPPED_STATUSES = (OrderStatus.PENDING_PAYMENT, OrderStatus.PAID)
-SOLD_OR_RESERVED_STATUSES = (*UNSHIPPED_STATUSES, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
 OPEN_INBOUND_STATUSES = (
     InboundShipmentStatus.KIT_REQUESTED,
     InboundShipmentStatus.KIT_SENT,

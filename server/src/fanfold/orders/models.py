@@ -29,6 +29,7 @@ class OrderStatus(StrEnum):
 
 # The statuses of orders that are paid and not cancelled.
 ACTIVE_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
+SOLD_OR_RESERVED_STATUSES = (OrderStatus.PENDING_PAYMENT, *ACTIVE_STATUSES)
 
 
 class CancellationSource(StrEnum):

@@ -18,25 +18,23 @@ from fanfold.orders.models import ACTIVE_STATUSES, CancellationSource, Order, Or
 from fanfold.orders.transitions import invalidate_order, transition_order
 
 
-def mark_orders_paid(session: Session, payment_id: UUID) -> Sequence[Order]:
+def mark_orders_paid(session: Session, payment_id: UUID) -> None:
     orders = lock_payment_orders(session, payment_id)
     for order in orders:
         transition_order(session, order, OrderStatus.PAID)
         credit_sale(session, order)
         publish_event(session, OrderPaid(order_id=order.id))
     assign_edition_numbers(session, orders)
-    return orders
 
 
-def mark_orders_failed(session: Session, payment_id: UUID) -> Sequence[Order]:
+def mark_orders_failed(session: Session, payment_id: UUID) -> None:
     orders = lock_payment_orders(session, payment_id)
     for order in orders:
         transition_order(session, order, OrderStatus.FAILED)
     add_stock(session, sum_quantities(orders))
-    return orders
 
 
-def reverse_orders(session: Session, payment_id: UUID) -> Sequence[Order]:
+def reverse_orders(session: Session, payment_id: UUID) -> None:
     """Debit each order's remaining earnings once, and cancel unshipped ones without a refund."""
     orders = [
         order
@@ -52,7 +50,6 @@ def reverse_orders(session: Session, payment_id: UUID) -> Sequence[Order]:
     for order in unshipped_orders:
         mark_order_cancelled(session, order, CancellationSource.PAYMENT_REVERSAL)
     add_stock(session, sum_quantities(unshipped_orders))
-    return orders
 
 
 def mark_order_cancelled(session: Session, order: Order, source: CancellationSource) -> None:
