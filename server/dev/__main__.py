@@ -7,6 +7,7 @@ import sys
 import tempfile
 import time
 from contextlib import ExitStack
+from functools import partial
 from pathlib import Path
 
 import click
@@ -24,7 +25,7 @@ from dev.local_servers import LOOPBACK_HOST, find_free_port, serve_in_thread
 from dev.mail_inbox import MailInbox, ReceivedEmail
 from dev.processes import run_python_module, wait_until_ready
 from dev.seed.history.run import seed_history
-from dev.seed.run import seed_empty_database
+from dev.seed.run import is_seed_incomplete, seed_empty_database
 from dev.tools import create_tools_app
 from fanfold.app import create_app
 from fanfold.core.database import create_session
@@ -64,14 +65,12 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, has_histo
         tools_app = create_tools_app(app, inbox)
         tools_url = stack.enter_context(serve_in_thread(tools_app, port=tools_port))
         with app.app_context(), create_session() as session:
-            if seed_empty_database(session) and has_history:
-                click.echo("Seeding 90 days of orders. This takes up to a minute, once.")
-                seed_history(inbox)
+            seed_empty_database(session, partial(seed_history, inbox) if has_history else None)
         if settings.sepa:
             stack.enter_context(run_fake_bank(app, settings.sepa, data_directory / "bank"))
 
         processes = start_processes(stack, environment, host, api_port)
-        wait_until_ready(api_url)
+        wait_until_ready(api_url, *processes)
         paypal.webhooks.url = f"{api_url}/webhooks/paypal"
         urls = {"apiUrl": api_url, "inboxUrl": tools_url, "paypalUrl": paypal_url}
         click.echo(f"Fanfold is ready: {json.dumps(urls)}")
@@ -95,6 +94,10 @@ def prepare_storage(stack: ExitStack, is_temporary: bool, should_reset: bool) ->
     if should_reset:
         drop_database(DATABASE_URL)
     prepare_database(DATABASE_URL)
+    if is_seed_incomplete(DATABASE_URL):
+        click.echo("The previous seed was interrupted. Recreating the database.")
+        drop_database(DATABASE_URL)
+        prepare_database(DATABASE_URL)
     return DATABASE_URL, LocalEnvironment.data_directory
 
 

@@ -4,7 +4,8 @@ import subprocess
 import sys
 import time
 from collections.abc import Iterator, Mapping, Sequence
-from contextlib import contextmanager, suppress
+from contextlib import AbstractContextManager, contextmanager, suppress
+from pathlib import Path
 from typing import IO
 
 import httpx
@@ -12,13 +13,23 @@ import httpx
 STARTUP_TIMEOUT_SECONDS = 120
 
 
-@contextmanager
 def run_python_module(
     arguments: Sequence[str], variables: Mapping[str, str], stdout: IO[str] | int | None = None
+) -> AbstractContextManager[subprocess.Popen[bytes]]:
+    return run_process([sys.executable, "-m", *arguments], variables, stdout)
+
+
+@contextmanager
+def run_process(
+    command: Sequence[str],
+    variables: Mapping[str, str],
+    stdout: IO[str] | int | None = None,
+    working_directory: Path | None = None,
 ) -> Iterator[subprocess.Popen[bytes]]:
-    """Run `python -m` with extra environment variables, and kill it and its children on exit."""
+    """Run `command` with extra environment variables, and kill it and its children on exit."""
     process = subprocess.Popen(  # noqa: S603  # The arguments are constants of the callers.
-        [sys.executable, "-m", *arguments],
+        command,
+        cwd=working_directory,
         env={**os.environ, **variables},
         stdin=subprocess.DEVNULL,
         stdout=stdout,
@@ -32,10 +43,14 @@ def run_python_module(
         process.wait()
 
 
-def wait_until_ready(api_url: str) -> None:
+def wait_until_ready(api_url: str, *processes: subprocess.Popen[bytes]) -> None:
+    """Wait for the API's readiness check, and fail as soon as one of `processes` has exited."""
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
     with httpx.Client() as client:
         while time.monotonic() < deadline:
+            for process in processes:
+                if process.poll() is not None:
+                    raise RuntimeError(f"{process.args!r} exited with code {process.returncode}")
             with suppress(httpx.HTTPError):
                 client.get(f"{api_url}/ready").raise_for_status()
                 return

@@ -1,8 +1,12 @@
+from unittest.mock import Mock
+
+import pytest
 from sqlalchemy import func, select
 
-from dev.seed.run import seed_empty_database
+from dev.seed.run import SEED_MARKER_TABLE, is_seed_incomplete, seed_empty_database
 from fanfold.auth.models import User
 from fanfold.catalog.models import Product, ProductStatus
+from fanfold.settings import get_settings
 from fanfold.shops.models import Shop
 
 
@@ -22,3 +26,26 @@ def test_seed_skips_a_database_that_has_a_user(session, fan):
     seed_empty_database(session)
 
     assert session.scalars(select(User)).all() == [fan]
+
+
+@pytest.fixture
+def _seed_without_shops(session, monkeypatch):
+    monkeypatch.setattr("dev.seed.run.seed_shops", Mock())
+    yield
+    SEED_MARKER_TABLE.drop(session.connection(), checkfirst=True)
+    session.commit()
+
+
+@pytest.mark.usefixtures("_seed_without_shops")
+def test_interrupted_seed_is_incomplete(session):
+    with pytest.raises(SystemExit):
+        seed_empty_database(session, Mock(side_effect=SystemExit))
+
+    assert is_seed_incomplete(get_settings().database_url)
+
+
+@pytest.mark.usefixtures("_seed_without_shops")
+def test_finished_seed_is_complete(session):
+    seed_empty_database(session, Mock())
+
+    assert not is_seed_incomplete(get_settings().database_url)

@@ -34,10 +34,10 @@ def gunicorn_client(session, tmp_path):
     arguments = f"gunicorn --workers 2 --threads 4 --bind {address} fanfold.wsgi:app".split()
     limits = httpx.Limits(max_connections=BUYER_COUNT, max_keepalive_connections=0)
     with (
-        run_python_module(arguments, variables, stdout=DEVNULL),
+        run_python_module(arguments, variables, stdout=DEVNULL) as process,
         httpx.Client(base_url=f"http://{address}", timeout=120, limits=limits) as client,
     ):
-        wait_until_ready(f"http://{address}")
+        wait_until_ready(f"http://{address}", process)
         yield client
 
 

@@ -1,6 +1,8 @@
 from contextlib import redirect_stdout
 from io import StringIO
 
+import click
+
 from dev.mail_inbox import MailInbox
 from dev.seed.history.creator_activity import create_creator_scenarios
 from dev.seed.history.fan_activity import create_fan_scenarios
@@ -9,6 +11,7 @@ from dev.seed.history.simulation import run_scenarios
 
 
 def seed_history(inbox: MailInbox) -> None:
+    click.echo("Seeding 90 days of orders. This takes up to a minute, once.")
     scenarios = [
         *create_sales_scenarios(),
         *create_fan_scenarios(),
