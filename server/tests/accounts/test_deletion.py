@@ -5,6 +5,7 @@ from fanfold.auth.models import Role
 from fanfold.core.database import Base
 from fanfold.followers.models import Follow, RestockAlert
 from fanfold.integrations.services import get_services
+from fanfold.invoices.files import read_invoice_pdf
 from fanfold.invoices.models import Invoice
 from fanfold.media.service import build_image_key
 from fanfold.media.urls import ImageSize, build_image_url
@@ -115,7 +116,7 @@ def test_deletion_keeps_invoice(session, shop, fan, fan_client):
     run_outbox(session)
 
     invoice = session.scalars(select(Invoice)).one()
-    assert get_services().file_store.read_file(invoice.file_key).startswith(b"%PDF")
+    assert read_invoice_pdf(invoice).startswith(b"%PDF")
 
 
 @pytest.mark.parametrize("size", ImageSize)

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select, update
 
 from fanfold.core.money import Currency
-from fanfold.integrations.services import get_services
+from fanfold.invoices.files import read_invoice_pdf
 from fanfold.invoices.models import Invoice, InvoiceType
 from fanfold.orders.models import OrderItem
 from fanfold.orders.settlement import reverse_orders
@@ -26,7 +26,7 @@ EXPORT_AMOUNTS = {
 def read_document_text(session, invoice_type=InvoiceType.INVOICE):
     run_outbox(session)
     invoice = session.scalars(select(Invoice).where(Invoice.type == invoice_type)).one()
-    return extract_pdf_text(get_services().file_store.read_file(invoice.file_key))
+    return extract_pdf_text(read_invoice_pdf(invoice))
 
 
 def test_invoice_has_content_that_eu_law_requires(session, variant):
@@ -37,7 +37,7 @@ def test_invoice_has_content_that_eu_law_requires(session, variant):
     expected_passages = [
         "INV-2027-000001",
         "ISSUE DATE 1 Mar 2027",
-        "PAYMENT DATE 1 Mar 2027",
+        "SUPPLY DATE 1 Mar 2027",
         "Fanfold GmbH Musterstraße 1 10115 BERLIN GERMANY VAT ID DE123456789",
         "Erika Mustermann Beispielstraße 12 10115 BERLIN GERMANY",
         "Sunrise Tee (M) 2 €20.00 €40.00 Shipping 1 €5.00 €5.00",

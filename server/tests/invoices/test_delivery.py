@@ -4,6 +4,7 @@ from unittest.mock import patch
 import pytest
 from sqlalchemy import select
 
+from fanfold.core.encryption import get_cipher
 from fanfold.core.live_updates import get_user_room
 from fanfold.core.outbox import process_outbox
 from fanfold.integrations.services import get_services
@@ -123,3 +124,12 @@ def test_retried_upload_keeps_issued_content(session, fan_client, order, time_ma
     run_outbox(session)
 
     assert "Erika Mustermann" in extract_pdf_text(download_invoice(session, fan_client).data)
+
+
+@pytest.mark.usefixtures("order")
+def test_stored_file_is_the_encrypted_pdf(session, fan_client):
+    run_outbox(session)
+
+    content = get_services().file_store.read_file(session.scalars(select(Invoice)).one().file_key)
+
+    assert get_cipher().decrypt(content) == download_invoice(session, fan_client).data

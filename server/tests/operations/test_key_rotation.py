@@ -3,6 +3,9 @@ from cryptography.fernet import Fernet, MultiFernet
 from pydantic import SecretStr
 from sqlalchemy import select
 
+from fanfold.invoices.files import read_invoice_pdf
+from fanfold.invoices.issuing import issue_invoice, lock_order_for_invoicing
+from fanfold.invoices.models import Invoice
 from fanfold.operations.key_rotation import get_encrypted_columns
 from fanfold.settings import get_settings
 from fanfold.shops.models import Shop
@@ -78,3 +81,33 @@ def test_rotation_without_the_old_key_fails_and_names_the_column(session, shop, 
 
     assert result.exit_code == 1
     assert "shops.return_address: 0 rotated, 1 undecryptable" in result.output
+
+
+def test_new_key_alone_decrypts_every_invoice_file(session, shop, rotate_key):
+    for _ in range(3):
+        create_paid_order(session, create_variant(session, shop))
+    run_outbox(session)
+
+    rotate_key("--batch-size", 2)
+
+    file_headers = [read_invoice_pdf(invoice)[:4] for invoice in session.scalars(select(Invoice))]
+    assert file_headers == [b"%PDF", b"%PDF", b"%PDF"]
+
+
+def test_rotation_skips_an_invoice_whose_file_is_not_stored_yet(session, shop, rotate_key):
+    order = create_paid_order(session, create_variant(session, shop))
+    issue_invoice(session, lock_order_for_invoicing(session, order.id))
+
+    result = rotate_key()
+
+    assert "invoice files: 0 rotated, 0 undecryptable" in result.output
+
+
+def test_rotation_without_the_old_key_reports_invoice_files(session, shop, override_settings):
+    create_paid_order(session, create_variant(session, shop))
+    run_outbox(session)
+    override_settings(encryption_keys=(NEW_KEY,))
+
+    result = run_command(session, "encryption", "rotate")
+
+    assert "invoice files: 0 rotated, 1 undecryptable" in result.output

@@ -10,8 +10,8 @@ from fanfold.core.outbox import publish_event, subscribe_to
 from fanfold.integrations.mail.email import Email, EmailAttachment, EmailButton
 from fanfold.integrations.pdf.renderer import render_pdf
 from fanfold.integrations.pdf.responses import PDF_CONTENT_TYPE
-from fanfold.integrations.services import get_services
 from fanfold.invoices.events import InvoiceIssued, InvoiceStored
+from fanfold.invoices.files import read_invoice_pdf, write_invoice_pdf
 from fanfold.invoices.issuing import (
     credit_refund,
     credit_reversal,
@@ -49,7 +49,7 @@ def store_invoice_pdf(session: Session, event: InvoiceIssued) -> None:
     # No transaction stays open during the upload.
     session.commit()
     content = render_pdf(f"{event.sheet.heading} {invoice.number}", [event.sheet])
-    get_services().file_store.write_file(invoice.file_key, content)
+    write_invoice_pdf(invoice, content)
     publish_event(session, InvoiceStored(invoice_id=invoice.id))
     invalidate_resources(session, [get_user_room(order.buyer_id)], ["orders"])
 
@@ -60,7 +60,7 @@ def send_invoice_email(session: Session, event: InvoiceStored) -> None:
     order = session.get_one(Order, invoice.order_id)
     # No transaction stays open during the download.
     session.commit()
-    content = get_services().file_store.read_file(invoice.file_key)
+    content = read_invoice_pdf(invoice)
     send_user_email(session, order.buyer_id, _build_email(invoice, order, content))
 
 

@@ -49,7 +49,7 @@ class Invoice(Base):
 
     @property
     def file_key(self) -> str:
-        return f"invoices/{self.id}.pdf"
+        return f"invoices/{self.id}.pdf.fernet"
 
     @property
     def file_name(self) -> str:

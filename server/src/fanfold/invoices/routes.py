@@ -9,7 +9,7 @@ from fanfold.core.api import api_route
 from fanfold.core.database import fetch_one
 from fanfold.core.errors import ConflictError
 from fanfold.integrations.pdf.responses import build_pdf_response
-from fanfold.integrations.services import get_services
+from fanfold.invoices.files import read_invoice_pdf
 from fanfold.invoices.models import Invoice, InvoiceType
 from fanfold.invoices.schemas import InvoiceList, InvoiceSummary
 from fanfold.orders.models import Order
@@ -46,7 +46,7 @@ def download_invoice(session: Session, invoice_id: UUID) -> Response:
     # No transaction stays open during the download.
     session.commit()
     try:
-        content = get_services().file_store.read_file(invoice.file_key)
+        content = read_invoice_pdf(invoice)
     except FileNotFoundError as error:
         raise InvoiceNotReadyError from error
     return build_pdf_response(content, invoice.file_name)

@@ -28,10 +28,13 @@ NAME_BY_PAYMENT_METHOD = {
 
 def build_invoice_sheet(invoice: Invoice, order: Order, charges: Charges) -> InvoiceSheet:
     details = [
-        ("Payment date", format_document_date(invoice.tax_date)),
+        ("Supply date", format_document_date(invoice.tax_date)),
         ("Paid with", NAME_BY_PAYMENT_METHOD[order.payment.method]),
     ]
-    note = "Paid in full before dispatch. The date of supply is the day the parcel is dispatched."
+    note = (
+        "Paid in full before dispatch, so the supply date for VAT is the payment date "
+        "(Articles 65 and 226(7) of Directive 2006/112/EC)."
+    )
     return _build_sheet(invoice, order, charges, details, note)
 
 

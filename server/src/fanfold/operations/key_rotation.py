@@ -17,8 +17,10 @@ from sqlalchemy import (
     update,
 )
 
-from fanfold.core.database import Base, get_engine
+from fanfold.core.database import Base, create_session, get_engine
 from fanfold.core.encryption import Encrypted, get_cipher
+from fanfold.integrations.services import get_services
+from fanfold.invoices.models import Invoice
 
 
 @dataclass
@@ -57,6 +59,34 @@ def rotate_column(encrypted_column: Column[object], batch_size: int) -> Rotation
             statement = update(raw_table).filter_by(**row).values({column_name: ciphertext})
             result.rotated_count += connection.execute(statement).rowcount
     return result
+
+
+def rotate_invoice_files(batch_size: int) -> RotationResult:
+    file_store = get_services().file_store
+    result = RotationResult()
+    for invoice in _read_invoices(batch_size):
+        try:
+            ciphertext = get_cipher().rotate(file_store.read_file(invoice.file_key))
+        except FileNotFoundError:
+            # A worker has yet to store the file, and will use the new key.
+            continue
+        except InvalidToken:
+            result.undecryptable_count += 1
+            continue
+        file_store.write_file(invoice.file_key, ciphertext)
+        result.rotated_count += 1
+    return result
+
+
+def _read_invoices(batch_size: int) -> Iterator[Invoice]:
+    first_batch = select(Invoice).order_by(Invoice.id).limit(batch_size)
+    statement = first_batch
+    with create_session() as session:
+        while invoices := session.scalars(statement).all():
+            # No transaction stays open while the caller uses the file store.
+            session.commit()
+            yield from invoices
+            statement = first_batch.where(Invoice.id > invoices[-1].id)
 
 
 def _read_in_batches(
