@@ -30,7 +30,7 @@ def test_image_is_cached_as_immutable(creator_client, guest_client):
 
     response = guest_client.get(image["url"])
 
-    assert response.headers["Cache-Control"] == "public, max-age=31536000, immutable"
+    assert response.headers["Cache-Control"] == "public, max-age=31536000, s-maxage=3600, immutable"
 
 
 def test_unknown_image_returns_an_uncached_404(guest_client):

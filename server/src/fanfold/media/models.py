@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fanfold.core.database import Base, CreatedAt, UuidPrimaryKey
@@ -13,4 +13,6 @@ class Image(Base):
 
     id: Mapped[UuidPrimaryKey]
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # True while a product that shows the image is taken down. The files are kept but not served.
+    is_hidden: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[CreatedAt]

@@ -38,10 +38,11 @@ def upload_image(session: Session, form: UploadImageForm) -> UploadedImage:
 @api_route(
     blueprint, "GET", "/media/<uuid:image_id>/<any(thumbnail,full):size>.jpg", authentication="none"
 )
-def get_image(image_id: UUID, size: str) -> Response:
+def get_image(session: Session, image_id: UUID, size: str) -> Response:
     """Return a JPEG. The content at a URL never changes."""
     return Response(
-        read_image(image_id, ImageSize(size)),
+        read_image(session, image_id, ImageSize(size)),
         mimetype="image/jpeg",
-        headers={"Cache-Control": "public, max-age=31536000, immutable"},
+        # `s-maxage` bounds the time for which a CDN serves a hidden or deleted image.
+        headers={"Cache-Control": "public, max-age=31536000, s-maxage=3600, immutable"},
     )

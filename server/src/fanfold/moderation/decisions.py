@@ -12,6 +12,7 @@ from fanfold.core.clock import get_current_time
 from fanfold.core.database import fetch_one, select_for_update
 from fanfold.core.live_updates import STAFF_ROOM, get_shop_room, invalidate_resources
 from fanfold.core.outbox import publish_event
+from fanfold.media.service import set_images_hidden
 from fanfold.messaging.models import ThreadRole
 from fanfold.moderation.events import (
     ModerationEvent,
@@ -34,6 +35,7 @@ def apply_takedown(session: Session, staff_id: UUID, product_id: UUID, reason: s
     product = _lock_product(session, product_id)
     if product.takedown_reason != reason:
         take_down_product(session, product, reason)
+        set_images_hidden(session, product.image_ids, is_hidden=True)
         event = ProductTakenDown(shop_id=product.shop_id, title=product.title, reason=reason)
         _publish_decision(session, event)
     is_about_product = AbuseReport.target_id == product_id
@@ -45,6 +47,7 @@ def revert_takedown(session: Session, product_id: UUID) -> None:
     product = _lock_product(session, product_id)
     if product.takedown_reason is not None:
         product.takedown_reason = None
+        set_images_hidden(session, product.image_ids, is_hidden=False)
         _publish_decision(session, ProductRestored(shop_id=product.shop_id, title=product.title))
 
 
