@@ -49,9 +49,9 @@ class SmtpSettings(BaseModel):
 class PayPalSettings(BaseModel):
     api_url: BaseUrl = "https://api-m.paypal.com"
     web_url: BaseUrl = "https://www.paypal.com"
-    client_id: str
-    client_secret: SecretStr
-    webhook_id: str
+    client_id: Annotated[str, Field(min_length=1)]
+    client_secret: Annotated[SecretStr, Field(min_length=1)]
+    webhook_id: Annotated[str, Field(min_length=1)]
     timeout_seconds: float = 8
 
 
@@ -86,6 +86,7 @@ class RateLimitSettings(BaseModel):
 
     codes: str = "60/hour"
     orders: str = "60/hour"
+    unknown_discount_codes: str = "30/hour"
     uploads: str = "200/hour"
     messages: str = "30/minute"
     abuse_reports: str = "20/hour"

@@ -6,6 +6,11 @@ from sqlalchemy.orm import Session
 
 from fanfold.auth.access import find_current_user, require_user
 from fanfold.checkout.carts import price_cart
+from fanfold.checkout.discount_rate_limit import (
+    add_rate_limit_error,
+    count_unknown_code,
+    is_unknown_code_limit_reached,
+)
 from fanfold.checkout.payment_states import build_payment_state, load_payment_orders
 from fanfold.checkout.quote_schemas import Quote, QuoteRequest
 from fanfold.checkout.quotes import build_quote
@@ -36,11 +41,16 @@ blueprint = Blueprint("checkout", __name__)
 @api_route(blueprint, "POST", "/quotes", authentication="optional")
 def create_quote(session: Session, json: QuoteRequest) -> Quote:
     """Price a cart and report what prevents its checkout. Nothing is reserved."""
+    # Past the limit, a valid code is ignored too. Otherwise the answer would still reveal it.
+    is_code_ignored = bool(json.discount_code) and is_unknown_code_limit_reached()
+    if is_code_ignored:
+        json.discount_code = None
     user = find_current_user(session)
     buyer_id = user.id if user else None
     postal_code = normalize_postal_code(json.country, json.postal_code or "")
     cart = price_cart(session, buyer_id, json, Destination(json.country, postal_code))
-    return build_quote(session, buyer_id, cart)
+    count_unknown_code(cart)
+    return build_quote(session, buyer_id, add_rate_limit_error(cart) if is_code_ignored else cart)
 
 
 @api_route(

@@ -10,7 +10,9 @@ from fanfold.settings import RateLimitSettings, get_settings
 
 LimitSelector = Callable[[RateLimitSettings], str]
 
-limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
+# Without Redis, each process counts in memory. Only the first request that sees the outage switches
+# to memory, so `swallow_errors` lets the requests that fail concurrently with it pass.
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 
 
 def limit_per_ip_address(select_limit: LimitSelector) -> RouteLimit:

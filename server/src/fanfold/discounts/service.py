@@ -22,6 +22,11 @@ class UnusableDiscountCodeError(InvalidInputError):
         super().__init__(message, field_errors={"discountCode": message})
 
 
+class UnknownDiscountCodeError(UnusableDiscountCodeError):
+    def __init__(self) -> None:
+        super().__init__("This shop has no such code. Check the spelling.")
+
+
 def get_usable_discount_code(session: Session, shop_id: UUID, code: str) -> DiscountCode:
     """Return the shop's `code`, given in any case, or raise UnusableDiscountCodeError."""
     discount_code = session.scalar(
@@ -30,7 +35,7 @@ def get_usable_discount_code(session: Session, shop_id: UUID, code: str) -> Disc
         .execution_options(populate_existing=True)
     )
     if discount_code is None:
-        raise UnusableDiscountCodeError("This shop has no such code. Check the spelling.")
+        raise UnknownDiscountCodeError
     if message := MESSAGE_BY_UNUSABLE_STATUS.get(discount_code.status):
         raise UnusableDiscountCodeError(message)
     return discount_code
