@@ -15,7 +15,8 @@ from fanfold.core.socket_emitter import SocketEmitter
 from fanfold.settings import get_settings
 from tests.factories.catalog import create_variant
 from tests.factories.orders import create_paid_order
-from tests.support.sockets import TIMEOUT_SECONDS, open_user_socket, wait_until
+from tests.support.sockets import TIMEOUT_SECONDS, open_user_socket
+from tests.support.waiting import is_listening, wait_until
 
 
 @pytest.fixture
@@ -46,11 +47,6 @@ def celery_worker(process_variables):
     command = "celery -q --app fanfold.worker worker -c 1 --without-mingle --without-gossip"
     with run_python_module(command.split(), process_variables):
         yield
-
-
-def is_listening(port):
-    with socket.socket() as client:
-        return client.connect_ex((LOOPBACK_HOST, port)) == 0
 
 
 def test_gunicorn_delivers_an_event_of_a_celery_worker(

@@ -20,10 +20,10 @@ class ApiClient(FlaskClient):
             self._session.commit()
         # A separate app context keeps `flask.g` from carrying over between requests.
         with self.application.app_context():
-            headers = {**self._get_authorization_header(), **(headers or {})}
+            headers = {**self.get_authorization_header(), **(headers or {})}
             return super().open(*args, headers=headers, **{"buffered": True, **kwargs})
 
-    def _get_authorization_header(self):
+    def get_authorization_header(self):
         if self._auth_session is None:
             return {}
         return {"Authorization": f"Bearer {create_tokens(self._auth_session).access_token}"}

@@ -5,11 +5,16 @@ from tests.factories.catalog import create_image
 
 def post_product(session, client, shop, **overrides):
     """Submit a new product that can be published."""
-    defaults = {
+    body = build_product_body(create_image(session, shop.owner_id).id)
+    return client.post("/products", json=body | overrides)
+
+
+def build_product_body(image_id):
+    return {
         "status": "published",
         "title": "Sunrise Tee",
         "description": "",
-        "imageIds": [create_image(session, shop.owner_id).id],
+        "imageIds": [image_id],
         "priceMinor": 2500,
         "currency": "EUR",
         "tier": "basic",
@@ -18,7 +23,6 @@ def post_product(session, client, shop, **overrides):
         "tariffCode": "610910",
         "originCountry": "PT",
     }
-    return client.post("/products", json=defaults | overrides)
 
 
 def load_form(client, product_id):

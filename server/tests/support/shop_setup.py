@@ -3,6 +3,10 @@ from tests.factories.addresses import build_address
 
 def put_shop(client, slug="run-with-me", **overrides):
     """Submit the Shop Setup form."""
+    return client.put(f"/shops/{slug}", json=build_shop_body(**overrides))
+
+
+def build_shop_body(**overrides):
     defaults = {
         "displayName": "Run With Me",
         "bio": "",
@@ -15,4 +19,4 @@ def put_shop(client, slug="run-with-me", **overrides):
         "returnAddress": build_address().model_dump(),
         "timeZone": "Europe/Berlin",
     }
-    return client.put(f"/shops/{slug}", json=defaults | overrides)
+    return defaults | overrides

@@ -1,7 +1,6 @@
 """A Socket.IO client on a real WebSocket, with blocking reads."""
 
 import json
-import time
 from contextlib import closing, contextmanager
 
 import redis
@@ -11,6 +10,7 @@ from fanfold.auth.tokens import create_tokens, start_auth_session
 from fanfold.core.live_updates import invalidate_resources
 from fanfold.core.socket_emitter import get_socket_channel
 from fanfold.settings import get_settings
+from tests.support.waiting import wait_until
 
 # Shorter than the server's ping interval of 25 seconds, since this client answers no ping.
 TIMEOUT_SECONDS = 20
@@ -66,10 +66,3 @@ def count_redis_subscribers():
     with redis.Redis.from_url(get_settings().redis_url) as client:
         [(_channel, subscriber_count)] = client.pubsub_numsub(get_socket_channel(get_settings()))
     return subscriber_count
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"{condition} is false after {TIMEOUT_SECONDS} seconds"
-        time.sleep(0.01)
