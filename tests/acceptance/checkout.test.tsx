@@ -8,6 +8,7 @@ import { navigateWebView } from '../support/renderCheckout';
 import {
   approvePayment,
   createCreator,
+  createPendingPayment,
   createProduct,
   NO_RESPONSE_IBAN,
 } from '../support/testData';
@@ -163,4 +164,18 @@ it('empties the cart when the payment was approved while the app was closed', as
   await restarted.user.pressTab(/Cart/);
 
   expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
+});
+
+it("shows the result when the return page's link launches the app", async () => {
+  const fan = await signInAccount('fan');
+  const product = await createProduct(await createCreator());
+  const payment = await createPendingPayment(fan, product);
+  await approvePayment(payment);
+
+  await renderApp({
+    account: fan,
+    linkPath: `open/payments/${payment.orderId}`,
+  });
+
+  expect(await screen.findByText('Order confirmed')).toBeOnTheScreen();
 });
