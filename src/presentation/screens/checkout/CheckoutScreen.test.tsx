@@ -5,8 +5,8 @@ import {
   type FakeApiServer,
 } from '../../../../tests/support/FakeApiServer';
 import {
-  buildPayment,
   buildCheckoutQuote,
+  buildPayment,
   renderCheckout,
 } from '../../../../tests/support/renderCheckout';
 
