@@ -7,6 +7,7 @@ from sqlalchemy import select
 from fanfold.auth.models import EmailCode
 from fanfold.core.clock import get_current_time
 from tests.factories.users import create_user
+from tests.support.background import run_outbox
 from tests.support.concurrency import run_concurrently
 from tests.support.email_codes import read_emailed_code
 
@@ -113,3 +114,29 @@ def test_twenty_failed_attempts_in_a_day_block_a_correct_code(guest_client, requ
         submit_wrong_codes(guest_client, request_code(), 5)
 
     assert verify_code(guest_client, request_code()).status_code == 429
+
+
+def test_code_that_expired_in_the_outbox_is_not_sent(session, guest_client, inbox, time_machine):
+    guest_client.post("/auth/login", json={"email": EMAIL})
+    time_machine.move_to(get_current_time() + timedelta(minutes=10))
+
+    run_outbox(session)
+
+    assert inbox.emails == []
+
+
+def test_code_that_was_superseded_in_the_outbox_is_not_sent(session, guest_client, inbox):
+    for _ in range(2):
+        guest_client.post("/auth/login", json={"email": EMAIL})
+
+    response = verify_code(guest_client, read_emailed_code(session, inbox, EMAIL))
+
+    assert (len(inbox.emails), response.status_code) == (1, 200)
+
+
+def test_code_for_domain_with_sharp_s_is_sent_to_that_domain(session, guest_client, inbox):
+    guest_client.post("/auth/login", json={"email": "maya@straße.example.com"})
+
+    run_outbox(session)
+
+    assert [email.recipient for email in inbox.emails] == ["maya@xn--strae-oqa.example.com"]

@@ -69,8 +69,8 @@ def consume_email_code(session: Session, email: str, purpose: CodePurpose, code:
     if sum(item.failed_attempt_count for item in recent_codes) >= MAX_FAILED_ATTEMPTS_PER_DAY:
         raise CodeLimitError("Too many wrong codes for this address. Try again tomorrow.")
 
-    email_code = next((item for item in recent_codes if item.purpose is purpose), None)
-    if email_code is None or not _is_usable(email_code):
+    email_code = _find_usable_code(recent_codes, purpose)
+    if email_code is None:
         raise InvalidCodeError("This code no longer works. Ask for a new one.")
     if not hmac.compare_digest(email_code.code_hash, _hash_code(email, code)):
         email_code.failed_attempt_count += 1
@@ -79,6 +79,11 @@ def consume_email_code(session: Session, email: str, purpose: CodePurpose, code:
 
     email_code.used_at = get_current_time()
     return email_code
+
+
+def is_code_usable(session: Session, event: EmailCodeIssued) -> bool:
+    email_code = _find_usable_code(_lock_recent_codes(session, event.email), event.purpose)
+    return email_code is not None and email_code.code_hash == _hash_code(event.email, event.code)
 
 
 def _lock_recent_codes(session: Session, email: str) -> Sequence[EmailCode]:
@@ -92,12 +97,16 @@ def _lock_recent_codes(session: Session, email: str) -> Sequence[EmailCode]:
     ).all()
 
 
-def _is_usable(email_code: EmailCode) -> bool:
-    return (
-        email_code.used_at is None
+def _find_usable_code(recent_codes: Sequence[EmailCode], purpose: CodePurpose) -> EmailCode | None:
+    """Return the newest code for `purpose`, unless it is used, expired or out of attempts."""
+    email_code = next((item for item in recent_codes if item.purpose is purpose), None)
+    is_usable = (
+        email_code is not None
+        and email_code.used_at is None
         and email_code.failed_attempt_count < MAX_ATTEMPTS_PER_CODE
         and get_current_time() < email_code.created_at + CODE_LIFETIME
     )
+    return email_code if is_usable else None
 
 
 def _hash_code(email: str, code: str) -> str:

@@ -15,7 +15,8 @@ def parse_email_address(text: str) -> str:
         address = validate_email(text, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError as error:
         raise ValueError("Enter an email address like you@example.com.") from error
-    return address.normalized.lower()
+    # Flask-Mail encodes a Unicode domain by IDNA 2003, which turns "straße" into "strasse".
+    return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
 def parse_email_code(text: str) -> str:
