@@ -1,9 +1,11 @@
+import re
 import smtplib
 import ssl
 from email import encoders, message_from_bytes, policy
 from email.header import Header
 
 import flask_mail
+import structlog
 from jinja2 import Environment, PackageLoader, select_autoescape
 
 from fanfold.core.addresses import format_address_lines
@@ -12,6 +14,11 @@ from fanfold.integrations.mail.email import Email
 from fanfold.settings import CompanySettings, SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 15
+# RFC 3463's codes for a mailbox or domain that does not exist or is disabled. Other permanent
+# codes, such as 5.7.1, can mean that our own settings are wrong.
+INVALID_MAILBOX_PATTERN = re.compile(rb"5\.(1\.(1|2|3|6|10)|2\.1)\b")
+
+logger = structlog.get_logger()
 
 templates = Environment(
     loader=PackageLoader("fanfold.integrations.mail"),
@@ -76,10 +83,19 @@ class Mailer:
         self._company = company
 
     def send_email(self, recipient: str, email: Email) -> None:
-        """Send over SMTP. The caller ends its database transaction first."""
+        """Send over SMTP, or drop the email if the server says that `recipient` does not exist.
+
+        The caller ends its database transaction first.
+        """
         message = self._build_message(recipient, email)
         with VerifiedConnection(self._settings) as connection:
-            connection.send(message)
+            try:
+                connection.send(message)
+            except smtplib.SMTPRecipientsRefused as error:
+                [(reply_code, reply_text)] = error.recipients.values()
+                if not INVALID_MAILBOX_PATTERN.match(reply_text):
+                    raise
+                logger.warning("invalid_mailbox", reply_code=reply_code)
 
     def _build_message(self, recipient: str, email: Email) -> flask_mail.Message:
         footer = ", ".join(format_address_lines(self._company.legal_address))

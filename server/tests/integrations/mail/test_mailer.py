@@ -1,10 +1,13 @@
 import smtplib
 
 import pytest
+from sqlalchemy import func, select
 
+from fanfold.core.outbox import OutboxMessage, process_outbox
 from fanfold.integrations.mail.email import Email, EmailAttachment, EmailButton
 from fanfold.integrations.mail.mailer import Mailer
 from fanfold.settings import get_settings
+from tests.support.background import run_task
 
 MARKUP = '"><script>Tom & Jerry</script>'
 
@@ -19,6 +22,13 @@ def send_email(session, inbox):
         return inbox.get_emails("ada@example.com")[0]
 
     return send_and_receive
+
+
+def build_rcpt_hook(reply):
+    async def refuse_recipient(_server, _session, _envelope, _address, _options):
+        return reply
+
+    return refuse_recipient
 
 
 @pytest.mark.parametrize(
@@ -93,3 +103,25 @@ def test_paragraph_longer_than_the_smtp_line_limit_is_delivered(send_email):
 def test_starttls_does_not_fall_back_to_plaintext(send_email):
     with pytest.raises(smtplib.SMTPNotSupportedError):
         send_email(security="starttls")
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_retry_count"),
+    [
+        ("550 5.1.1 User unknown", 0),
+        ("550 5.1.10 Domain accepts no mail", 0),
+        ("550 5.2.1 Mailbox disabled", 0),
+        ("450 4.1.1 User lookup failed", 1),
+        ("553 5.1.8 Sender domain not found", 1),
+        ("554 5.7.1 Relay access denied", 1),
+    ],
+)
+def test_refused_email_is_retried_unless_the_mailbox_does_not_exist(
+    session, guest_client, inbox, monkeypatch, reply, expected_retry_count
+):
+    monkeypatch.setattr(inbox, "handle_RCPT", build_rcpt_hook(reply), raising=False)
+    guest_client.post("/auth/login", json={"email": "ada@example.com"})
+
+    run_task(session, process_outbox)
+
+    assert session.scalar(select(func.count(OutboxMessage.last_error))) == expected_retry_count
