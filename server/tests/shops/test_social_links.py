@@ -46,3 +46,21 @@ def test_link_to_another_site_is_refused(url):
 def test_website_that_is_not_an_https_url_is_refused(text):
     with pytest.raises(ValueError, match="link"):
         parse_social_url(SocialLinkType.WEBSITE, text)
+
+
+@pytest.mark.parametrize(
+    ("link_type", "url", "expected_url"),
+    [
+        ("instagram", "https://instagram.com/run?igsh=MWQ1ZG", "https://instagram.com/run"),
+        ("tiktok", "https://www.tiktok.com/@run?_t=8kZ&_r=1", "https://www.tiktok.com/@run"),
+        ("youtube", "https://youtube.com/watch?v=a1&si=Xy", "https://youtube.com/watch?v=a1"),
+    ],
+)
+def test_network_link_loses_the_parameters_that_identify_its_sharer(link_type, url, expected_url):
+    assert parse_social_url(SocialLinkType(link_type), url) == expected_url
+
+
+def test_website_keeps_its_query():
+    url = "https://example.com/?page=tour"
+
+    assert parse_social_url(SocialLinkType.WEBSITE, url) == url

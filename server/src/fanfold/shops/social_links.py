@@ -4,12 +4,15 @@ import re
 import unicodedata
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from urllib.parse import urlencode, urlsplit
 
 from pydantic import HttpUrl, ValidationError
 
 from fanfold.core.schemas import Schema
 
 HANDLE_PATTERN = re.compile(r"@?([\w.-]*\w[\w.-]*)")
+# The query parameters that identify a YouTube video or playlist.
+CONTENT_PARAMETERS = ("v", "list")
 
 
 class SocialLinkType(StrEnum):
@@ -70,7 +73,13 @@ def parse_social_url(link_type: SocialLinkType, text: str) -> str:
     # Fans see only the network's name, so the link must lead there.
     if not network.has_host(url.host or ""):
         raise ValueError(f"Enter your {network.name} handle or a link to {network.domains[0]}.")
-    return str(url)
+    return _remove_tracking_parameters(url)
+
+
+def _remove_tracking_parameters(url: HttpUrl) -> str:
+    """Drop parameters such as `igsh`, which identify the account that copied the link."""
+    query = urlencode([pair for pair in url.query_params() if pair[0] in CONTENT_PARAMETERS])
+    return urlsplit(str(url))._replace(query=query).geturl()
 
 
 def _parse_https_url(text: str) -> HttpUrl:
