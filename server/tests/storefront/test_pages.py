@@ -68,7 +68,10 @@ def test_shop_link_variant_has_current_url(session, shop, guest_client, path):
     assert get_open_graph(guest_client.get(path))["url"] == "https://fanfold.example/s/run-with-me"
 
 
-@pytest.mark.parametrize(("ref", "expected_query"), [("tiktok", "?ref=tiktok"), ("unknown", "")])
+@pytest.mark.parametrize(
+    ("ref", "expected_query"),
+    [("tiktok", "?ref=tiktok"), ("TikTok", "?ref=tiktok"), ("unknown", "")],
+)
 def test_app_link_keeps_known_ref(shop, guest_client, ref, expected_query):
     response = guest_client.get(f"/s/run-with-me?ref={ref}")
 

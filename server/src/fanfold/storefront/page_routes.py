@@ -15,6 +15,7 @@ from fanfold.core.pages import render_page
 from fanfold.core.pagination import PageQuery
 from fanfold.shops.models import TrafficSource
 from fanfold.shops.social_links import get_social_link_label
+from fanfold.shops.urls import parse_traffic_source
 from fanfold.storefront.markets import resolve_browser_market
 from fanfold.storefront.palettes import build_palettes
 from fanfold.storefront.products import fetch_product, fetch_product_page
@@ -27,13 +28,13 @@ blueprint = Blueprint("storefront_pages", __name__, template_folder="templates")
 
 @blueprint.context_processor
 def build_template_context() -> dict[str, object]:
+    traffic_source = parse_traffic_source(request.args.get("ref"))
     return {
         "build_palettes": build_palettes,
         "format_money": format_money,
         "get_social_link_label": get_social_link_label,
         "low_stock_threshold": LOW_STOCK_THRESHOLD,
-        # None for an unknown value.
-        "ref": request.args.get("ref", type=TrafficSource),
+        "ref": None if traffic_source is TrafficSource.DIRECT else traffic_source,
     }
 
 
