@@ -4,18 +4,22 @@ from sqlalchemy import func, select
 from fanfold.auth.models import Role
 from fanfold.core.database import Base
 from fanfold.followers.models import Follow, RestockAlert
+from fanfold.fulfillment.models import InboundShipmentStatus
 from fanfold.integrations.services import get_services
 from fanfold.invoices.files import read_invoice_pdf
 from fanfold.invoices.models import Invoice
 from fanfold.media.service import build_image_key
 from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.messaging.models import Block, Message, ThreadRole
+from fanfold.order_returns.models import OrderReturnStatus
 from fanfold.orders.models import Order
 from fanfold.payouts.models import PayoutStatus
 from tests.factories.addresses import build_address
 from tests.factories.catalog import create_image, create_product, create_variant
 from tests.factories.followers import create_follow, create_restock_alert
+from tests.factories.fulfillment import create_inbound_shipment
 from tests.factories.messaging import create_block, create_message, create_thread
+from tests.factories.order_returns import create_order_return
 from tests.factories.orders import create_delivered_order
 from tests.factories.payouts import build_paypal_destination, create_pending_payout
 from tests.factories.shops import create_shop
@@ -83,6 +87,32 @@ def test_deletion_leaves_no_personal_data_of_creator(session):
     run_outbox(session)
 
     assert find_columns_containing(session, MARKER) == set()
+
+
+def test_deletion_erases_tracking_numbers_of_kits(session, shop, creator_client):
+    create_inbound_shipment(
+        session,
+        create_variant(session, shop),
+        status=InboundShipmentStatus.RECEIVED,
+        kit_tracking_number=MARKER,
+        inbound_tracking_number=MARKER,
+    )
+
+    creator_client.delete("/me")
+
+    assert find_columns_containing(session, MARKER) == set()
+
+
+def test_deletion_erases_tracking_number_of_forwarded_return(session, shop, creator_client):
+    create_pending_payout(session, shop).status = PayoutStatus.PAID
+    order_return = create_order_return(session, session.scalars(select(Order)).one())
+    order_return.status = OrderReturnStatus.REJECTED
+    order_return.rejection_reason = "Worn"
+    order_return.forwarding_tracking_number = MARKER
+
+    creator_client.delete("/me")
+
+    assert order_return.forwarding_tracking_number is None
 
 
 def test_deletion_removes_only_own_rows(session, shop, fan, fan_client):

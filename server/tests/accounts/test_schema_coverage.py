@@ -11,7 +11,15 @@ DELETED_TABLES = {
     "messages",
     "thread_participants",
 }
-ANONYMIZED_TABLES = {"abuse_reports", "orders", "payouts", "products", "shops", "users"}
+ANONYMIZED_TABLES = {
+    "abuse_reports",
+    "inbound_shipments",
+    "orders",
+    "payouts",
+    "products",
+    "shops",
+    "users",
+}
 RETENTION_REASON_BY_TABLE = {
     "bank_files": "accounting record",
     "daily_message_stats": "counts only",
@@ -19,7 +27,6 @@ RETENTION_REASON_BY_TABLE = {
     "daily_view_stats": "counts only",
     "discount_codes": "accounting record",
     "earnings_holds": "accounting record",
-    "inbound_shipments": "inventory record",
     "ledger_entries": "accounting record",
     "outbox_messages": "deleted once processed",
     "payments": "accounting record",

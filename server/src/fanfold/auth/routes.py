@@ -22,9 +22,8 @@ from fanfold.auth.tokens import (
     rotate_tokens,
     start_auth_session,
 )
-from fanfold.auth.users import grant_role, register_user
+from fanfold.auth.users import grant_role, lock_user, register_user
 from fanfold.core.api import api_route
-from fanfold.core.database import fetch_one, select_for_update
 from fanfold.core.rate_limits import limit_per_ip_address
 
 blueprint = Blueprint("auth", __name__)
@@ -81,7 +80,7 @@ def get_account(session: Session) -> Account:
 @api_route(blueprint, "PATCH", "/me")
 def update_account(session: Session, json: UpdateAccountRequest) -> Account:
     """Change the display name."""
-    user = _lock_current_user(session)
+    user = lock_user(session, require_user(session).id)
     user.display_name = json.display_name
     return Account.model_validate(user)
 
@@ -89,10 +88,6 @@ def update_account(session: Session, json: UpdateAccountRequest) -> Account:
 @api_route(blueprint, "POST", "/me/roles")
 def add_role(session: Session, json: AddRoleRequest) -> Account:
     """Add the creator or the fan role."""
-    user = _lock_current_user(session)
+    user = lock_user(session, require_user(session).id)
     grant_role(user, Role(json.role))
     return Account.model_validate(user)
-
-
-def _lock_current_user(session: Session) -> User:
-    return fetch_one(session, select_for_update(User).where(User.id == require_user(session).id))

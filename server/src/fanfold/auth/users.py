@@ -1,9 +1,11 @@
 import secrets
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import Role, User
 from fanfold.core.database import select_for_update
+from fanfold.core.errors import UnauthorizedError
 
 
 def register_user(session: Session, email: str, requested_role: Role | None) -> User:
@@ -17,6 +19,14 @@ def register_user(session: Session, email: str, requested_role: Role | None) -> 
         session.flush()
     elif requested_role is not None:
         grant_role(user, requested_role)
+    return user
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    """Serialize the user's writes. Raise UnauthorizedError if a deletion held the lock first."""
+    user = session.scalars(select_for_update(User).where(User.id == user_id)).one()
+    if user.deleted_at is not None:
+        raise UnauthorizedError
     return user
 
 

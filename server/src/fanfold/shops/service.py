@@ -3,9 +3,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from fanfold.auth.models import User
+from fanfold.auth.users import lock_user
 from fanfold.core.addresses import normalize_address
-from fanfold.core.database import select_for_update
 from fanfold.core.live_updates import get_user_room, invalidate_resources
 from fanfold.media.schemas import UploadedImage
 from fanfold.media.service import require_own_images
@@ -19,7 +18,7 @@ from fanfold.shops.urls import build_shop_url
 def save_shop(session: Session, owner_id: UUID, slug: str, request: SaveShopRequest) -> Shop:
     """Create the owner's shop, or update it and rename it to `slug`."""
     # Serializes the owner's saves, including first ones, which have no shop row to lock.
-    session.execute(select_for_update(User).where(User.id == owner_id))
+    lock_user(session, owner_id)
     if request.avatar_image_id:
         require_own_images(session, owner_id, [request.avatar_image_id], "avatarImageId")
     if request.banner_image_id:
