@@ -17,7 +17,7 @@ from dev.seed.artwork import render_png
 from fanfold.auth.models import User
 from fanfold.core.clock import get_current_time
 from fanfold.listings.editing import add_product
-from fanfold.listings.schemas import SaveProductRequest
+from fanfold.listings.schemas import CreateProductRequest
 from fanfold.media.service import store_image
 from fanfold.shops.models import Shop
 from fanfold.shops.schemas import SaveShopRequest
@@ -28,7 +28,7 @@ SHOP_DATA_DIRECTORY = Path(__file__).with_name("shop_data")
 PRODUCT_IMAGE_ZOOMS = (1, 1.8)
 
 
-class SeedProduct(SaveProductRequest, extra="forbid"):
+class SeedProduct(CreateProductRequest, extra="forbid"):
     image_ids: list[UUID] = Field(default_factory=list)
     drawing: str
     release_in_days: int | None = None

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -19,9 +20,9 @@ from tests.support.pdf import extract_page_texts
 TRACKING = {"carrier": "ups", "trackingNumber": "1Z5R89390357567127"}
 
 
-def request_kit(client, *variants, quantity=10):
+def request_kit(client, *variants, quantity=10, **fields):
     lines = [{"variantId": str(variant.id), "quantity": quantity} for variant in variants]
-    return client.post("/inbound", json={"lines": lines})
+    return client.post("/inbound", json={"lines": lines, **fields})
 
 
 def test_request_kit_creates_shipment(creator_client, variant):
@@ -30,6 +31,37 @@ def test_request_kit_creates_shipment(creator_client, variant):
     [line] = response.json["contents"]["lines"]
     assert (response.status_code, response.json["status"]) == (201, "kit_requested")
     assert (line["title"], line["variantLabel"], line["quantity"]) == ("Sunrise Tee", "M", 12)
+
+
+def test_repeated_id_replaces_the_kit_request(creator_client, variant):
+    shipment_id = uuid4()
+    request_kit(creator_client, variant, quantity=10, id=shipment_id)
+
+    request_kit(creator_client, variant, quantity=12, id=shipment_id)
+
+    shipments = creator_client.get("/inbound").json["items"]
+    assert [shipment["contents"]["quantity"] for shipment in shipments] == [12]
+
+
+def test_concurrent_kit_requests_with_one_id_create_one_shipment(session, creator_client, variant):
+    body = {"id": uuid4(), "lines": [{"variantId": variant.id, "quantity": 10}]}
+
+    responses = run_concurrently(session, [partial(creator_client.post, "/inbound", json=body)] * 2)
+
+    assert [response.json.get("id") for response in responses] == [str(body["id"])] * 2
+
+
+def test_repeated_id_returns_409_once_the_kit_is_sent(session, creator_client, variant):
+    shipment = create_sent_kit(session, variant)
+
+    assert request_kit(creator_client, variant, id=shipment.id).status_code == 409
+
+
+def test_id_of_another_shops_shipment_returns_404(session, creator_client, variant):
+    other_variant = create_premium_variant(session, create_shop(session))
+    shipment = create_inbound_shipment(session, other_variant)
+
+    assert request_kit(creator_client, variant, id=shipment.id).status_code == 404
 
 
 def test_request_kit_does_not_raise_stock(creator_client, variant):

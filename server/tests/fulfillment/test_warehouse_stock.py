@@ -1,4 +1,5 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
@@ -115,6 +116,24 @@ def test_correction_lowers_stock(staff_client, stocked_variant):
     correct_stock(staff_client, stocked_variant.id, quantity=2)
 
     assert stocked_variant.fulfillment_stock == 3
+
+
+def test_corrections_with_one_id_lower_stock_once(session, staff_client, stocked_variant):
+    remove_units = partial(correct_stock, staff_client, stocked_variant.id, quantity=2, id=uuid4())
+
+    responses = run_concurrently(session, [remove_units] * 2)
+
+    assert [response.status_code for response in responses] == [201, 201]
+    assert stocked_variant.fulfillment_stock == 3
+
+
+def test_repeated_id_with_another_quantity_returns_409(staff_client, stocked_variant):
+    correction_id = uuid4()
+    correct_stock(staff_client, stocked_variant.id, quantity=2, id=correction_id)
+
+    response = correct_stock(staff_client, stocked_variant.id, quantity=1, id=correction_id)
+
+    assert (response.status_code, stocked_variant.fulfillment_stock) == (409, 3)
 
 
 def test_correction_lowers_stock_of_archived_variant(staff_client, stocked_variant):

@@ -1,6 +1,7 @@
 import type { ApiClient } from './ApiClient';
 import { hasErrorStatus } from './ApiError';
 import type {
+  CreateProductRequest,
   CreatorProduct,
   CreatorProductPage,
   CreatorProductQuery,
@@ -27,21 +28,25 @@ export function fetchOwnProduct(
   });
 }
 
-/** Creates a product if `productId` is undefined. */
-export function saveProduct(
+export function createProduct(
   api: ApiClient,
-  productId: string | undefined,
-  body: SaveProductRequest,
+  body: CreateProductRequest,
 ): Promise<CreatorProduct> {
-  return productId === undefined
-    ? api.request('post', '/products', { body })
-    : api.request('put', '/products/{product_id}', {
-        path: { product_id: productId },
-        body,
-      });
+  return api.request('post', '/products', { body });
 }
 
-/** Returns the current stock by variant id if saveProduct failed with `stock_changed`. */
+export function updateProduct(
+  api: ApiClient,
+  productId: string,
+  body: SaveProductRequest,
+): Promise<CreatorProduct> {
+  return api.request('put', '/products/{product_id}', {
+    path: { product_id: productId },
+    body,
+  });
+}
+
+/** Returns the current stock by variant id if updateProduct failed with `stock_changed`. */
 export function getConflictingStock(error: unknown): Record<string, number> {
   if (!hasErrorStatus(error, 409)) {
     return {};

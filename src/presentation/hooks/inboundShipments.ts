@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type {
   InboundShipmentStatus,
+  KitRequest,
   ReceiveInboundRequest,
   TrackingRequest,
 } from '../../data/api/generated/types';
@@ -22,6 +23,7 @@ import {
   POLLED_QUERY_OPTIONS,
 } from '../../data/cache/queryOptions';
 import { useApi } from '../runtime/RuntimeContext';
+import { useClientGeneratedId } from './useClientGeneratedId';
 import { useResourceMutation } from './useResourceMutation';
 import { WAREHOUSE_RESOURCES } from './warehouseStock';
 
@@ -70,7 +72,10 @@ export function useStaffInboundShipment(shipmentId: string) {
 }
 
 export function useRequestKit() {
-  return useResourceMutation(WAREHOUSE_RESOURCES, requestKit);
+  const id = useClientGeneratedId();
+  return useResourceMutation(WAREHOUSE_RESOURCES, (api, body: KitRequest) =>
+    requestKit(api, { ...body, id }),
+  );
 }
 
 export function useCancelKitRequest(shipmentId: string) {

@@ -18,13 +18,14 @@ import type {
 } from '../../data/api/generated/types';
 import {
   archiveProduct,
+  createProduct,
   deleteProduct,
   fetchOwnProduct,
   fetchOwnProducts,
   fetchPricePreview,
   fetchTariffPresets,
-  saveProduct,
   unarchiveProduct,
+  updateProduct,
 } from '../../data/api/products';
 import { invalidateResources } from '../../data/cache/queryClient';
 import {
@@ -37,6 +38,7 @@ import {
   QUERY_BY_PRODUCT_FILTER,
 } from '../../domain/products';
 import { useApi, useRuntime } from '../runtime/RuntimeContext';
+import { useClientGeneratedId } from './useClientGeneratedId';
 import { useIsOffline } from './useIsOffline';
 
 const ownProductListsKey = ['products', 'ownList'];
@@ -130,8 +132,11 @@ function useProductMutation<Variables>(
 }
 
 export function useSaveProduct(productId: string | undefined) {
+  const newProductId = useClientGeneratedId();
   return useProductMutation((api, request: SaveProductRequest) =>
-    saveProduct(api, productId, request),
+    productId === undefined
+      ? createProduct(api, { ...request, id: newProductId })
+      : updateProduct(api, productId, request),
   );
 }
 

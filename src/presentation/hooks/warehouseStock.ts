@@ -13,6 +13,7 @@ import {
   POLLED_QUERY_OPTIONS,
 } from '../../data/cache/queryOptions';
 import { useApi } from '../runtime/RuntimeContext';
+import { useClientGeneratedId } from './useClientGeneratedId';
 import { useResourceMutation } from './useResourceMutation';
 
 export const WAREHOUSE_RESOURCES = ['inboundShipments', 'products', 'stats'];
@@ -58,9 +59,10 @@ export function useVariantStockCorrections(variantId: string) {
 }
 
 export function useCorrectWarehouseStock(variantId: string) {
+  const id = useClientGeneratedId();
   return useResourceMutation(
     WAREHOUSE_RESOURCES,
     (api, body: StockCorrectionRequest) =>
-      correctWarehouseStock(api, variantId, body),
+      correctWarehouseStock(api, variantId, { ...body, id }),
   );
 }

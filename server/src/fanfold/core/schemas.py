@@ -1,6 +1,9 @@
 """Base classes of the API's request and response bodies."""
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, field_validator
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
 
 
@@ -38,3 +41,7 @@ def collapse_whitespace(text: str) -> str:
 
 # Annotates text that is shown on one line, such as a title in an email subject.
 SINGLE_LINE = AfterValidator(collapse_whitespace)
+ClientGeneratedId = Annotated[
+    UUID,
+    Field(default_factory=uuid4, description="Repeat it in a retry, which prevents a duplicate."),
+]

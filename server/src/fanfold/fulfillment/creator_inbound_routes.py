@@ -30,8 +30,8 @@ blueprint = Blueprint("creator_inbound", __name__)
 
 @api_route(blueprint, "POST", "/inbound", status=HTTPStatus.CREATED)
 def request_kit(session: Session, json: KitRequest) -> CreatorInboundShipment:
-    """Request a packaging kit for Premium variants, which creates an inbound shipment."""
-    shipment = create_shipment(session, require_own_shop(session).id, json.lines)
+    """Request a packaging kit for Premium variants. A repeated `id` replaces an unsent request."""
+    shipment = create_shipment(session, require_own_shop(session), json)
     return describe_for_creator(session, shipment)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from fanfold.core.pagination import Page, PageQuery
-from fanfold.core.schemas import RequestSchema, Schema
+from fanfold.core.schemas import ClientGeneratedId, RequestSchema, Schema
 from fanfold.fulfillment.models import InboundShipmentStatus
 from fanfold.orders.carriers import Tracking
 from fanfold.orders.schemas import FormattedAddress
@@ -41,6 +41,7 @@ KitLines = Annotated[
 
 
 class KitRequest(RequestSchema):
+    id: ClientGeneratedId
     lines: KitLines[RequestedKitLine]
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session, selectinload
 
+from fanfold.auth.users import lock_user
 from fanfold.catalog.models import Product, Tier, Variant
 from fanfold.catalog.stock import StockKey, add_stock
 from fanfold.core.clock import get_current_time
@@ -13,10 +14,11 @@ from fanfold.core.database import fetch_one, select_for_update
 from fanfold.core.errors import ConflictError, InvalidInputError
 from fanfold.core.outbox import publish_event
 from fanfold.fulfillment.events import InboundShipmentReceived, KitSent
-from fanfold.fulfillment.inbound_schemas import CountedKitLine, RequestedKitLine
+from fanfold.fulfillment.inbound_schemas import CountedKitLine, KitRequest, RequestedKitLine
 from fanfold.fulfillment.models import InboundShipment, InboundShipmentLine, InboundShipmentStatus
 from fanfold.fulfillment.warehouse_stock import CAN_REQUEST_KIT, invalidate_warehouse
 from fanfold.orders.carriers import TrackingRequest
+from fanfold.shops.models import Shop
 
 UNSENT_STATUSES = {InboundShipmentStatus.KIT_REQUESTED}
 KIT_TRACKING_STATUSES = {InboundShipmentStatus.KIT_SENT}
@@ -61,25 +63,23 @@ def lock_shipment(
     )
 
 
-def create_shipment(
-    session: Session, shop_id: UUID, lines: Sequence[RequestedKitLine]
-) -> InboundShipment:
-    eligible_ids = _lock_eligible_variants(session, shop_id, [line.variant_id for line in lines])
-    field_errors = {
-        f"lines.{index}.variantId": INELIGIBLE_VARIANT_MESSAGE
-        for index, line in enumerate(lines)
-        if line.variant_id not in eligible_ids
-    }
-    if field_errors:
-        raise InvalidInputError(INELIGIBLE_VARIANT_MESSAGE, field_errors=field_errors)
-
-    shipment = InboundShipment(shop_id=shop_id)
+def create_shipment(session: Session, shop: Shop, request: KitRequest) -> InboundShipment:
+    """Create the shipment, or replace the one that an earlier attempt with its id created."""
+    # Waits for an earlier attempt that has not committed, whose row cannot be locked yet.
+    lock_user(session, shop.owner_id)
+    if session.get(InboundShipment, request.id) is None:
+        shipment = InboundShipment(id=request.id, shop_id=shop.id)
+    else:
+        shipment = lock_shipment(session, request.id, InboundShipment.shop_id == shop.id)
+        require_status(shipment, UNSENT_STATUSES)
+    _require_eligible_variants(session, shop.id, request.lines)
     shipment.lines = [
-        InboundShipmentLine(variant_id=line.variant_id, quantity=line.quantity) for line in lines
+        InboundShipmentLine(variant_id=line.variant_id, quantity=line.quantity)
+        for line in request.lines
     ]
     session.add(shipment)
     session.flush()
-    invalidate_warehouse(session, shop_id)
+    invalidate_warehouse(session, shop.id)
     return shipment
 
 
@@ -137,6 +137,19 @@ def mark_shipment_received(
     )
     publish_event(session, InboundShipmentReceived(inbound_shipment_id=shipment.id))
     invalidate_warehouse(session, shipment.shop_id)
+
+
+def _require_eligible_variants(
+    session: Session, shop_id: UUID, lines: Sequence[RequestedKitLine]
+) -> None:
+    eligible_ids = _lock_eligible_variants(session, shop_id, [line.variant_id for line in lines])
+    field_errors = {
+        f"lines.{index}.variantId": INELIGIBLE_VARIANT_MESSAGE
+        for index, line in enumerate(lines)
+        if line.variant_id not in eligible_ids
+    }
+    if field_errors:
+        raise InvalidInputError(INELIGIBLE_VARIANT_MESSAGE, field_errors=field_errors)
 
 
 def _lock_eligible_variants(session: Session, shop_id: UUID, variant_ids: list[UUID]) -> set[UUID]:

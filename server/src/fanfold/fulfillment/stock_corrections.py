@@ -35,22 +35,19 @@ SUMMARY_STATEMENT = (
 def record_stock_correction(
     session: Session, staff_id: UUID, variant_id: UUID, request: StockCorrectionRequest
 ) -> StockCorrectionSummary:
+    """Remove the units, unless an earlier attempt with the same id has removed them."""
     shop_id = fetch_one(
         session, select(Product.shop_id).join(Variant).where(Variant.id == variant_id, IS_PREMIUM)
     )
-    _remove_units(session, variant_id, request.quantity)
-    correction = StockCorrection(
-        shop_id=shop_id,
-        variant_id=variant_id,
-        staff_id=staff_id,
-        quantity=request.quantity,
-        reason=request.reason,
-        note=request.note,
+    variant = fetch_one(session, select_for_update(Variant).where(Variant.id == variant_id))
+    if earlier_correction := session.get(StockCorrection, request.id):
+        _require_same_units(earlier_correction, variant_id, request.quantity)
+        return _fetch_summary(session, request.id)
+    _remove_units(variant, request.quantity)
+    session.add(
+        StockCorrection(**dict(request), shop_id=shop_id, variant_id=variant_id, staff_id=staff_id)
     )
-    session.add(correction)
-    session.flush()
-    row = session.execute(SUMMARY_STATEMENT.where(StockCorrection.id == correction.id)).one()
-    summary = StockCorrectionSummary.model_validate(row)
+    summary = _fetch_summary(session, request.id)
     publish_event(session, StockCorrected(shop_id=shop_id, correction=summary))
     invalidate_warehouse(session, shop_id)
     return summary
@@ -65,9 +62,18 @@ def fetch_stock_corrections(
     )
 
 
-def _remove_units(session: Session, variant_id: UUID, quantity: int) -> None:
+def _fetch_summary(session: Session, correction_id: UUID) -> StockCorrectionSummary:
+    row = session.execute(SUMMARY_STATEMENT.where(StockCorrection.id == correction_id)).one()
+    return StockCorrectionSummary.model_validate(row)
+
+
+def _require_same_units(correction: StockCorrection, variant_id: UUID, quantity: int) -> None:
+    if (correction.variant_id, correction.quantity) != (variant_id, quantity):
+        raise ConflictError(f"Your earlier try already removed {correction.quantity} from stock.")
+
+
+def _remove_units(variant: Variant, quantity: int) -> None:
     # Not `reserve_stock`, which refuses an archived variant that a return has restocked.
-    variant = fetch_one(session, select_for_update(Variant).where(Variant.id == variant_id))
     if quantity > variant.fulfillment_stock:
         message = f"Only {variant.fulfillment_stock} in stock."
         raise ConflictError(message, field_errors={"quantity": message})

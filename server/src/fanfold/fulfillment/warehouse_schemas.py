@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from fanfold.core.pagination import PageQuery
-from fanfold.core.schemas import SINGLE_LINE, RequestSchema, Schema
+from fanfold.core.schemas import SINGLE_LINE, ClientGeneratedId, RequestSchema, Schema
 from fanfold.fulfillment.models import StockCorrectionReason
 
 
@@ -18,6 +18,7 @@ class WarehouseStockQuery(PageQuery):
 class StockCorrectionRequest(RequestSchema):
     """`quantity` is the number of units to remove. The creator sees the reason and the note."""
 
+    id: ClientGeneratedId
     quantity: Annotated[int, Field(ge=1, le=1_000_000)]
     reason: StockCorrectionReason
     note: Annotated[str, Field(max_length=300), SINGLE_LINE]

@@ -1,9 +1,10 @@
 """Creates, updates and deletes the products of a shop."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from fanfold.auth.users import lock_user
 from fanfold.catalog.events import VariantRestocked
 from fanfold.catalog.models import Product, ProductStatus, Variant
 from fanfold.catalog.status import invalidate_product, set_product_status
@@ -12,7 +13,7 @@ from fanfold.core.clock import get_current_time
 from fanfold.core.database import fetch_one, select_for_update
 from fanfold.core.errors import ConflictError
 from fanfold.core.outbox import publish_event
-from fanfold.listings.schemas import SaveProductRequest
+from fanfold.listings.schemas import CreateProductRequest, SaveProductRequest
 from fanfold.listings.usage import CAN_DELETE, evaluate_condition
 from fanfold.listings.validation import (
     check_edition_size,
@@ -45,8 +46,16 @@ def lock_shop_product(session: Session, shop: Shop, product_id: UUID) -> Product
     return product
 
 
-def add_product(session: Session, shop: Shop, request: SaveProductRequest) -> Product:
-    product = Product(id=uuid4(), shop_id=shop.id, status=ProductStatus.DRAFT, variants=[])
+def add_product(session: Session, shop: Shop, request: CreateProductRequest) -> Product:
+    """Create the product, or replace the one that an earlier attempt with its id created."""
+    # Waits for an earlier attempt that has not committed, whose row cannot be locked yet.
+    lock_user(session, shop.owner_id)
+    if session.get(Product, request.id) is None:
+        product = Product(id=request.id, shop_id=shop.id, status=ProductStatus.DRAFT, variants=[])
+    else:
+        product = lock_shop_product(session, shop, request.id)
+        if not evaluate_condition(session, product.id, CAN_DELETE):
+            raise ProductInUseError("This product is already saved. Open it from Products to edit.")
     _save_product(session, shop, product, request)
     return product
 

@@ -15,6 +15,7 @@ from fanfold.listings.editing import (
 )
 from fanfold.listings.queries import fetch_creator_product, fetch_product_page
 from fanfold.listings.schemas import (
+    CreateProductRequest,
     CreatorProduct,
     CreatorProductPage,
     CreatorProductQuery,
@@ -33,8 +34,8 @@ def list_own_products(session: Session, query: CreatorProductQuery) -> CreatorPr
 
 
 @api_route(blueprint, "POST", "/products", status=HTTPStatus.CREATED)
-def create_product(session: Session, json: SaveProductRequest) -> CreatorProduct:
-    """Add a product to the caller's shop."""
+def create_product(session: Session, json: CreateProductRequest) -> CreatorProduct:
+    """Add a product to the caller's shop. A repeated `id` replaces it unless it is in use."""
     shop = require_own_shop(session)
     product = add_product(session, shop, json)
     return fetch_creator_product(session, shop, product.id)

@@ -10,7 +10,7 @@ from fanfold.catalog.models import ProductStatus, Tier
 from fanfold.core.countries import CountryCode
 from fanfold.core.money import Currency
 from fanfold.core.pagination import Page, PageQuery
-from fanfold.core.schemas import SINGLE_LINE, RequestSchema, Schema
+from fanfold.core.schemas import SINGLE_LINE, ClientGeneratedId, RequestSchema, Schema
 from fanfold.media.schemas import UploadedImage
 from fanfold.shops.schemas import ShareLink
 
@@ -87,6 +87,10 @@ class SaveProductRequest(RequestSchema):
     release_at: ReleaseTime | None = None
     purchase_limit: Annotated[int, Field(ge=1, le=MAX_PURCHASE_LIMIT)] | None = None
     edition_size: Annotated[int, Field(ge=1, le=MAX_EDITION_SIZE)] | None = None
+
+
+class CreateProductRequest(SaveProductRequest):
+    id: ClientGeneratedId
 
 
 class CreatorVariant(Schema):

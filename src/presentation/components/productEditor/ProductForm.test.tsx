@@ -52,6 +52,30 @@ function rejectFields(fieldErrors: Record<string, string>): Handlers {
   return { [SAVE_ROUTE]: () => buildErrorResponse(422, { fieldErrors }) };
 }
 
+it('repeats the id of a new product after a lost response', async () => {
+  const createRoute = 'POST /products';
+  const { user, server } = await renderComponent(
+    <ProductForm
+      title="New product"
+      defaultValues={createProductValues(SAMPLE_CREATOR_PRODUCT)}
+      onSaved={jest.fn()}
+    />,
+    {
+      role: 'creator',
+      handlers: { [createRoute]: () => buildErrorResponse(504) },
+    },
+  );
+
+  await user.pressButton('Publish');
+  await screen.findByText('Error 504');
+  await user.pressButton('Publish');
+  await waitFor(() => expect(server.getRequests(createRoute)).toHaveLength(2));
+
+  const [firstRequest, retry] = server.getRequests(createRoute);
+  expect(firstRequest?.body).toHaveProperty('id', expect.any(String));
+  expect(retry?.body).toEqual(firstRequest?.body);
+});
+
 describe('images', () => {
   it('saves an image whose upload succeeds on retry', async () => {
     const { user, saveProduct } = await renderProductForm({
