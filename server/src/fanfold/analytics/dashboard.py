@@ -14,7 +14,7 @@ from fanfold.catalog.visibility import IS_PUBLISHED
 from fanfold.core.live_updates import get_shop_room, invalidate_resources
 from fanfold.messaging.models import ThreadRole
 from fanfold.messaging.unread import select_unread_count
-from fanfold.orders.creator_views import select_open_order_count
+from fanfold.orders.creator_views import OPEN_ORDER_COUNT
 from fanfold.shops.models import Shop
 
 DASHBOARD_DAY_COUNT = 30
@@ -25,7 +25,7 @@ def fetch_dashboard(session: Session, shop: Shop) -> Dashboard:
     has_products = exists().where(Product.shop_id == shop.id)
     summary = session.execute(
         select(
-            select_open_order_count(shop.id).label("open_order_count"),
+            OPEN_ORDER_COUNT.params(shop_id=shop.id).label("open_order_count"),
             select_unread_count(shop.owner_id, ThreadRole.CREATOR).label("unread_message_count"),
             has_products.label("has_products"),
             has_products.where(IS_PUBLISHED).label("has_published_product"),

@@ -4,11 +4,17 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from flask_jwt_extended import get_jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import AuthSession, Role, User
 from fanfold.core.errors import ForbiddenError, UnauthorizedError
+
+AUTH_SESSION_USER = (
+    select(User.id, User.roles)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -35,9 +41,7 @@ def require_role(session: Session, role: Role) -> CurrentUser:
 
 def get_auth_session_user(session: Session, auth_session_id: UUID) -> CurrentUser:
     # Read on each request, so that signing out and revoking a role take effect at once.
-    row = session.execute(
-        select(User.id, User.roles).join(AuthSession).where(AuthSession.id == auth_session_id)
-    ).one_or_none()
+    row = session.execute(AUTH_SESSION_USER, {"auth_session_id": auth_session_id}).one_or_none()
     if row is None:
         raise UnauthorizedError
     return CurrentUser(row.id, row.roles)

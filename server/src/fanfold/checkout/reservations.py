@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import User
@@ -35,6 +36,16 @@ from fanfold.shops.models import Shop
 
 RESERVATION_DURATION = timedelta(minutes=30)
 
+LOCKED_BUYER_DELETION_TIME = (
+    select(User.deleted_at).where(User.id == bindparam("buyer_id")).with_for_update(key_share=True)
+)
+LOCKED_EARLIER_PAYMENTS = (
+    select_for_update(Payment)
+    .where(Payment.buyer_id == bindparam("buyer_id"))
+    .where(IS_UNAPPROVED | (Payment.idempotency_key == bindparam("idempotency_key")))
+    .order_by(Payment.id)
+)
+
 
 @dataclass(frozen=True, kw_only=True)
 class Checkout:
@@ -51,12 +62,8 @@ def reserve_checkout(session: Session, checkout: Checkout) -> Sequence[Order]:
     They have the relationships that `load_payment_orders` loads.
     """
     _lock_buyer(session, checkout.buyer_id)
-    earlier_payments = session.scalars(
-        select_for_update(Payment)
-        .where(Payment.buyer_id == checkout.buyer_id)
-        .where(IS_UNAPPROVED | (Payment.idempotency_key == checkout.idempotency_key))
-        .order_by(Payment.id)
-    ).all()
+    parameters = {"buyer_id": checkout.buyer_id, "idempotency_key": checkout.idempotency_key}
+    earlier_payments = session.scalars(LOCKED_EARLIER_PAYMENTS, parameters).all()
     if repeated_payment := _find_repeated_payment(earlier_payments, checkout):
         return load_payment_orders(session, repeated_payment.id)
 
@@ -82,8 +89,7 @@ def reserve_checkout(session: Session, checkout: Checkout) -> Sequence[Order]:
 
 def _lock_buyer(session: Session, buyer_id: UUID) -> None:
     """Serialize the buyer's checkouts, so that each counts the earlier ones against the limits."""
-    buyer = session.scalars(select_for_update(User).where(User.id == buyer_id)).one()
-    if buyer.deleted_at is not None:
+    if session.scalars(LOCKED_BUYER_DELETION_TIME, {"buyer_id": buyer_id}).one() is not None:
         raise UnauthorizedError
 
 

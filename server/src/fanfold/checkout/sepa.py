@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.checkout.carts import PricedCart
@@ -34,6 +34,12 @@ DEFAULT_AUTHORIZATION_TEXT = (
     "and you authorize your bank to follow that instruction. You can claim a refund from your "
     "bank, under your agreement with it, within 8 weeks of the debit. You agree to be notified "
     "by email at least {day_count} days before the debit."
+)
+
+PENDING_PAYMENT_COUNT = select(func.count()).where(
+    Payment.buyer_id == bindparam("buyer_id"),
+    Payment.method == PaymentMethod.SEPA,
+    Payment.status.in_(UNSETTLED_STATUSES),
 )
 
 
@@ -107,10 +113,4 @@ def add_sepa_payment(
 
 
 def _count_pending_payments(session: Session, buyer_id: UUID) -> int:
-    return session.scalars(
-        select(func.count()).where(
-            Payment.buyer_id == buyer_id,
-            Payment.method == PaymentMethod.SEPA,
-            Payment.status.in_(UNSETTLED_STATUSES),
-        )
-    ).one()
+    return session.scalars(PENDING_PAYMENT_COUNT, {"buyer_id": buyer_id}).one()

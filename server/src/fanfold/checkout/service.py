@@ -3,7 +3,7 @@
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from fanfold.checkout import failure_reasons
@@ -19,6 +19,12 @@ from fanfold.core.database import fetch_one, select_for_update
 from fanfold.integrations.paypal.client import PayPalError
 from fanfold.orders.models import Order
 from fanfold.payments.models import IS_UNAPPROVED, Payment, PaymentStatus
+
+OWN_PAYMENT = (
+    select(Payment)
+    .join(Order)
+    .where(Order.id == bindparam("order_id"), Order.buyer_id == bindparam("buyer_id"))
+)
 
 logger = structlog.get_logger()
 
@@ -37,9 +43,7 @@ def start_checkout(session: Session, checkout: Checkout) -> PaymentState:
 
 
 def get_own_payment(session: Session, buyer_id: UUID, order_id: UUID) -> Payment:
-    return fetch_one(
-        session, select(Payment).join(Order).where(Order.id == order_id, Order.buyer_id == buyer_id)
-    )
+    return fetch_one(session, OWN_PAYMENT, {"order_id": order_id, "buyer_id": buyer_id})
 
 
 def capture_approved_payment(session: Session, payment: Payment) -> None:

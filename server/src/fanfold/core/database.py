@@ -1,6 +1,6 @@
 """Declarative base, sessions and row locks."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, TypeVar
@@ -80,9 +80,11 @@ def create_session() -> Session:
     return Session(get_engine(), expire_on_commit=False)
 
 
-def fetch_one(session: Session, statement: Select[T]) -> T:
+def fetch_one(
+    session: Session, statement: Select[T], parameters: Mapping[str, object] | None = None
+) -> T:
     """Return the statement's only result, or raise NotFoundError."""
-    result = session.scalars(statement).one_or_none()
+    result = session.scalars(statement, parameters).one_or_none()
     if result is None:
         raise NotFoundError
     return result

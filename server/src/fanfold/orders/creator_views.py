@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.catalog.models import Tier
 from fanfold.core.countries import COUNTRY_NAMES
+from fanfold.core.pagination import PagedStatement
 from fanfold.ledger.balances import build_clearing_status_column
 from fanfold.ledger.models import EarningsHold
 from fanfold.ledger.service import sum_order_entries
@@ -30,23 +31,31 @@ from fanfold.orders.views import (
     load_order,
 )
 
+SALE_SUMMARIES = select(
+    Order.id,
+    Order.number,
+    Order.status,
+    Order.tier,
+    Order.ship_to_country,
+    Order.listing_currency,
+    Order.revenue_minor,
+    Order.paid_at,
+).where(build_sale_filter(bindparam("shop_id")))
+ALL_SALES = PagedStatement(SALE_SUMMARIES, NEWEST_FIRST)
+SALES_WITH_STATUS = PagedStatement(
+    SALE_SUMMARIES.where(Order.status == bindparam("status")), NEWEST_FIRST
+)
+OPEN_ORDER_COUNT = select(func.count()).where(
+    Order.shop_id == bindparam("shop_id"), Order.status == OrderStatus.PAID
+)
+
 
 def fetch_creator_orders(
     session: Session, shop_id: UUID, query: CreatorOrderQuery
 ) -> CreatorOrderPage:
-    statement = select(
-        Order.id,
-        Order.number,
-        Order.status,
-        Order.tier,
-        Order.ship_to_country,
-        Order.listing_currency,
-        Order.revenue_minor,
-        Order.paid_at,
-    ).where(build_sale_filter(shop_id))
-    if query.status is not None:
-        statement = statement.where(Order.status == query.status)
-    rows, next_cursor = NEWEST_FIRST.fetch_rows(session, statement, query)
+    sales = ALL_SALES if query.status is None else SALES_WITH_STATUS
+    parameters = {"shop_id": shop_id, "status": query.status}
+    rows, next_cursor = sales.fetch_rows(session, parameters, query)
     previews_by_order_id = load_item_previews(session, [row.id for row in rows])
     summaries = [
         CreatorOrderSummary(
@@ -62,7 +71,7 @@ def fetch_creator_orders(
         )
         for row in rows
     ]
-    open_order_count = None if query.cursor else session.scalar(select_open_order_count(shop_id))
+    open_order_count = None if query.cursor else session.scalar(OPEN_ORDER_COUNT, parameters)
     return CreatorOrderPage(
         items=summaries, next_cursor=next_cursor, open_order_count=open_order_count
     )
@@ -95,10 +104,6 @@ def fetch_creator_order(session: Session, shop_id: UUID, order_id: UUID) -> Crea
         can_correct_tracking=is_basic and order.status is OrderStatus.SHIPPED,
         can_print_documents=shipping_address is not None,
     )
-
-
-def select_open_order_count(shop_id: UUID) -> Select[int]:
-    return select(func.count()).where(Order.shop_id == shop_id, Order.status == OrderStatus.PAID)
 
 
 def _build_item(item: OrderItem) -> CreatorOrderItem:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import BindParameter, ColumnElement
 
 from fanfold.catalog.models import Tier
 from fanfold.core.clock import get_current_time
@@ -13,7 +13,7 @@ ADDRESS_ACCESS_DAYS = 60
 SALE_STATUSES = (*ACTIVE_STATUSES, OrderStatus.CANCELLED)
 
 
-def build_sale_filter(shop_id: UUID) -> ColumnElement[bool]:
+def build_sale_filter(shop_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Return the condition for the orders that the shop's owner may see."""
     return (Order.shop_id == shop_id) & Order.status.in_(SALE_STATUSES)
 

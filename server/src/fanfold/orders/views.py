@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session, joinedload, selectinload, undefer
 
 from fanfold.core.addresses import Address, format_address_lines
@@ -22,6 +22,18 @@ from fanfold.settings import get_settings
 
 NEWEST_FIRST = Keyset(Order.number)
 OLDEST_FIRST = Keyset(Order.number, is_descending=False)
+ITEM_PREVIEWS = (
+    select(
+        OrderItem.order_id,
+        OrderItem.id,
+        OrderItem.title,
+        OrderItem.variant_label,
+        OrderItem.image_id,
+        OrderItem.quantity,
+    )
+    .where(OrderItem.order_id == any_(bindparam("order_ids", type_=ARRAY(Uuid))))
+    .order_by(OrderItem.position)
+)
 
 
 def load_order(session: Session, order_id: UUID, *conditions: ColumnElement[bool]) -> Order:
@@ -43,23 +55,18 @@ def load_order(session: Session, order_id: UUID, *conditions: ColumnElement[bool
 def load_item_previews(
     session: Session, order_ids: list[UUID]
 ) -> dict[UUID, list[OrderItemPreview]]:
-    rows = session.execute(
-        select(
-            OrderItem.order_id,
-            OrderItem.id,
-            OrderItem.title,
-            OrderItem.variant_label,
-            OrderItem.image_id,
-            OrderItem.quantity,
-        )
-        .where(OrderItem.order_id.in_(order_ids))
-        .order_by(OrderItem.position)
-    )
+    rows = session.execute(ITEM_PREVIEWS, {"order_ids": order_ids}).all()
     previews_by_order_id = defaultdict(list)
-    for row in rows:
-        image_url = build_image_url(row.image_id, ImageSize.THUMBNAIL)
-        preview = OrderItemPreview.model_validate({**row._asdict(), "image_url": image_url})
-        previews_by_order_id[row.order_id].append(preview)
+    for order_id, item_id, title, variant_label, image_id, quantity in rows:
+        previews_by_order_id[order_id].append(
+            OrderItemPreview(
+                id=item_id,
+                title=title,
+                variant_label=variant_label,
+                image_url=build_image_url(image_id, ImageSize.THUMBNAIL),
+                quantity=quantity,
+            )
+        )
     return previews_by_order_id
 
 

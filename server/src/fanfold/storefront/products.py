@@ -11,7 +11,7 @@ from fanfold.catalog.stock import AVAILABLE_STOCK
 from fanfold.catalog.visibility import HAS_STOCK, IS_PUBLISHED
 from fanfold.core.clock import get_current_time
 from fanfold.core.errors import NotFoundError
-from fanfold.core.pagination import Keyset, PageQuery
+from fanfold.core.pagination import Keyset, PagedStatement, PageQuery
 from fanfold.followers.models import RestockAlert
 from fanfold.media.urls import ImageSize, build_image_url
 from fanfold.orders.models import Order, OrderItem, OrderStatus
@@ -67,14 +67,13 @@ VARIANTS = (
     .where(Variant.product_id == bindparam("product_id"), ~Variant.is_archived)
     .order_by(Variant.position)
 )
-NEWEST_PRODUCT_FIRST = Keyset(Product.created_at, Product.id)
+NEWEST_PRODUCTS = PagedStatement(PRODUCT_SUMMARIES, Keyset(Product.created_at, Product.id))
 
 
 def fetch_product_page(
     session: Session, slug: str, market: Market, query: PageQuery
 ) -> PublicProductPage:
-    statement = PRODUCT_SUMMARIES.params(slug=slug)
-    rows, next_cursor = NEWEST_PRODUCT_FIRST.fetch_rows(session, statement, query)
+    rows, next_cursor = NEWEST_PRODUCTS.fetch_rows(session, {"slug": slug}, query)
     if not rows:
         # Only an empty result needs a second query, which raises if the shop does not exist.
         get_public_shop(session, slug)
@@ -110,7 +109,9 @@ def fetch_product(
     if row is None:
         raise NotFoundError("This product isn't available.")
     product: Product = row.Product
-    variants = list(map(PublicVariant.model_validate, session.execute(VARIANTS, parameters)))
+    variants = [
+        PublicVariant(**fields) for fields in session.execute(VARIANTS, parameters).mappings()
+    ]
 
     config, now = get_pricing_config(), get_current_time()
     country, currency = market.country, market.currency

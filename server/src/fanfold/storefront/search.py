@@ -1,8 +1,8 @@
 """Shop search on the trigram index of `Shop.search_name`."""
 
-from collections.abc import Sequence
+import re
 
-from sqlalchemy import ColumnElement, UnaryExpression, func, select
+from sqlalchemy import Integer, Text, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.shops.models import Shop
@@ -14,47 +14,42 @@ MIN_WORD_SIMILARITY = "0.3"
 # A shorter term is similar to every name that has a word with the same initial.
 MIN_FUZZY_TERM_LENGTH = 4
 
+TERM = bindparam("term", type_=Text)
+ESCAPED_TERM = bindparam("escaped_term", type_=Text)
+IS_EXACT_MATCH = Shop.search_name.contains(ESCAPED_TERM) | (Shop.slug == TERM)
+SHORTEST_NAME_FIRST = (func.length(Shop.search_name), Shop.slug)
+
+# It also sets the transaction's similarity threshold, which saves a statement.
+NORMALIZED_TEXT = select(
+    func.normalize_search_text(bindparam("text", type_=Text)),
+    func.set_config("pg_trgm.word_similarity_threshold", MIN_WORD_SIMILARITY, True),
+)
+EXACT_MATCHES = (
+    SHOP_SUMMARIES.where(IS_EXACT_MATCH)
+    .order_by(
+        Shop.search_name.startswith(ESCAPED_TERM).desc(),
+        # At the start of a later word.
+        Shop.search_name.contains(" " + ESCAPED_TERM).desc(),
+        *SHORTEST_NAME_FIRST,
+    )
+    .limit(bindparam("limit", type_=Integer))
+)
+FUZZY_MATCHES = (
+    SHOP_SUMMARIES.where(Shop.search_name.bool_op("%>")(TERM), ~IS_EXACT_MATCH)
+    .order_by(func.word_similarity(TERM, Shop.search_name).desc(), *SHORTEST_NAME_FIRST)
+    .limit(bindparam("limit", type_=Integer))
+)
+
 
 def search_shops(session: Session, text: str, limit: int) -> list[ShopSummary]:
     """Return names that contain `text`, followed by names that are similar to it."""
-    term = _prepare_search(session, text.removeprefix("@"))
-    is_exact_match = Shop.search_name.contains(term, autoescape=True) | (Shop.slug == term)
-    shops = _fetch_matches(session, is_exact_match, _rank_exact_matches(term), limit)
-    if len(shops) < limit and len(term) >= MIN_FUZZY_TERM_LENGTH:
-        is_fuzzy_match = Shop.search_name.bool_op("%>")(term) & ~is_exact_match
-        ranking = [func.word_similarity(term, Shop.search_name).desc()]
-        shops += _fetch_matches(session, is_fuzzy_match, ranking, limit - len(shops))
-    return shops
-
-
-def _prepare_search(session: Session, text: str) -> str:
-    """Set the transaction's similarity threshold, and return `text` normalized like the names."""
-    term: str = session.scalars(
-        select(
-            func.normalize_search_text(text),
-            func.set_config("pg_trgm.word_similarity_threshold", MIN_WORD_SIMILARITY, True),
-        )
-    ).one()
-    return term
-
-
-def _rank_exact_matches(term: str) -> list[UnaryExpression[bool]]:
-    """Order by a match at the start of the name, then at the start of a word."""
-    return [
-        Shop.search_name.startswith(term, autoescape=True).desc(),
-        Shop.search_name.contains(f" {term}", autoescape=True).desc(),
-    ]
-
-
-def _fetch_matches(
-    session: Session,
-    condition: ColumnElement[bool],
-    ranking: Sequence[UnaryExpression[bool] | UnaryExpression[float]],
-    limit: int,
-) -> list[ShopSummary]:
-    rows = session.execute(
-        SHOP_SUMMARIES.where(condition)
-        .order_by(*ranking, func.length(Shop.search_name), Shop.slug)
-        .limit(limit)
-    )
+    term: str = session.scalars(NORMALIZED_TEXT, {"text": text.removeprefix("@")}).one()
+    terms = {"term": term, "escaped_term": _escape_like_pattern(term)}
+    rows = list(session.execute(EXACT_MATCHES, {**terms, "limit": limit}).all())
+    if len(rows) < limit and len(term) >= MIN_FUZZY_TERM_LENGTH:
+        rows += session.execute(FUZZY_MATCHES, {**terms, "limit": limit - len(rows)})
     return [build_shop_summary(row) for row in rows]
+
+
+def _escape_like_pattern(term: str) -> str:
+    return re.sub(r"[%_\\]", r"\\\g<0>", term)
