@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { signInAccount } from '../support/accounts';
 import {
   chooseOption,
@@ -9,17 +7,9 @@ import {
   pressTab,
 } from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
-import { SAMPLE_IMAGE } from '../support/sampleImage';
+import { addPhoto } from '../support/browser/productEditor';
 import { createCreator, createProduct } from '../support/testData';
 import { captureScreen } from './captureScreen';
-
-async function pickFile(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add photos');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
-}
 
 test('seeded products', async ({ openApp }) => {
   const page = await openApp({
@@ -56,11 +46,15 @@ test('new product', async ({ openApp }) => {
   await expectText(page, 'Add at least one photo.');
   await captureScreen(page, 'product-editor-errors');
 
-  await pickFile(page, Buffer.from('not an image'));
+  await addPhoto(page, {
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('not an image'),
+  });
   await expectText(page, "1 photo didn't upload");
   // Leaves the next upload without a response.
   await page.route('**/media', () => {});
-  await pickFile(page, Buffer.from(SAMPLE_IMAGE.uri.split(',')[1]!, 'base64'));
+  await addPhoto(page);
   await captureScreen(page, 'product-editor-uploads');
 
   await pressButton(page, 'Photo 1, upload failed');
