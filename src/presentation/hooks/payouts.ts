@@ -57,5 +57,5 @@ export function useRequestPayoutAccountCode() {
 }
 
 export function useSavePayoutAccount() {
-  return useResourceMutation(['payouts', 'stats'], savePayoutAccount);
+  return useResourceMutation(['payouts'], savePayoutAccount);
 }

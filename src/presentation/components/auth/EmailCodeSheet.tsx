@@ -10,7 +10,6 @@ import { ResendCodeButton } from './CodeStep';
 
 interface EmailCodeSheetProps {
   submitLabel: string;
-  submitVariant?: 'primary' | 'destructive';
   /** A failure is shown under the code. */
   onSubmit(code: string): Promise<unknown>;
   onResend(): Promise<unknown>;
@@ -20,7 +19,6 @@ interface EmailCodeSheetProps {
 /** Asks the signed-in user for the emailed code that confirms a sensitive change. */
 export function EmailCodeSheet({
   submitLabel,
-  submitVariant,
   onSubmit,
   onResend,
   onClose,
@@ -47,7 +45,6 @@ export function EmailCodeSheet({
       </Field>
       <Button
         label={submitLabel}
-        variant={submitVariant}
         disabled={code.length < EMAIL_CODE_LENGTH}
         isLoading={submission.isPending}
         onPress={submission.mutate}
