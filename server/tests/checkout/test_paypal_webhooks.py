@@ -10,7 +10,7 @@ from fanfold.core.outbox import OutboxMessage
 from fanfold.integrations.paypal.webhooks import Webhook
 from fanfold.ledger.models import LedgerEntry
 from fanfold.orders.models import Order
-from fanfold.payments.events import PayoutWebhookReceived
+from fanfold.payments.events import PayPalPayoutCheckDue
 from fanfold.payments.models import Payment, PaymentReversal
 from fanfold.payments.refunds import request_refund
 from fanfold.webhooks.paypal_events import convert_webhook
@@ -200,4 +200,4 @@ def test_our_own_refund_is_not_a_reversal(session, guest_client, fake_paypal, ca
 def test_payout_webhook_names_its_batch(event_type, resource):
     webhook = Webhook.model_validate({"id": "1", "event_type": event_type, "resource": resource})
 
-    assert convert_webhook(webhook) == PayoutWebhookReceived(payout_batch_id="BATCH")
+    assert convert_webhook(webhook) == PayPalPayoutCheckDue(payout_batch_id="BATCH")

@@ -9,7 +9,7 @@ from fanfold.core.outbox import process_outbox
 from fanfold.payouts.paypal_tasks import schedule_paypal_payout_checks
 from tests.factories.payouts import build_paypal_destination, create_pending_payout
 from tests.support.background import run_outbox, run_task
-from tests.support.checkout import deliver_webhook
+from tests.support.checkout import deliver_webhook, post_webhook
 from tests.support.commands import run_command
 from tests.support.payouts import get_available_minor
 
@@ -104,6 +104,28 @@ def test_retry_after_lost_response_pays_once(
 
     assert unacknowledged_payout.status == "paid"
     assert len(fake_paypal.payouts.batch_by_id) == 1
+
+
+def test_webhook_pays_payout_whose_response_was_lost(
+    session, guest_client, fake_paypal, unacknowledged_payout
+):
+    # PayPal refuses a retry of the request, so only the webhook reveals the batch id.
+    fake_paypal.payouts.has_funds = False
+    post_webhook(guest_client, fake_paypal.webhooks.get_latest("PAYMENT.PAYOUTS-ITEM.SUCCEEDED"))
+
+    run_task(session, process_outbox)
+
+    assert unacknowledged_payout.status == "paid"
+
+
+def test_batch_of_another_system_is_ignored(session, guest_client, fake_paypal, unclaimed_payout):
+    batch = fake_paypal.payouts.batch_by_id[unclaimed_payout.paypal_batch_id]
+    batch["batch_header"]["sender_batch_header"] = {"sender_batch_id": "suppliers-march"}
+    fake_paypal.payouts.set_item_status(unclaimed_payout.paypal_batch_id, "SUCCESS")
+
+    deliver_webhook(session, guest_client, fake_paypal, "PAYMENT.PAYOUTS-ITEM.SUCCEEDED")
+
+    assert unclaimed_payout.status == "pending"
 
 
 def test_refusal_after_lost_response_does_not_restore_balance(

@@ -38,7 +38,7 @@ class SepaMandateSigned(Event):
     creditor_id: str
 
 
-class PayoutWebhookReceived(Event):
-    """PayPal reported a change of a payout batch or of one of its items."""
+class PayPalPayoutCheckDue(Event):
+    """The status of a payout batch or of its item may have changed."""
 
     payout_batch_id: str

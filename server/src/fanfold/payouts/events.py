@@ -7,10 +7,6 @@ class PayPalPayoutRequested(Event):
     payout_id: UUID
 
 
-class PayPalPayoutCheckDue(Event):
-    payout_batch_id: str
-
-
 class PayoutPaid(Event):
     payout_id: UUID
 

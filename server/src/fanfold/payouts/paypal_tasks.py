@@ -1,6 +1,7 @@
 """Sends payouts through PayPal and follows them to their result."""
 
 from datetime import timedelta
+from uuid import UUID
 
 import structlog
 from sqlalchemy import select
@@ -11,8 +12,8 @@ from fanfold.core.outbox import publish_event, subscribe_to
 from fanfold.integrations.paypal.client import PayPalRefusalError
 from fanfold.integrations.paypal.payouts import create_payout_batch, fetch_payout_batch
 from fanfold.integrations.services import get_services
-from fanfold.payments.events import PayoutWebhookReceived
-from fanfold.payouts.events import PayPalPayoutCheckDue, PayPalPayoutRequested
+from fanfold.payments.events import PayPalPayoutCheckDue
+from fanfold.payouts.events import PayPalPayoutRequested
 from fanfold.payouts.models import Payout, PayoutStatus
 from fanfold.payouts.service import lock_payout, mark_payout_failed, mark_payout_paid
 
@@ -52,7 +53,6 @@ def send_paypal_payout(session: Session, event: PayPalPayoutRequested) -> None:
             raise
         _fail_payout(session, payout, error.body.name)
     else:
-        # PayPal's webhook can arrive before the batch id is committed, and is then ignored.
         publish_event(session, PayPalPayoutCheckDue(payout_batch_id=payout.paypal_batch_id))
 
 
@@ -68,21 +68,14 @@ def schedule_paypal_payout_checks(session: Session) -> None:
 
 @subscribe_to(PayPalPayoutCheckDue)
 def check_paypal_payout(session: Session, event: PayPalPayoutCheckDue) -> None:
-    _apply_batch_result(session, event.payout_batch_id)
-
-
-@subscribe_to(PayoutWebhookReceived)
-def handle_payout_webhook(session: Session, event: PayoutWebhookReceived) -> None:
-    _apply_batch_result(session, event.payout_batch_id)
-
-
-def _apply_batch_result(session: Session, batch_id: str) -> None:
     """Fetch the batch's current state, because webhooks arrive in any order."""
-    payout = session.scalar(select(Payout).where(Payout.paypal_batch_id == batch_id))
+    batch = fetch_payout_batch(get_services().paypal, event.payout_batch_id)
+    payout_id = batch.batch_header.sender_batch_id
+    payout = session.get(Payout, payout_id) if isinstance(payout_id, UUID) else None
     if payout is None:
         return
-    session.commit()
-    batch = fetch_payout_batch(get_services().paypal, batch_id)
+    # It is still None if the response to the payout's request was lost.
+    payout.paypal_batch_id = event.payout_batch_id
     if batch.failure_code is not None:
         _fail_payout(session, payout, batch.failure_code)
     elif batch.is_paid:

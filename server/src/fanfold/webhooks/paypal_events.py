@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from fanfold.core.outbox import Event
 from fanfold.integrations.paypal.webhooks import Webhook
-from fanfold.payments.events import PayoutWebhookReceived
+from fanfold.payments.events import PayPalPayoutCheckDue
 
 CAPTURE_EVENT_TYPES = (
     "PAYMENT.CAPTURE.COMPLETED",
@@ -52,5 +52,5 @@ def convert_webhook(webhook: Webhook) -> Event | None:
             custom_id=resource.custom_id,
         )
     if event_type.startswith("PAYMENT.PAYOUTS") and resource.payout_batch_id:
-        return PayoutWebhookReceived(payout_batch_id=resource.payout_batch_id)
+        return PayPalPayoutCheckDue(payout_batch_id=resource.payout_batch_id)
     return None

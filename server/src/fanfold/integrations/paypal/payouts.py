@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import AliasPath, BaseModel, Field
 
 from fanfold.core.money import Currency
 from fanfold.integrations.paypal.amounts import format_amount_value
@@ -22,6 +22,12 @@ FAILED_ITEM_STATUSES = {"FAILED", "BLOCKED", "RETURNED", "REFUNDED", "REVERSED"}
 class BatchHeader(BaseModel):
     payout_batch_id: str
     batch_status: str
+    # The id of our payout. Another system that uses the same account can send any text.
+    sender_batch_id: UUID | str | None = Field(
+        default=None,
+        validation_alias=AliasPath("sender_batch_header", "sender_batch_id"),
+        union_mode="left_to_right",
+    )
 
 
 class PayoutItem(BaseModel):
