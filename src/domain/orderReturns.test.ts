@@ -4,6 +4,13 @@ import {
   getStaffReturnBadge,
 } from './orderReturns';
 
+const TRACKING = {
+  carrier: 'dhl',
+  carrierName: 'DHL',
+  trackingNumber: '910003264713',
+  url: null,
+} as const;
+
 it('tells the buyer the refunded amount in their currency', () => {
   const description = describeBuyerReturn({
     status: 'refunded',
@@ -16,14 +23,18 @@ it('tells the buyer the refunded amount in their currency', () => {
 });
 
 it.each([
-  ['premium', false, 'back in your warehouse stock'],
-  ['basic', true, 'will forward the items'],
-  ['basic', false, 'forwarded the items'],
-] as const)(
-  'tells the creator where refunded %s items are when isAwaitingForwarding is %s',
-  (tier, isAwaitingForwarding, expectedText) => {
+  ['back in your warehouse stock', false, null],
+  ['will forward the items', true, null],
+  ['forwarded the items', false, TRACKING],
+])(
+  'tells the creator "%s" when isAwaitingForwarding is %s',
+  (expectedText, isAwaitingForwarding, forwardingTracking) => {
     expect(
-      describeCreatorReturn({ status: 'refunded', isAwaitingForwarding }, tier),
+      describeCreatorReturn({
+        status: 'refunded',
+        isAwaitingForwarding,
+        forwardingTracking,
+      }),
     ).toContain(expectedText);
   },
 );

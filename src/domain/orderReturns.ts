@@ -3,7 +3,6 @@ import type {
   FanOrderReturn,
   OrderItemPreview,
   OrderReturnStatus,
-  Tier,
 } from '../data/api/generated/types';
 import { formatMoney } from './money';
 import type { StatusBadge } from './orderStatus';
@@ -66,23 +65,24 @@ export function describeBuyerReturn({
     : `We received your return and refunded ${formatMoney(refundMinor, currency)}.`;
 }
 
-export function describeCreatorReturn(
-  {
-    status,
-    isAwaitingForwarding,
-  }: Pick<CreatorOrderReturn, 'status' | 'isAwaitingForwarding'>,
-  tier: Tier,
-): string {
+export function describeCreatorReturn({
+  status,
+  isAwaitingForwarding,
+  forwardingTracking,
+}: Pick<
+  CreatorOrderReturn,
+  'status' | 'isAwaitingForwarding' | 'forwardingTracking'
+>): string {
   if (status === 'requested') {
     return 'The buyer is sending this to our warehouse, where we check it.';
   }
   if (status === 'rejected') {
     return 'We rejected this return. Your earnings are unchanged.';
   }
-  if (tier === 'premium') {
-    return 'We refunded the buyer and put the items back in your warehouse stock.';
+  if (isAwaitingForwarding) {
+    return 'We refunded the buyer and will forward the items to you.';
   }
-  return isAwaitingForwarding
-    ? 'We refunded the buyer and will forward the items to you.'
-    : 'We refunded the buyer and forwarded the items to you.';
+  return forwardingTracking
+    ? 'We refunded the buyer and forwarded the items to you.'
+    : 'We refunded the buyer and put the items back in your warehouse stock.';
 }

@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from fanfold.catalog.models import Tier
 from fanfold.ledger.balances import get_balances
+from fanfold.listings.editing import lock_shop_product
 from fanfold.orders.settlement import reverse_orders
 from fanfold.payments.models import Refund
 from tests.factories.catalog import create_variant
@@ -13,12 +14,24 @@ from tests.factories.order_returns import create_order_return
 from tests.factories.orders import create_delivered_order
 from tests.factories.shops import create_shop
 from tests.support.api_client import create_client
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 from tests.support.database import record_queries
 from tests.support.user_emails import read_user_emails
 
 REJECTION = {"reason": "The shirt has been worn."}
 TRACKING = {"carrier": "dhl", "trackingNumber": "910003264713"}
+
+
+@pytest.fixture
+def premium_variant(session, shop):
+    return create_variant(session, shop, tier=Tier.PREMIUM, fulfillment_stock=3)
+
+
+@pytest.fixture
+def premium_return(session, premium_variant):
+    """An open return of one unit of an order that emptied the warehouse stock."""
+    order = create_delivered_order(session, premium_variant, quantity=3)
+    return create_order_return(session, order)
 
 
 def refund_return(client, order_return):
@@ -105,15 +118,23 @@ def test_only_earnings_of_kept_units_become_available(
     assert (balance.available_minor, balance.pending_minor) == (expected_available_minor, 0)
 
 
-def test_premium_return_is_restocked_and_not_forwarded(session, shop, staff_client):
-    variant = create_variant(session, shop, tier=Tier.PREMIUM, fulfillment_stock=10)
-    order_return = create_order_return(
-        session, create_delivered_order(session, variant, quantity=3)
-    )
+def test_premium_return_is_restocked_and_not_forwarded(
+    staff_client, premium_variant, premium_return
+):
+    refund_return(staff_client, premium_return)
 
-    refund_return(staff_client, order_return)
+    assert (premium_variant.fulfillment_stock, premium_return.is_awaiting_forwarding) == (1, False)
 
-    assert (variant.fulfillment_stock, order_return.is_awaiting_forwarding) == (8, False)
+
+def test_premium_return_is_forwarded_if_its_product_becomes_basic(
+    session, shop, staff_client, premium_variant, premium_return
+):
+    send_refund = partial(staff_client.post, f"/staff/returns/{premium_return.id}/refund")
+    lock_shop_product(session, shop, premium_variant.product_id).tier = Tier.BASIC
+
+    run_during_transaction(session, send_refund)
+
+    assert (premium_variant.fulfillment_stock, premium_return.is_awaiting_forwarding) == (0, True)
 
 
 def test_basic_return_is_not_restocked(staff_client, variant, order_return):

@@ -4,6 +4,7 @@ from collections import Counter
 
 from sqlalchemy.orm import Session
 
+from fanfold.catalog.locks import lock_products
 from fanfold.catalog.models import Tier
 from fanfold.catalog.stock import StockKey, add_stock
 from fanfold.core.clock import get_current_time
@@ -32,10 +33,7 @@ def refund_return(session: Session, order_return: OrderReturn) -> None:
         )
     order_return.order_refund = refund_items(session, order, order_return.quantity_by_item_id)
     _resolve_return(session, order_return, OrderReturnStatus.REFUNDED)
-    if order.tier is Tier.PREMIUM:
-        _restock_warehouse(session, order_return)
-    else:
-        order_return.is_awaiting_forwarding = True
+    _restock_or_forward_units(session, order_return)
 
 
 def reject_return(session: Session, order_return: OrderReturn, reason: str) -> None:
@@ -73,9 +71,15 @@ def _resolve_return(session: Session, order_return: OrderReturn, status: OrderRe
     invalidate_returns(session, order_return.order)
 
 
-def _restock_warehouse(session: Session, order_return: OrderReturn) -> None:
+def _restock_or_forward_units(session: Session, order_return: OrderReturn) -> None:
+    order, quantity_by_item_id = order_return.order, order_return.quantity_by_item_id
+    items = [item for item in order.items if item.id in quantity_by_item_id]
+    products = lock_products(session, {item.product_id for item in items})
+    # A product that has become Basic since the sale cannot sell warehouse stock.
+    if order.tier is Tier.BASIC or any(product.tier is Tier.BASIC for product in products):
+        order_return.is_awaiting_forwarding = True
+        return
     quantity_by_key: Counter[StockKey] = Counter()
-    for item in order_return.order.items:
-        if quantity := order_return.quantity_by_item_id.get(item.id):
-            quantity_by_key[StockKey(item.variant_id, Tier.PREMIUM)] += quantity
+    for item in items:
+        quantity_by_key[StockKey(item.variant_id, Tier.PREMIUM)] += quantity_by_item_id[item.id]
     add_stock(session, quantity_by_key)

@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
-from fanfold.catalog.models import Product
-from fanfold.core.database import select_for_update
+from fanfold.catalog.locks import lock_products
 from fanfold.orders.models import EditionNumber, Order
 
 
@@ -16,11 +15,7 @@ def assign_edition_numbers(session: Session, orders: Iterable[Order]) -> None:
     if not items:
         return
     # Without the lock, concurrent payments would select the same free numbers.
-    session.execute(
-        select_for_update(Product)
-        .where(Product.id.in_({item.product_id for item in items}))
-        .order_by(Product.id)
-    )
+    lock_products(session, {item.product_id for item in items})
     for item in items:
         session.add_all(
             EditionNumber(product_id=item.product_id, number=number, order_item_id=item.id)

@@ -6,7 +6,6 @@ import type {
   CreatorOrderReturn,
   FanOrderReturn,
   FormattedAddress,
-  Tier,
 } from '../../../data/api/generated/types';
 import { formatDate } from '../../../domain/dates';
 import { getReturnLabelDocument } from '../../../domain/orderDocuments';
@@ -65,17 +64,15 @@ export function BuyerReturnSection({
 
 interface CreatorReturnSectionProps {
   orderReturn: CreatorOrderReturn;
-  tier: Tier;
 }
 
 export function CreatorReturnSection({
   orderReturn,
-  tier,
 }: CreatorReturnSectionProps) {
   return (
     <ReturnSection
       orderReturn={orderReturn}
-      description={describeCreatorReturn(orderReturn, tier)}
+      description={describeCreatorReturn(orderReturn)}
     >
       {orderReturn.forwardingTracking && (
         <TrackingCard tracking={orderReturn.forwardingTracking} />

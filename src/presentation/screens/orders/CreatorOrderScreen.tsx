@@ -49,11 +49,7 @@ function CreatorOrderContent({ order, returns }: CreatorOrderDetails) {
         />
       )}
       {returns.map(orderReturn => (
-        <CreatorReturnSection
-          key={orderReturn.id}
-          orderReturn={orderReturn}
-          tier={order.tier}
-        />
+        <CreatorReturnSection key={orderReturn.id} orderReturn={orderReturn} />
       ))}
       {order.tier === 'premium' ? (
         <PremiumShippingSections order={order} />
