@@ -1,6 +1,6 @@
 """Ends every payment that the buyer and PayPal's webhooks leave unsettled."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import structlog
 from sqlalchemy.orm import Session
@@ -18,10 +18,7 @@ logger = structlog.get_logger()
 
 @run_periodically(timedelta(seconds=30))
 def expire_pending_payments(session: Session) -> None:
-    expire_payments_due_by(session, get_current_time())
-
-
-def expire_payments_due_by(session: Session, now: datetime) -> None:
+    now = get_current_time()
     # One transaction each, because the stock of several payments is not locked in id order.
     while payment := session.scalar(
         select_for_update(Payment, skip_locked=True)
