@@ -9,7 +9,7 @@ from fanfold.accounts.schemas import DeletionBlocker, DeletionBlockerCode
 from fanfold.catalog.models import Product, Variant
 from fanfold.fulfillment.models import InboundShipment, InboundShipmentStatus
 from fanfold.ledger.models import LedgerEntry
-from fanfold.order_returns.models import OrderReturn, OrderReturnStatus
+from fanfold.order_returns.models import IS_RETURN_REQUESTED, OrderReturn
 from fanfold.orders.models import Order, OrderStatus
 from fanfold.payments.models import Payment, Refund, RefundStatus
 from fanfold.payouts.models import Payout, PayoutStatus
@@ -30,7 +30,6 @@ MESSAGE_BY_CODE = {
 IS_ORDER_IN_PROGRESS = Order.status.in_(
     [OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.SHIPPED]
 )
-IS_RETURN_REQUESTED = OrderReturn.status == OrderReturnStatus.REQUESTED
 HAS_RETURN = exists().where(OrderReturn.order_id == Order.id)
 
 ConditionByCode = dict[DeletionBlockerCode, ColumnElement[bool]]

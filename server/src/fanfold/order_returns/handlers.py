@@ -12,6 +12,7 @@ from fanfold.order_returns.events import (
     OrderReturnRequested,
     WithdrawalReceived,
 )
+from fanfold.order_returns.models import RETURN_TIMEOUT
 from fanfold.order_returns.queries import load_return
 from fanfold.orders.emails import (
     build_buyer_button,
@@ -99,5 +100,6 @@ def _describe_next_step(order: Order) -> str:
     address = ", ".join(format_address_lines(get_settings().company.warehouse_address))
     return (
         f"Send the items to {address}. The app has an address label to print; it doesn't "
-        "include postage. We refund you when the parcel arrives."
+        "include postage. We refund you when the parcel arrives, which must be within "
+        f"{RETURN_TIMEOUT.days} days."
     )

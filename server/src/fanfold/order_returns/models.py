@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from fanfold.core.database import Base, CreatedAt, UuidPrimaryKey
 from fanfold.orders.carriers import Carrier, Tracking, build_tracking
 from fanfold.orders.models import Order, OrderRefund
+
+# The time that a return's parcel has to reach the warehouse.
+RETURN_TIMEOUT = timedelta(days=60)
 
 
 class OrderReturnStatus(StrEnum):
@@ -56,6 +59,9 @@ class OrderReturn(Base):
     @property
     def forwarding_tracking(self) -> Tracking | None:
         return build_tracking(self.forwarding_carrier, self.forwarding_tracking_number)
+
+
+IS_RETURN_REQUESTED = OrderReturn.status == OrderReturnStatus.REQUESTED
 
 
 class OrderReturnItem(Base):

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from fanfold.core.pagination import Keyset
-from fanfold.order_returns.models import OrderReturn, OrderReturnStatus
+from fanfold.order_returns.models import IS_RETURN_REQUESTED, OrderReturn, OrderReturnStatus
 from fanfold.order_returns.queries import load_return, select_returns
 from fanfold.order_returns.schemas import (
     StaffOrderReturn,
@@ -19,12 +19,11 @@ from fanfold.orders.refunds import calculate_refund
 from fanfold.orders.search import build_number_filter
 from fanfold.orders.views import build_formatted_address, build_item_previews
 
-IS_REQUESTED = OrderReturn.status == OrderReturnStatus.REQUESTED
 IS_AWAITING_FORWARDING = OrderReturn.is_awaiting_forwarding.expression
 OLDEST_FIRST = Keyset(OrderReturn.created_at, OrderReturn.id, is_descending=False)
 NEWEST_FIRST = Keyset(OrderReturn.created_at, OrderReturn.id)
 CONDITION_AND_KEYSET_BY_FILTER = {
-    StaffReturnFilter.REQUESTED: (IS_REQUESTED, OLDEST_FIRST),
+    StaffReturnFilter.REQUESTED: (IS_RETURN_REQUESTED, OLDEST_FIRST),
     StaffReturnFilter.AWAITING_FORWARDING: (IS_AWAITING_FORWARDING, OLDEST_FIRST),
     StaffReturnFilter.REFUNDED: (OrderReturn.status == OrderReturnStatus.REFUNDED, NEWEST_FIRST),
     StaffReturnFilter.REJECTED: (OrderReturn.status == OrderReturnStatus.REJECTED, NEWEST_FIRST),
@@ -37,8 +36,8 @@ def fetch_staff_returns(session: Session, query: StaffReturnQuery) -> StaffOrder
     returns, next_cursor = keyset.fetch_entities(session, statement, query)
     requested_count, awaiting_forwarding_count = session.execute(
         select(
-            func.count().filter(IS_REQUESTED), func.count().filter(IS_AWAITING_FORWARDING)
-        ).where(IS_REQUESTED | IS_AWAITING_FORWARDING)
+            func.count().filter(IS_RETURN_REQUESTED), func.count().filter(IS_AWAITING_FORWARDING)
+        ).where(IS_RETURN_REQUESTED | IS_AWAITING_FORWARDING)
     ).one()
     return StaffOrderReturnPage(
         items=[_build_summary(order_return) for order_return in returns],
