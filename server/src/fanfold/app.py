@@ -15,13 +15,20 @@ from fanfold.core.background import create_celery
 from fanfold.core.database import create_database_engine
 from fanfold.core.error_handlers import register_error_handlers, reject_nul_in_path
 from fanfold.core.rate_limits import limiter
-from fanfold.core.request_logging import register_request_logging
+from fanfold.core.request_logging import configure_logging, register_request_logging
 from fanfold.core.security_headers import add_security_headers
 from fanfold.core.socket_emitter import SocketEmitter
-from fanfold.integrations.services import Services
-from fanfold.settings import Settings
+from fanfold.integrations.services import Services, create_services
+from fanfold.settings import Settings, load_settings
 
 MAX_BODY_BYTES = 256 * 1024
+
+
+def load_app() -> Flask:
+    """Create the application of a process from its environment variables."""
+    configure_logging()
+    settings = load_settings()
+    return create_app(settings, create_services(settings))
 
 
 def create_app(settings: Settings, services: Services) -> Flask:
