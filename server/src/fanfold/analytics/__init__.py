@@ -1,1 +1,1 @@
-"""Daily statistics, and the Dashboard and Analytics screens that read them."""
+"""A shop's statistics: for the Dashboard, for Analytics and for each discount code."""

@@ -1,4 +1,4 @@
-"""The list of discount codes, which needs their orders."""
+"""Lists a shop's discount codes with the revenue of their orders."""
 
 from collections import Counter
 from uuid import UUID
