@@ -58,6 +58,16 @@ def test_warehouse_stock_locks_the_tier(session, creator_client, shop):
     assert (response.status_code, list(response.json["fieldErrors"])) == (409, ["tier"])
 
 
+def test_basic_product_with_returned_warehouse_stock_can_become_premium(
+    session, creator_client, shop
+):
+    variant = create_variant(session, shop, tier=Tier.BASIC, fulfillment_stock=1)
+
+    response = put_product(creator_client, variant.product_id, tier="premium")
+
+    assert response.status_code == 200
+
+
 def test_locked_tier_leaves_other_fields_editable(session, creator_client, shop):
     variant = create_variant(session, shop, tier=Tier.PREMIUM, fulfillment_stock=1)
 

@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from fanfold.analytics.schemas import LowStock, LowStockItem
-from fanfold.catalog.models import Product, Variant
+from fanfold.catalog.models import COVER_IMAGE_ID, Product, Variant
 from fanfold.catalog.stock import AVAILABLE_STOCK, IS_LOW_STOCK
 from fanfold.media.urls import ImageSize, build_image_url
 
@@ -18,7 +18,7 @@ def fetch_low_stock(session: Session, shop_id: UUID) -> LowStock:
             Variant.product_id,
             Variant.label,
             Product.title,
-            Product.image_ids,
+            COVER_IMAGE_ID,
             Product.tier,
             AVAILABLE_STOCK.label("available_stock"),
             func.count().over().label("total_count"),
@@ -34,7 +34,7 @@ def fetch_low_stock(session: Session, shop_id: UUID) -> LowStock:
             variant_id=row.id,
             title=row.title,
             variant_label=row.label,
-            thumbnail_url=build_image_url(row.image_ids[0], ImageSize.THUMBNAIL),
+            thumbnail_url=build_image_url(row.cover_image_id, ImageSize.THUMBNAIL),
             tier=row.tier,
             stock=row.available_stock,
         )

@@ -24,7 +24,7 @@ from fanfold.analytics.schemas import (
     ShopStats,
     TrafficSourceStats,
 )
-from fanfold.catalog.models import Product
+from fanfold.catalog.models import COVER_IMAGE_ID, Product
 from fanfold.core.countries import COUNTRY_NAMES
 from fanfold.media.urls import ImageSize, build_optional_image_url
 from fanfold.shops.models import Shop, TrafficSource
@@ -105,10 +105,7 @@ def _fetch_top_products(session: Session, totals: TotalBySegment) -> list[Produc
     top_segments = _rank_segments(totals)[:MAX_TOP_PRODUCT_COUNT]
     total_by_id = {UUID(segment): total for segment, total in top_segments}
     rows = session.execute(
-        # PostgreSQL arrays start at index 1.
-        select(Product.id, Product.title, Product.image_ids[1].label("image_id")).where(
-            Product.id.in_(total_by_id.keys())
-        )
+        select(Product.id, Product.title, COVER_IMAGE_ID).where(Product.id.in_(total_by_id.keys()))
     )
     product_by_id = {row.id: row for row in rows}
     return [
@@ -116,7 +113,7 @@ def _fetch_top_products(session: Session, totals: TotalBySegment) -> list[Produc
             product_id=product_id,
             title=product_by_id[product_id].title,
             thumbnail_url=build_optional_image_url(
-                product_by_id[product_id].image_id, ImageSize.THUMBNAIL
+                product_by_id[product_id].cover_image_id, ImageSize.THUMBNAIL
             ),
             revenue_minor=total.revenue_minor,
             unit_count=total.unit_count,

@@ -86,3 +86,7 @@ class Variant(Base):
     fulfillment_stock: Mapped[int] = mapped_column(default=0)
     # A removed variant keeps its row, which carts, orders and inbound shipments may reference.
     is_archived: Mapped[bool] = mapped_column(default=False)
+
+
+# NULL for a draft without images. PostgreSQL arrays start at index 1.
+COVER_IMAGE_ID = Product.image_ids[1].label("cover_image_id")

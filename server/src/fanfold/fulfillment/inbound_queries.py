@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session, contains_eager
 
-from fanfold.catalog.models import Product, Variant
+from fanfold.catalog.models import COVER_IMAGE_ID, Product, Variant
 from fanfold.core.pagination import Keyset, Page, PageQuery
 from fanfold.fulfillment.inbound_schemas import (
     CreatorInboundShipment,
@@ -27,7 +27,8 @@ from fanfold.fulfillment.inbound_service import (
     UNSENT_STATUSES,
 )
 from fanfold.fulfillment.models import InboundShipment, InboundShipmentLine, InboundShipmentStatus
-from fanfold.fulfillment.warehouse_stock import build_text_match, build_thumbnail_url
+from fanfold.fulfillment.warehouse_stock import build_text_match
+from fanfold.media.urls import ImageSize, build_optional_image_url
 from fanfold.orders.carriers import build_tracking
 from fanfold.orders.views import build_formatted_address
 from fanfold.shops.models import Shop
@@ -98,14 +99,14 @@ def _fetch_contents_by_id(
     session: Session, shipments: Sequence[InboundShipment]
 ) -> dict[UUID, InboundContents]:
     rows = session.execute(
-        select(InboundShipmentLine, Product.id, Product.title, Product.image_ids, Variant.label)
+        select(InboundShipmentLine, Product.id, Product.title, COVER_IMAGE_ID, Variant.label)
         .join_from(InboundShipmentLine, Variant)
         .join(Product)
         .where(InboundShipmentLine.inbound_shipment_id.in_([item.id for item in shipments]))
         .order_by(Product.title, Product.id, Variant.position)
     )
     lines_by_id: dict[UUID, list[InboundLine]] = defaultdict(list)
-    for line, product_id, title, image_ids, variant_label in rows:
+    for line, product_id, title, image_id, variant_label in rows:
         received_quantity = line.received_quantity
         lines_by_id[line.inbound_shipment_id].append(
             InboundLine(
@@ -113,7 +114,7 @@ def _fetch_contents_by_id(
                 product_id=product_id,
                 title=title,
                 variant_label=variant_label,
-                thumbnail_url=build_thumbnail_url(image_ids),
+                thumbnail_url=build_optional_image_url(image_id, ImageSize.THUMBNAIL),
                 quantity=line.quantity,
                 received_quantity=received_quantity,
                 difference=None if received_quantity is None else received_quantity - line.quantity,

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from fanfold.catalog.models import Product, ProductStatus, Tier, Variant
+from fanfold.catalog.models import COVER_IMAGE_ID, Product, ProductStatus, Tier, Variant
 from fanfold.catalog.stock import IS_LOW_STOCK
 from fanfold.core.live_updates import STAFF_ROOM, get_shop_room, invalidate_resources
 from fanfold.core.pagination import Keyset, Page, PageQuery
@@ -17,11 +17,11 @@ from fanfold.fulfillment.warehouse_schemas import (
     WarehouseStockQuery,
     WarehouseVariant,
 )
-from fanfold.media.urls import ImageSize, build_image_url
+from fanfold.media.urls import ImageSize, build_optional_image_url
 from fanfold.shops.models import Shop
 
 NEWEST_FIRST = Keyset(Product.created_at, Product.id)
-PRODUCT_COLUMNS = (Product.id, Product.title, Product.image_ids, Product.created_at)
+PRODUCT_COLUMNS = (Product.id, Product.title, COVER_IMAGE_ID, Product.created_at)
 
 # SQL expressions for queries that join Variant and Product.
 IS_PREMIUM = Product.tier == Tier.PREMIUM
@@ -35,6 +35,7 @@ INCOMING_QUANTITY = (
     )
     .scalar_subquery()
 )
+USES_WAREHOUSE = IS_IN_WAREHOUSE | (INCOMING_QUANTITY > 0)
 
 
 def fetch_creator_stock(
@@ -49,7 +50,7 @@ def fetch_creator_stock(
         CreatorWarehouseProduct(
             id=row.id,
             title=row.title,
-            thumbnail_url=build_thumbnail_url(row.image_ids),
+            thumbnail_url=build_optional_image_url(row.cover_image_id, ImageSize.THUMBNAIL),
             variants=variants_by_product_id[row.id],
         )
         for row in rows
@@ -74,7 +75,7 @@ def fetch_staff_stock(session: Session, query: WarehouseStockQuery) -> Page[Staf
             id=row.id,
             title=row.title,
             shop_name=row.display_name,
-            thumbnail_url=build_thumbnail_url(row.image_ids),
+            thumbnail_url=build_optional_image_url(row.cover_image_id, ImageSize.THUMBNAIL),
             variants=variants_by_product_id[row.id],
         )
         for row in rows
@@ -90,10 +91,6 @@ def invalidate_warehouse(session: Session, shop_id: UUID) -> None:
 def build_text_match(column: InstrumentedAttribute[str], text: str) -> ColumnElement[bool]:
     """Return whether `column` contains `text`, ignoring case and accents."""
     return func.strpos(func.normalize_search_text(column), func.normalize_search_text(text)) > 0
-
-
-def build_thumbnail_url(image_ids: list[UUID]) -> str | None:
-    return build_image_url(image_ids[0], ImageSize.THUMBNAIL) if image_ids else None
 
 
 def _fetch_variants(

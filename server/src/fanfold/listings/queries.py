@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
-from fanfold.catalog.models import Product, ProductStatus, Variant
+from fanfold.catalog.models import COVER_IMAGE_ID, Product, ProductStatus, Variant
 from fanfold.catalog.stock import AVAILABLE_STOCK, IS_LOW_STOCK
 from fanfold.core.errors import NotFoundError
 from fanfold.core.pagination import Keyset
@@ -28,12 +28,7 @@ from fanfold.shops.urls import build_product_url
 
 NEWEST_FIRST = Keyset(Product.created_at, Product.id)
 HAS_LOW_STOCK = exists().where(Variant.product_id == Product.id, IS_LOW_STOCK)
-SUMMARY_COLUMNS = (
-    Product.__table__,
-    # PostgreSQL arrays start at index 1.
-    Product.image_ids[1].label("cover_image_id"),
-    CAN_DELETE.label("can_delete"),
-)
+SUMMARY_COLUMNS = (Product.__table__, COVER_IMAGE_ID, CAN_DELETE.label("can_delete"))
 
 
 def fetch_product_page(

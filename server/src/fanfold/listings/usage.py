@@ -1,6 +1,6 @@
 """How orders and inbound shipments restrict what a creator may do with a product.
 
-The constants are SQL expressions for queries on Product, or on Variant where they say so.
+The constants are SQL expressions for queries on Product.
 """
 
 from uuid import UUID
@@ -9,15 +9,11 @@ from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.catalog.models import Product, Variant
-from fanfold.fulfillment.models import InboundShipment, InboundShipmentLine, InboundShipmentStatus
+from fanfold.fulfillment.models import InboundShipmentLine
+from fanfold.fulfillment.warehouse_stock import IS_PREMIUM, USES_WAREHOUSE
 from fanfold.orders.models import SOLD_OR_RESERVED_STATUSES, Order, OrderItem, OrderStatus
 
 UNSHIPPED_STATUSES = (OrderStatus.PENDING_PAYMENT, OrderStatus.PAID)
-OPEN_INBOUND_STATUSES = (
-    InboundShipmentStatus.KIT_REQUESTED,
-    InboundShipmentStatus.KIT_SENT,
-    InboundShipmentStatus.IN_TRANSIT,
-)
 
 
 def _has_variant(condition: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -34,12 +30,6 @@ def _has_order_item(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     )
 
 
-# For queries on Variant: it has units in the warehouse or on their way there.
-USES_WAREHOUSE = (Variant.fulfillment_stock > 0) | exists().where(
-    InboundShipmentLine.variant_id == Variant.id,
-    InboundShipmentLine.inbound_shipment_id == InboundShipment.id,
-    InboundShipment.status.in_(OPEN_INBOUND_STATUSES),
-)
 # The first value of an ordered range is one index lookup. For EXISTS, PostgreSQL expects an early
 # match and plans a sequential scan, which reads the whole table for a product without orders.
 HAS_ORDERS = Product.id.is_not_distinct_from(
@@ -50,8 +40,10 @@ HAS_ORDERS = Product.id.is_not_distinct_from(
     .scalar_subquery()
 )
 CAN_DELETE = ~(HAS_ORDERS | _has_variant(InboundShipmentLine.variant_id == Variant.id))
+# A return can put warehouse stock on a product that has become Basic. Only Premium sells it.
 CAN_CHANGE_TIER = ~(
-    _has_variant(USES_WAREHOUSE) | _has_order_item(Order.status.in_(UNSHIPPED_STATUSES))
+    (IS_PREMIUM & _has_variant(USES_WAREHOUSE))
+    | _has_order_item(Order.status.in_(UNSHIPPED_STATUSES))
 )
 # A fan who bought "No. 17 of 200" was promised that size.
 CAN_CHANGE_EDITION_SIZE = Product.edition_size.is_(None) | ~_has_order_item(

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 
 from fanfold.catalog.models import Product, Variant
 from fanfold.core.errors import ConflictError, ErrorResponse
+from fanfold.fulfillment.warehouse_stock import USES_WAREHOUSE
 from fanfold.listings.schemas import VariantInput
-from fanfold.listings.usage import USES_WAREHOUSE
 from fanfold.listings.validation import FieldLockedError
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Row, select
 from sqlalchemy.orm import Bundle, Session
 
-from fanfold.catalog.models import Product
+from fanfold.catalog.models import COVER_IMAGE_ID, Product
 from fanfold.catalog.visibility import IS_PUBLIC, IS_RELEASED
 from fanfold.core.clock import get_current_time
 from fanfold.core.pagination import Keyset, Page, PageQuery
@@ -35,7 +35,7 @@ def fetch_upcoming_releases(
     session: Session, user_id: UUID, query: PageQuery
 ) -> UpcomingReleasePage:
     statement = (
-        select(Product.id, Product.title, Product.image_ids, Product.release_at, NESTED_SHOP)
+        select(Product.id, Product.title, COVER_IMAGE_ID, Product.release_at, NESTED_SHOP)
         .join_from(Product, Shop)
         .join(Follow)
         .where(Follow.user_id == user_id, IS_PUBLIC, ~IS_RELEASED)
@@ -45,7 +45,7 @@ def fetch_upcoming_releases(
         UpcomingRelease(
             product_id=row.id,
             title=row.title,
-            thumbnail_url=build_image_url(row.image_ids[0], ImageSize.THUMBNAIL),
+            thumbnail_url=build_image_url(row.cover_image_id, ImageSize.THUMBNAIL),
             release_at=row.release_at,
             shop=build_shop_summary(row.shop),
         )
