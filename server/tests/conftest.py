@@ -15,6 +15,8 @@ from fanfold.app import create_app
 from fanfold.auth.models import Role
 from fanfold.core.database import create_session, get_engine
 from fanfold.integrations.services import create_services
+from tests.factories.catalog import create_variant
+from tests.factories.messaging import create_thread
 from tests.factories.shops import create_shop
 from tests.factories.users import create_user
 from tests.fakes.rate_provider import FakeRateProvider
@@ -95,6 +97,17 @@ def fan(session):
 @pytest.fixture
 def shop(session):
     return create_shop(session)
+
+
+@pytest.fixture
+def variant(session, shop):
+    """The only variant of a Basic product for EUR 20.00, with a stock of 10."""
+    return create_variant(session, shop)
+
+
+@pytest.fixture
+def thread(session, shop, fan):
+    return create_thread(session, shop, fan)
 
 
 @pytest.fixture

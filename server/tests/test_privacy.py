@@ -4,7 +4,7 @@ Each test expects to find that side's own details, which shows that the search w
 """
 
 import json
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 
@@ -18,6 +18,7 @@ from tests.factories.shops import create_shop
 from tests.factories.users import create_user
 from tests.support.background import run_outbox
 from tests.support.checkout import build_line, complete_payment, start_payment
+from tests.support.messages import send_message
 from tests.support.visible_text import (
     extract_email_text,
     extract_response_text,
@@ -100,11 +101,6 @@ def run_sale(session, fake_paypal, fan_client, creator_client, staff_client):
         run_outbox(session)
 
     return sell_and_refund
-
-
-def send_message(client, thread_id):
-    body = {"clientMessageId": uuid4().hex, "text": "Hello"}
-    return client.post(f"/threads/{thread_id}/messages", json=body)
 
 
 def find_details(details, responses, emails, paypal_calls=()):

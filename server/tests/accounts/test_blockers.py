@@ -19,11 +19,6 @@ from tests.factories.payouts import create_cleared_order, create_pending_payout
 from tests.factories.shops import create_shop
 
 
-@pytest.fixture
-def variant(session, shop):
-    return create_variant(session, shop)
-
-
 def get_blocker_codes(client):
     return [blocker["code"] for blocker in client.get("/me/deletion-blockers").json["items"]]
 

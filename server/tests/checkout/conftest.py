@@ -2,15 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.factories.catalog import create_variant
 from tests.factories.discounts import create_discount_code
 from tests.support.checkout import build_line, start_payment
-
-
-@pytest.fixture
-def variant(session, shop):
-    """EUR 20.00 with a stock of 10. One unit costs EUR 29.75 with shipping and German VAT."""
-    return create_variant(session, shop)
 
 
 @pytest.fixture

@@ -10,6 +10,7 @@ from fanfold.orders.cancellation import cancel_and_refund_order
 from fanfold.orders.carriers import Carrier
 from fanfold.orders.locks import lock_order
 from fanfold.orders.models import CancellationSource, Order, OrderItem
+from fanfold.orders.refunds import refund_items
 from fanfold.orders.settlement import mark_orders_paid
 from fanfold.orders.shipping import mark_order_delivered, mark_order_shipped
 from fanfold.payments.models import Payment, PaymentMethod, PaymentStatus
@@ -109,6 +110,12 @@ def create_cancelled_order(session, variant, **options):
     cancel_and_refund_order(session, lock_order(session, order.id), CancellationSource.BUYER)
     session.commit()
     return order
+
+
+def refund_units(session, order, quantity):
+    """Refund units of the order's first item, without committing."""
+    locked_order = lock_order(session, order.id)
+    return refund_items(session, locked_order, {locked_order.items[0].id: quantity})
 
 
 def build_order_item(product, variant, quantity, personalization_text=None):

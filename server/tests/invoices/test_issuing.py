@@ -10,8 +10,6 @@ from fanfold.core.outbox import OutboxMessage, publish_event
 from fanfold.invoices.issuing import issue_invoice, lock_order_for_invoicing
 from fanfold.invoices.models import Invoice
 from fanfold.orders.events import OrderPaid, OrderRefunded
-from fanfold.orders.locks import lock_order
-from fanfold.orders.refunds import refund_items
 from fanfold.orders.settlement import reverse_orders
 from tests.factories.catalog import create_variant
 from tests.factories.orders import (
@@ -19,6 +17,7 @@ from tests.factories.orders import (
     create_delivered_order,
     create_paid_order,
     create_pending_order,
+    refund_units,
 )
 from tests.support.background import run_outbox
 from tests.support.concurrency import run_concurrently
@@ -26,11 +25,6 @@ from tests.support.concurrency import run_concurrently
 
 def get_total_by_number(session):
     return dict(session.execute(select(Invoice.number, Invoice.total_minor)).all())
-
-
-def refund_units(session, order, quantity):
-    order = lock_order(session, order.id)
-    return refund_items(session, order, {order.items[0].id: quantity})
 
 
 def issue_in_transaction(order_id, *, should_commit=True):

@@ -13,11 +13,7 @@ from tests.factories.orders import create_paid_order
 from tests.factories.shops import create_shop
 from tests.support.concurrency import run_concurrently
 from tests.support.live_updates import record_invalidations
-
-
-def send_message(client, thread_id, **overrides):
-    body = {"clientMessageId": "first", "text": "Is M in stock?"} | overrides
-    return client.post(f"/threads/{thread_id}/messages", json=body)
+from tests.support.messages import send_message
 
 
 def list_messages(client, thread):

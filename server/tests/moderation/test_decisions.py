@@ -8,6 +8,7 @@ from tests.factories.catalog import create_product
 from tests.support.abuse_reports import file_report, get_reports
 from tests.support.background import run_outbox
 from tests.support.concurrency import run_concurrently
+from tests.support.messages import send_message
 
 REASON = {"reason": "It copies another artist's work."}
 
@@ -87,9 +88,9 @@ def test_dismissal_does_not_overwrite_action(product, fan_client, staff_client, 
 
 
 def test_suspension_leaves_report_about_fan_open(
-    fan_client, creator_client, staff_client, send_message, suspension_path
+    fan_client, creator_client, staff_client, thread, suspension_path
 ):
-    file_report(creator_client, "message", send_message(fan_client).json["id"])
+    file_report(creator_client, "message", send_message(fan_client, thread.id).json["id"])
 
     staff_client.put(suspension_path, json=REASON)
 

@@ -4,11 +4,9 @@ from fanfold.catalog.models import ProductStatus
 from fanfold.settings import RateLimitSettings
 from tests.factories.catalog import create_product
 from tests.support.abuse_reports import file_report, get_reports
+from tests.support.allowed_actions import get_allowed_actions
 from tests.support.database import record_queries
-
-
-def get_allowed_actions(report):
-    return {name for name, value in report.items() if name.startswith("can") and value}
+from tests.support.messages import send_message
 
 
 def test_shop_report_has_bio_and_links(shop, fan_client, staff_client):
@@ -39,9 +37,10 @@ def test_report_keeps_content_of_deleted_product(
 
 
 def test_creator_message_is_reported_under_shop_name(
-    fan_client, creator_client, staff_client, send_message
+    fan_client, creator_client, staff_client, thread
 ):
-    file_report(fan_client, "message", send_message(creator_client, "Pay me directly").json["id"])
+    message = send_message(creator_client, thread.id, text="Pay me directly").json
+    file_report(fan_client, "message", message["id"])
 
     [report] = get_reports(staff_client)
 
@@ -49,15 +48,15 @@ def test_creator_message_is_reported_under_shop_name(
 
 
 def test_fan_message_allows_no_action_against_shop(
-    fan_client, creator_client, staff_client, send_message
+    fan_client, creator_client, staff_client, thread
 ):
-    file_report(creator_client, "message", send_message(fan_client).json["id"])
+    file_report(creator_client, "message", send_message(fan_client, thread.id).json["id"])
 
     assert get_allowed_actions(get_reports(staff_client)[0]) == {"canDismiss"}
 
 
-def test_reporting_message_of_other_thread_returns_404(fan_client, staff_client, send_message):
-    message_id = send_message(fan_client).json["id"]
+def test_reporting_message_of_other_thread_returns_404(fan_client, staff_client, thread):
+    message_id = send_message(fan_client, thread.id).json["id"]
 
     assert file_report(staff_client, "message", message_id).status_code == 404
 

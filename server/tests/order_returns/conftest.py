@@ -2,14 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.factories.catalog import create_variant
 from tests.factories.order_returns import create_order_return
 from tests.factories.orders import create_delivered_order
-
-
-@pytest.fixture
-def variant(session, shop):
-    return create_variant(session, shop, price_minor=2000, stock=10)
 
 
 @pytest.fixture

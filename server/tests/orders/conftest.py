@@ -5,12 +5,6 @@ from tests.factories.catalog import create_variant
 
 
 @pytest.fixture
-def variant(session, shop):
-    """One unit costs the buyer 2975 and earns the creator 2500."""
-    return create_variant(session, shop, price_minor=2000, stock=10)
-
-
-@pytest.fixture
 def premium_variant(session, shop):
     """One unit costs the buyer 2975 and earns the creator 1800."""
     return create_variant(

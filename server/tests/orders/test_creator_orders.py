@@ -12,6 +12,7 @@ from tests.factories.orders import (
     create_shipped_order,
 )
 from tests.factories.shops import create_shop
+from tests.support.allowed_actions import get_allowed_actions
 from tests.support.database import record_queries
 
 DELIVERED_AT = datetime(2027, 3, 1, 12, tzinfo=UTC)
@@ -19,10 +20,6 @@ DELIVERED_AT = datetime(2027, 3, 1, 12, tzinfo=UTC)
 
 def get_detail(client, order):
     return client.get(f"/me/shop/orders/{order.id}").json
-
-
-def get_allowed_actions(body):
-    return {name for name, is_allowed in body.items() if name.startswith("can") and is_allowed}
 
 
 def test_list_filters_by_status(session, creator_client, variant):

@@ -3,14 +3,8 @@ import pytest
 from fanfold.core.money import Currency
 from fanfold.ledger.service import sum_order_entries
 from fanfold.orders.locks import lock_order
-from fanfold.orders.refunds import refund_items
 from tests.factories.catalog import create_variant
-from tests.factories.orders import create_delivered_order
-
-
-def refund_units(session, order, quantity):
-    locked_order = lock_order(session, order.id)
-    return refund_items(session, locked_order, {locked_order.items[0].id: quantity})
+from tests.factories.orders import create_delivered_order, refund_units
 
 
 def test_partial_refund_has_the_items_and_their_vat(session, variant):

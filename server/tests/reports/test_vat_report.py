@@ -17,11 +17,6 @@ def _first_quarter(time_machine):
 
 
 @pytest.fixture
-def variant(session, shop):
-    return create_variant(session, shop)
-
-
-@pytest.fixture
 def usd_variant(session, shop):
     return create_variant(session, shop, currency=Currency.USD)
 
