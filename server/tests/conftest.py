@@ -101,7 +101,7 @@ def shop(session):
 
 @pytest.fixture
 def variant(session, shop):
-    """The only variant of a Basic product for EUR 20.00, with a stock of 10."""
+    """Basic, at EUR 20.00 with a stock of 10. One unit costs the buyer 2975 and earns 2500."""
     return create_variant(session, shop)
 
 

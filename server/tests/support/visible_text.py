@@ -10,6 +10,7 @@ from fanfold.fulfillment.models import InboundShipment
 from fanfold.invoices.models import Invoice
 from fanfold.media.models import Image
 from fanfold.messaging.models import Thread
+from fanfold.moderation.models import AbuseReport
 from fanfold.order_returns.models import OrderReturn
 from fanfold.orders.models import Order
 from fanfold.payments.models import Payment
@@ -24,6 +25,7 @@ COLUMN_BY_PARAMETER = {
     "order_id": Order.id,
     "payment_id": Payment.id,
     "product_id": Product.id,
+    "report_id": AbuseReport.id,
     "return_id": OrderReturn.id,
     "shipment_id": InboundShipment.id,
     "slug": Shop.slug,
