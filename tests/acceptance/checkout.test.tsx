@@ -148,7 +148,7 @@ it('stores neither the address nor the IBAN on the device', async () => {
   await payBySepa(checkout, NO_RESPONSE_IBAN);
   await screen.findByText('Order placed');
 
-  const storedText = [...checkout.device.storedItems.values()].join();
+  const storedText = checkout.device.readStoredText();
   expect(storedText).not.toContain('Beispielstraße');
   expect(storedText).not.toContain(NO_RESPONSE_IBAN);
 });

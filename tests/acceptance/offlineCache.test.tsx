@@ -21,10 +21,6 @@ beforeEach(() => {
 });
 afterEach(() => proxy.stop());
 
-function readStoredText(device: FakeDeviceServices) {
-  return [...device.storedItems.values()].join('\n');
-}
-
 /** Returns once the Dashboard of "Harbor Lights", with one low-stock item, is stored. */
 async function renderCachedDashboard() {
   const creator = await createCreator({ displayName: 'Harbor Lights' });
@@ -33,7 +29,7 @@ async function renderCachedDashboard() {
     account: creator,
     apiUrl: proxy.url,
   });
-  await waitUntil(() => readStoredText(device).includes('Harbor Tee'));
+  await waitUntil(() => device.readStoredText().includes('Harbor Tee'));
   return { creator, user, device };
 }
 
@@ -79,7 +75,7 @@ it("shows a second account on the same phone none of the first one's cache", asy
   await screen.findByText('Offline');
 
   expect(screen.queryAllByText(/Harbor/)).toHaveLength(0);
-  expect(readStoredText(device)).not.toContain('Harbor');
+  expect(device.readStoredText()).not.toContain('Harbor');
 });
 
 it("stores neither the buyer's address nor the return address", async () => {
@@ -99,8 +95,8 @@ it("stores neither the buyer's address nor the return address", async () => {
   await user.pressButton('Share');
   await user.pressButton('Copy link');
   await waitUntil(() =>
-    readStoredText(device).includes('"hasSharedLink":true'),
+    device.readStoredText().includes('"hasSharedLink":true'),
   );
 
-  expect(readStoredText(device)).not.toMatch(/Beispielstraße|Privatweg/);
+  expect(device.readStoredText()).not.toMatch(/Beispielstraße|Privatweg/);
 });

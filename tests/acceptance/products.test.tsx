@@ -46,9 +46,7 @@ it('acceptance 11: the same holds after an offline cold start', async () => {
   const creator = await createCreator();
   await createProduct(creator);
   const { device } = await openProducts(creator);
-  await waitUntil(async () =>
-    device.storedItems.get('queryCache')?.includes('Harbor Tee'),
-  );
+  await waitUntil(() => device.readStoredText().includes('Harbor Tee'));
   await screen.unmountAsync();
   device.connectivity.setConnected(false);
 
@@ -116,13 +114,9 @@ it('does not persist the return address', async () => {
 
   // The editor loads the shop, and then the tariff presets.
   await user.pressButton('Add a product');
-  await waitUntil(async () =>
-    device.storedItems.get('queryCache')?.includes('Vinyl record'),
-  );
+  await waitUntil(() => device.readStoredText().includes('Vinyl record'));
 
-  expect([...device.storedItems.values()].join()).not.toContain(
-    RETURN_ADDRESS.line1,
-  );
+  expect(device.readStoredText()).not.toContain(RETURN_ADDRESS.line1);
 });
 
 it('returns to the low-stock filter after a restock', async () => {

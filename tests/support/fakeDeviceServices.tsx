@@ -67,5 +67,8 @@ export function createFakeDeviceServices() {
     )),
   } satisfies DeviceServices;
 
-  return { ...services, storedItems };
+  return {
+    ...services,
+    readStoredText: () => [...storedItems.values()].join(),
+  };
 }

@@ -20,6 +20,8 @@ export function createPersistOptions(
       // The default omits a query whose last refetch failed, which is when its data is needed.
       shouldDehydrateQuery: query =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
+      // The default stores each queued mutation with its variables, such as a message's text.
+      shouldDehydrateMutation: () => false,
     },
     hydrateOptions: { defaultOptions: { queries: PERSISTED_QUERY_OPTIONS } },
   };

@@ -19,17 +19,27 @@ const rootReducer = combineSlices(
 
 export type StoreState = ReturnType<typeof rootReducer>;
 
-/** Returns a store that starts from the saved state and saves each change. */
+/** Returns a store that starts from the saved state and saves each change, except unsent messages. */
 export async function loadStore(
   storage: KeyValueStorage,
 ): Promise<Store<StoreState>> {
-  const savedState = await storage.getItem(STORAGE_KEY);
+  let savedJson = await storage.getItem(STORAGE_KEY);
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: savedState ? JSON.parse(savedState) : undefined,
+    preloadedState: savedJson ? JSON.parse(savedJson) : undefined,
   });
-  const saveState = () =>
-    storage.setItem(STORAGE_KEY, JSON.stringify(store.getState()));
+
+  async function saveState() {
+    // `storage` is unencrypted, and a message can hold an address.
+    const { unsentMessages, ...persistedState } = store.getState();
+    const json = JSON.stringify(persistedState);
+    if (json !== savedJson) {
+      savedJson = json;
+      // A full disk must not keep the app from starting.
+      await storage.setItem(STORAGE_KEY, json).catch(console.error);
+    }
+  }
+
   store.subscribe(saveState);
   await saveState();
   return store;

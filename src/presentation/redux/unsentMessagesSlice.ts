@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PendingMessage } from '../../domain/messages';
 import { endSession } from './sessionSlice';
 
-/** Text that the server does not have yet. It survives a restart, but not a sign-out. */
+/** Text that the server does not have yet. It stays in memory until a restart or a sign-out. */
 interface UnsentMessagesState {
   draftByThreadId: Record<string, string>;
   /** Each list is ordered newest first. */

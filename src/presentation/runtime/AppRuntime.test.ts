@@ -21,3 +21,17 @@ it('starts signed in when the stored query cache is unreadable', async () => {
 
   expect(runtime.api.tokenManager.tokens?.accessToken).toBe('access');
 });
+
+it('starts when the storage refuses writes', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const device = createFakeDeviceServices();
+  jest
+    .spyOn(device.keyValueStorage, 'setItem')
+    .mockRejectedValue(new Error('disk is full'));
+
+  const runtime = AppRuntime.load(device, {
+    apiUrl: 'https://fanfold.invalid',
+  });
+
+  await expect(runtime).resolves.toBeInstanceOf(AppRuntime);
+});

@@ -4,7 +4,6 @@ import {
   buildErrorResponse,
   type Handlers,
 } from '../../../../tests/support/FakeApiServer';
-import type { FakeDeviceServices } from '../../../../tests/support/fakeDeviceServices';
 import {
   buildMessage,
   createThreadHandlers,
@@ -14,19 +13,24 @@ import type {
   SendMessageRequest,
   ThreadMessage,
 } from '../../../data/api/generated/types';
+import { PERSISTED_QUERY_OPTIONS } from '../../../data/cache/queryOptions';
 import { getMessageSubject } from '../../../domain/threads';
+import {
+  selectDraft,
+  selectPendingMessages,
+} from '../../redux/unsentMessagesSlice';
 import { Conversation } from './Conversation';
 
 const SEND_ROUTE = 'POST /threads/thread-1/messages';
 const FAILING_SEND = { [SEND_ROUTE]: () => buildErrorResponse(503) };
+const UNANSWERED_SEND: Handlers = { [SEND_ROUTE]: () => new Promise(() => {}) };
 
-function renderConversation(handlers?: Handlers, device?: FakeDeviceServices) {
+function renderConversation(handlers?: Handlers) {
   const subject = getMessageSubject({ orderId: 'order-1', orderNumber: 1046 });
   return renderComponent(
     <Conversation threadId="thread-1" subject={subject} />,
     {
       role: 'creator',
-      device,
       handlers: { ...createThreadHandlers([]), ...handlers },
     },
   );
@@ -59,7 +63,7 @@ function findSentHello() {
 
 describe('sending', () => {
   it('shows the message before the server answers', async () => {
-    await renderAndSendHello({ [SEND_ROUTE]: () => new Promise(() => {}) });
+    await renderAndSendHello(UNANSWERED_SEND);
 
     expect(
       screen.getByRole('button', { name: 'You · Hello · Sending…' }),
@@ -143,26 +147,30 @@ describe('sending', () => {
 });
 
 describe('unsent text', () => {
-  it('restores a draft after a restart', async () => {
+  it('does not store a draft on the device', async () => {
     const { user, device } = await renderConversation();
-    await user.fillField('Your message', 'Hel');
-    await screen.unmountAsync();
 
-    await renderConversation({}, device);
+    await user.fillField('Your message', 'Privatweg 3');
 
-    expect(await screen.findByDisplayValue('Hel')).toBeOnTheScreen();
+    expect(device.readStoredText()).not.toContain('Privatweg');
   });
 
-  it('restores a failed message after a restart', async () => {
-    const { device } = await renderAndSendHello(FAILING_SEND);
-    await screen.findByText('Not sent');
-    await screen.unmountAsync();
+  it('does not store a queued message on the device', async () => {
+    const { user, device, runtime } = await renderAndSendHello(UNANSWERED_SEND);
+    await user.fillField('Your message', 'Privatweg 3');
 
-    await renderConversation({}, device);
+    await user.pressButton('Send');
 
-    expect(
-      await screen.findByRole('button', { name: 'You · Hello · Not sent' }),
-    ).toBeOnTheScreen();
+    // The cache is written with a delay. A later query shows when that has happened.
+    await runtime.queryClient.prefetchQuery({
+      ...PERSISTED_QUERY_OPTIONS,
+      queryKey: ['laterQuery'],
+      queryFn: () => null,
+    });
+    await waitFor(() =>
+      expect(device.readStoredText()).toContain('laterQuery'),
+    );
+    expect(device.readStoredText()).not.toContain('Privatweg');
   });
 
   it('deletes a failed message from its menu', async () => {
@@ -174,22 +182,25 @@ describe('unsent text', () => {
     expect(await screen.findByText('Say hello to Erika')).toBeOnTheScreen();
   });
 
-  it('removes a message from the device once the history contains it', async () => {
-    const { device } = await renderAndSendHello(createStoringHandlers(504));
+  it('removes a pending message once the history contains it', async () => {
+    const { runtime } = await renderAndSendHello(createStoringHandlers(504));
+
     await findSentHello();
 
     await waitFor(() =>
-      expect([...device.storedItems.values()].join()).not.toContain('Hello'),
+      expect(
+        selectPendingMessages(runtime.store.getState(), 'thread-1'),
+      ).toEqual([]),
     );
   });
 
-  it('removes a draft from the device when signing out', async () => {
-    const { user, device, runtime } = await renderConversation();
+  it('removes a draft when signing out', async () => {
+    const { user, runtime } = await renderConversation();
     await user.fillField('Your message', 'Hello');
 
     await act(() => runtime.clearSession());
 
-    expect([...device.storedItems.values()].join()).not.toContain('Hello');
+    expect(selectDraft(runtime.store.getState(), 'thread-1')).toBe('');
   });
 });
 
