@@ -93,6 +93,17 @@ it('keeps the values after a server error', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tee');
 });
 
+it('disables the back gesture during a submit', async () => {
+  const { user } = await renderComponent(
+    <ExampleForm onSave={() => new Promise(() => {})} />,
+  );
+  await user.fillField('Title', 'Tee');
+
+  await user.pressButton('Save');
+
+  expect(screen.UNSAFE_queryByProps({ gestureEnabled: false })).not.toBeNull();
+});
+
 it('finds an option without its accent', async () => {
   const { user } = await renderComponent(<ExampleForm onSave={jest.fn()} />);
 

@@ -8,6 +8,7 @@ export * from './FocusGroup';
 export * from './FormError';
 export * from './FormLoader';
 export * from './FormScreen';
+export * from './FormSheet';
 export * from './SelectField';
 export * from './SwitchField';
 export * from './TextField';

@@ -12,17 +12,9 @@ import {
   useCorrectWarehouseStock,
   useVariantStockCorrections,
 } from '../../hooks/warehouseStock';
+import { Button, Column, Row, Section, useToast } from '../common';
 import {
-  Button,
-  Column,
-  Row,
-  Section,
-  Sheet,
-  Typography,
-  useToast,
-} from '../common';
-import {
-  FormError,
+  FormSheet,
   SelectField,
   submitForm,
   TextField,
@@ -63,14 +55,27 @@ export function StockCorrectionSheet({
   }
 
   return (
-    <Sheet title="Remove from stock?" onClose={onClose}>
-      <Typography color="textSecondary">
-        {joinDetails(
-          productTitle,
-          variant.label,
-          describeVariantStock(variant),
-        )}
-      </Typography>
+    <FormSheet
+      title="Remove from stock?"
+      message={joinDetails(
+        productTitle,
+        variant.label,
+        describeVariantStock(variant),
+      )}
+      control={control}
+      footer={
+        <>
+          <Button
+            label="Remove units"
+            variant="destructive"
+            onPress={handleSubmit}
+            requiresConnection
+          />
+          <CorrectionHistory variantId={variant.id} />
+        </>
+      }
+      onClose={onClose}
+    >
       <Row align="flex-start" gap="md">
         <Column fill>
           <TextField
@@ -97,15 +102,7 @@ export function StockCorrectionSheet({
         hint="The creator sees the reason and the note. This can't be undone."
         returnKeyType="done"
       />
-      <FormError control={control} />
-      <Button
-        label="Remove units"
-        variant="destructive"
-        onPress={handleSubmit}
-        requiresConnection
-      />
-      <CorrectionHistory variantId={variant.id} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

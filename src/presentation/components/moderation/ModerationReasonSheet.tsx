@@ -1,7 +1,7 @@
 import type { ModerationRequest } from '../../../data/api/generated/types';
 import { moderationFormSchema } from '../../../domain/forms/abuseReportForms';
-import { Button, Sheet, Typography } from '../common';
-import { FormError, submitForm, TextField, useSchemaForm } from '../forms';
+import { Button } from '../common';
+import { FormSheet, submitForm, TextField, useSchemaForm } from '../forms';
 
 interface ModerationReasonSheetProps {
   title: string;
@@ -20,9 +20,28 @@ export function ModerationReasonSheet({
 }: ModerationReasonSheetProps) {
   const form = useSchemaForm(moderationFormSchema, { reason: '' });
 
+  function handleSubmit() {
+    return submitForm(form, async request => {
+      await onSubmit(request);
+      onClose();
+    });
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Typography color="textSecondary">{message}</Typography>
+    <FormSheet
+      title={title}
+      message={message}
+      control={form.control}
+      footer={
+        <Button
+          label={submitLabel}
+          variant="destructive"
+          requiresConnection
+          onPress={handleSubmit}
+        />
+      }
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="reason"
@@ -32,15 +51,6 @@ export function ModerationReasonSheet({
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
-      <FormError control={form.control} />
-      <Button
-        label={submitLabel}
-        variant="destructive"
-        requiresConnection
-        onPress={() =>
-          submitForm(form, request => onSubmit(request).then(onClose))
-        }
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,13 +5,14 @@ import {
   useRefundOrderReturn,
   useRejectOrderReturn,
 } from '../../hooks/orderReturns';
-import { Button, ConfirmSheet, Sheet } from '../common';
-import { FormError, submitForm, TextField, useSchemaForm } from '../forms';
+import { Button, ConfirmSheet } from '../common';
+import { FormSheet, submitForm, TextField, useSchemaForm } from '../forms';
 import { TrackingSheet } from '../orders/TrackingSheet';
 
 const STEP_AFTER_REFUND_BY_TIER: Record<Tier, string> = {
   basic: 'Then you forward them to the creator.',
-  premium: 'They go back in warehouse stock.',
+  premium:
+    'They go back in warehouse stock, or to the creator if we no longer ship the product.',
 };
 
 interface StaffReturnSheetProps {
@@ -51,7 +52,19 @@ export function RejectReturnSheet({
   }
 
   return (
-    <Sheet title="Reject this return?" onClose={onClose}>
+    <FormSheet
+      title="Reject this return?"
+      control={form.control}
+      footer={
+        <Button
+          label="Reject return"
+          variant="destructive"
+          onPress={handleSubmit}
+          requiresConnection
+        />
+      }
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="reason"
@@ -59,14 +72,7 @@ export function RejectReturnSheet({
         hint="We email this to the buyer, who gets no refund."
         multiline
       />
-      <FormError control={form.control} />
-      <Button
-        label="Reject return"
-        variant="destructive"
-        onPress={handleSubmit}
-        requiresConnection
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -7,9 +7,9 @@ import {
   selectLastCarrier,
   setLastCarrier,
 } from '../../redux/preferencesSlice';
-import { Button, QueryView, Sheet, Typography } from '../common';
+import { Button, QueryView } from '../common';
 import {
-  FormError,
+  FormSheet,
   SelectField,
   submitForm,
   TextField,
@@ -51,10 +51,15 @@ export function TrackingSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      {message ? (
-        <Typography color="textSecondary">{message}</Typography>
-      ) : null}
+    <FormSheet
+      title={title}
+      message={message}
+      control={form.control}
+      footer={
+        <Button label={submitLabel} onPress={handleSubmit} requiresConnection />
+      }
+      onClose={onClose}
+    >
       <QueryView query={carriersQuery} skeletonHeights={[60]}>
         {({ items }) => (
           <SelectField
@@ -77,8 +82,6 @@ export function TrackingSheet({
         autoCorrect={false}
         returnKeyType="done"
       />
-      <FormError control={form.control} />
-      <Button label={submitLabel} onPress={handleSubmit} requiresConnection />
-    </Sheet>
+    </FormSheet>
   );
 }
