@@ -11,6 +11,7 @@ import type {
 import { formatMoney } from './money';
 
 export const MAX_LINE_QUANTITY = constraints.CartLineRequest.quantity.maximum;
+export const MAX_LINE_COUNT = constraints.QuoteRequest.lines.maxItems;
 
 export type CartShop = Pick<
   ShopSummary,
@@ -59,6 +60,16 @@ export function buildCartLine(
 /** Units of a variant share a line only if they have the same personalization. */
 export function getCartLineKey(line: CartLineRequest): string {
   return `${line.variantId}:${line.personalizationText ?? ''}`;
+}
+
+/** A full cart still takes more units of a line that it already has. */
+export function canAddCartLine(
+  lines: readonly CartLine[],
+  newLine: CartLine,
+): boolean {
+  return (
+    new Set([...lines, newLine].map(getCartLineKey)).size <= MAX_LINE_COUNT
+  );
 }
 
 export function sumQuantities(lines: readonly CartLine[]): number {

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { buildCartLine, type CartLine } from '../../../domain/cart';
+import {
+  buildCartLine,
+  canAddCartLine,
+  type CartLine,
+  MAX_LINE_COUNT,
+} from '../../../domain/cart';
 import {
   DEFAULT_PURCHASE_VALUES,
   type PurchaseValues,
@@ -18,7 +23,7 @@ import {
   selectCartLines,
   selectCartShop,
 } from '../../redux/cartSlice';
-import { Button, ConfirmSheet } from '../common';
+import { Button, ConfirmSheet, useToast } from '../common';
 import { submitForm } from '../forms';
 import { AddedToCartSheet } from './AddedToCartSheet';
 import { VariantSheet } from './VariantSheet';
@@ -31,6 +36,7 @@ export function AddToCartButton({
 }: PurchaseFormProps & { linkRef?: string }) {
   const dispatch = useDispatch();
   const openCart = useOpenCart();
+  const showToast = useToast();
   const cartShop = useSelector(selectCartShop);
   const cartLines = useSelector(selectCartLines);
   const { variant, canAddToCart } = usePurchaseSelection({ product, form });
@@ -56,8 +62,12 @@ export function AddToCartButton({
     });
     if (cartShop && cartShop.id !== product.shop.id) {
       setUnconfirmedLine(line);
-    } else {
+    } else if (canAddCartLine(cartLines, line)) {
       addLine(line);
+    } else {
+      showToast(
+        `A cart holds up to ${MAX_LINE_COUNT} different items. Check out or remove one first.`,
+      );
     }
   }
 

@@ -10,6 +10,7 @@ import {
   buildProduct,
   buildVariant,
   OTHER_SHOP,
+  SHOP,
 } from '../../../../tests/support/storefrontFixtures';
 import type { PublicProduct } from '../../../data/api/generated/types';
 import { addCartLine, selectCartLines } from '../../redux/cartSlice';
@@ -59,6 +60,38 @@ it('counts the unit in the cart when it caps the quantity', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Only 2 left');
   expect(screen.getByLabelText('Quantity 1')).toBeOnTheScreen();
+});
+
+describe('with 50 lines in the cart', () => {
+  async function renderWithFullCart(variantId: string) {
+    const result = await renderProduct({
+      variants: [buildVariant({ id: variantId })],
+    });
+    await act(async () => {
+      for (let index = 0; index < 50; index++) {
+        const line = buildLine({ variantId: `variant-${index}` });
+        result.store.dispatch(addCartLine({ shop: SHOP, line }));
+      }
+    });
+    return result;
+  }
+
+  it('refuses another line', async () => {
+    const { user, getCartLines } = await renderWithFullCart('variant-50');
+
+    await user.pressButton('Add to cart');
+
+    await screen.findByText(/^A cart holds up to 50 different items/);
+    expect(getCartLines()).toHaveLength(50);
+  });
+
+  it('adds a unit to an existing line', async () => {
+    const { user, getCartLines } = await renderWithFullCart('variant-0');
+
+    await user.pressButton('Add to cart');
+
+    expect(getCartLines()[0]?.quantity).toBe(2);
+  });
 });
 
 it('says that reserved units may come back', async () => {
