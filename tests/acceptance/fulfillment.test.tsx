@@ -124,6 +124,25 @@ it('refuses a kit request without a quantity', async () => {
   ).toBeOnTheScreen();
 });
 
+it('focuses the variant to restock in the kit request', async () => {
+  const creator = await createCreator();
+  await createProduct(creator, {
+    tier: 'premium',
+    variants: [
+      { label: 'S', stock: 0 },
+      { label: 'M', stock: 0 },
+    ],
+  });
+  const { user } = await renderApp({ account: creator });
+
+  await user.pressButton('Restock Harbor Tee · M');
+
+  expect(await screen.findByLabelText('Quantity of Harbor Tee · M')).toHaveProp(
+    'autoFocus',
+    true,
+  );
+});
+
 it('cancels a kit request', async () => {
   const { creator, shipment } = await createRequestedKit();
   const { user } = await renderApp({

@@ -41,7 +41,7 @@ export type RootStackParamList = {
   Analytics: { dayCount: StatsDayCount } | undefined;
   Share: { productId: string } | undefined;
   Fulfillment: undefined;
-  KitRequest: undefined;
+  KitRequest: { variantId: string } | undefined;
   InboundShipment: { inboundShipmentId: string };
   Payouts: undefined;
   PayoutAccount: undefined;

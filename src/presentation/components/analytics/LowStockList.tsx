@@ -40,7 +40,7 @@ function LowStockRow({ item }: { item: LowStockItem }) {
   // Premium stock rises only when the warehouse receives a shipment.
   const openRestockScreen = () =>
     isPremium
-      ? navigation.navigate('KitRequest')
+      ? navigation.navigate('KitRequest', { variantId: item.variantId })
       : navigation.navigate('ProductEditor', { productId: item.productId });
 
   return (

@@ -16,6 +16,7 @@ interface VariantQuantityFieldProps<Output> {
   title: string;
   subtitle: string;
   placeholder?: string;
+  autoFocus?: boolean;
 }
 
 /** A row that ends in a number input, for a Card of the variant "rows". */
@@ -24,6 +25,7 @@ export function VariantQuantityField<Output>({
   variantId,
   accessibilityLabel,
   placeholder,
+  autoFocus,
   ...rowProps
 }: VariantQuantityFieldProps<Output>) {
   const { fontScale } = useWindowDimensions();
@@ -43,6 +45,7 @@ export function VariantQuantityField<Output>({
       <TextBox
         label={accessibilityLabel}
         placeholder={placeholder}
+        autoFocus={autoFocus}
         value={value}
         hasError={error !== undefined}
         onChangeText={onChange}

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import {
   findKitSizeError,
   kitRequestFormSchema,
@@ -20,10 +22,13 @@ import type { StackScreenProps } from '../../navigation/routeParams';
 
 const TITLE = 'Request a kit';
 
+/** The quantity field of `route.params.variantId` gets the focus, which scrolls it into view. */
 export function KitRequestScreen({
   navigation,
+  route,
 }: StackScreenProps<'KitRequest'>) {
-  const stockQuery = useWarehouseStock();
+  const focusedVariantId = route.params?.variantId;
+  const stockQuery = useWarehouseStockWithVariant(focusedVariantId);
   const requestKit = useRequestKit();
   const form = useSchemaForm(kitRequestFormSchema, { quantityByVariantId: {} });
   const products = filterKitProducts(
@@ -78,6 +83,7 @@ export function KitRequestScreen({
                 title={getVariantName(variant.label)}
                 subtitle={describeVariantStock(variant)}
                 placeholder="0"
+                autoFocus={variant.id === focusedVariantId}
               />
             )}
           />
@@ -93,4 +99,21 @@ export function KitRequestScreen({
       </Section>
     </FormScreen>
   );
+}
+
+/** Loads further pages until one has `variantId`. */
+function useWarehouseStockWithVariant(variantId: string | undefined) {
+  const query = useWarehouseStock();
+  const { data, hasNextPage, fetchNextPage } = query;
+
+  useEffect(() => {
+    const isVariantLoaded = data?.pages
+      .flatMap(page => page.items)
+      .some(product => product.variants.some(({ id }) => id === variantId));
+    if (variantId && !isVariantLoaded && hasNextPage) {
+      void fetchNextPage();
+    }
+  }, [data, fetchNextPage, hasNextPage, variantId]);
+
+  return query;
 }
