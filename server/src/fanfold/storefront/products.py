@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
-from fanfold.catalog.models import Product, Variant
+from fanfold.catalog.models import COVER_IMAGE_ID, Product, Variant
 from fanfold.catalog.stock import AVAILABLE_STOCK
 from fanfold.catalog.visibility import HAS_STOCK, IS_PUBLISHED
 from fanfold.core.clock import get_current_time
@@ -34,8 +34,7 @@ PRODUCT_SUMMARIES = select(
     Product.id,
     Product.created_at,
     Product.title,
-    # PostgreSQL arrays start at index 1.
-    Product.image_ids[1],
+    COVER_IMAGE_ID,
     Product.price_minor,
     Product.currency,
     Product.release_at,
