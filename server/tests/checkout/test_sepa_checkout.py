@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 from sqlalchemy import select
@@ -51,6 +51,17 @@ def test_new_checkout_keeps_a_sepa_payment(fan_client, variant, sepa_payment):
     start_payment(fan_client, build_line(variant))
 
     assert fetch_payment(fan_client, sepa_payment)["status"] == "pending"
+
+
+@pytest.mark.parametrize(("minutes", "expected_mandate_count"), [(59, 1), (61, 2)])
+def test_identical_checkout_with_a_new_key_adds_no_debit_for_an_hour(
+    session, fan_client, variant, sepa_payment, time_machine, minutes, expected_mandate_count
+):
+    time_machine.shift(timedelta(minutes=minutes))
+
+    start_payment(fan_client, build_line(variant), paymentMethod="sepa")
+
+    assert len(session.scalars(select(SepaMandate)).all()) == expected_mandate_count
 
 
 def test_sepa_payment_cannot_be_abandoned(fan_client, sepa_payment):
@@ -121,10 +132,10 @@ def test_quote_says_why_sepa_is_unavailable(
 
 
 def test_fourth_pending_debit_is_refused(fan_client, variant):
-    for _ in range(3):
-        start_payment(fan_client, build_line(variant), paymentMethod="sepa")
+    for quantity in (1, 2, 3):
+        start_payment(fan_client, build_line(variant, quantity), paymentMethod="sepa")
 
-    response = request_order(fan_client, build_line(variant), paymentMethod="sepa")
+    response = request_order(fan_client, build_line(variant, 4), paymentMethod="sepa")
 
     assert response.json["message"] == "You already have 3 direct debits in progress"
 

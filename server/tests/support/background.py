@@ -4,12 +4,16 @@ from fanfold.core.database import create_session
 from fanfold.core.outbox import OutboxMessage, process_outbox
 
 
+def run_in_transaction(function, *arguments):
+    with create_session() as session:
+        function(session, *arguments)
+        session.commit()
+
+
 def run_task(session, function):
     """Run a periodic task as a worker does, after committing the test's `session`."""
     session.commit()
-    with create_session() as task_session:
-        function(task_session)
-        task_session.commit()
+    run_in_transaction(function)
 
 
 def run_outbox(session):

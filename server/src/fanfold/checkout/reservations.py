@@ -20,7 +20,7 @@ from fanfold.checkout.payment_states import load_payment_orders
 from fanfold.checkout.quote_schemas import CartProblem, CartProblemCode
 from fanfold.checkout.quotes import build_quote
 from fanfold.checkout.schemas import CreateOrderRequest
-from fanfold.checkout.sepa import add_sepa_payment, calculate_sepa_timeout
+from fanfold.checkout.sepa import add_sepa_payment, calculate_sepa_timeout, find_duplicate_debit
 from fanfold.checkout.settlement import release_locked_payment
 from fanfold.core.clock import get_current_time
 from fanfold.core.database import select_for_update
@@ -57,14 +57,14 @@ class Checkout:
 
 
 def reserve_checkout(session: Session, checkout: Checkout) -> Sequence[Order]:
-    """Return the new orders, or those that the idempotency key already has.
+    """Return the new orders, or those of the earlier request that `checkout` repeats.
 
     They have the relationships that `load_payment_orders` loads.
     """
     _lock_buyer(session, checkout.buyer_id)
     parameters = {"buyer_id": checkout.buyer_id, "idempotency_key": checkout.idempotency_key}
     earlier_payments = session.scalars(LOCKED_EARLIER_PAYMENTS, parameters).all()
-    if repeated_payment := _find_repeated_payment(earlier_payments, checkout):
+    if repeated_payment := _find_repeated_payment(session, earlier_payments, checkout):
         return load_payment_orders(session, repeated_payment.id)
 
     cart = _price_buyable_cart(session, checkout)
@@ -93,12 +93,16 @@ def _lock_buyer(session: Session, buyer_id: UUID) -> None:
         raise UnauthorizedError
 
 
-def _find_repeated_payment(payments: Sequence[Payment], checkout: Checkout) -> Payment | None:
+def _find_repeated_payment(
+    session: Session, payments: Sequence[Payment], checkout: Checkout
+) -> Payment | None:
     for payment in payments:
         if payment.idempotency_key == checkout.idempotency_key:
             if payment.request_digest != _calculate_digest(checkout.request):
                 raise IdempotencyKeyReusedError
             return payment
+    if checkout.request.payment_method is PaymentMethod.SEPA:
+        return find_duplicate_debit(session, checkout.buyer_id, _calculate_digest(checkout.request))
     return None
 
 

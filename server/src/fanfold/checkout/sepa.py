@@ -1,6 +1,6 @@
 """Who may pay by SEPA direct debit, under which mandate, and until when."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -10,6 +10,7 @@ from fanfold.checkout.carts import PricedCart
 from fanfold.checkout.errors import SepaUnavailableError
 from fanfold.checkout.schemas import SepaMandateRequest
 from fanfold.core.addresses import format_address_lines
+from fanfold.core.clock import get_current_time
 from fanfold.core.errors import InvalidInputError
 from fanfold.core.money import Currency, format_money
 from fanfold.core.outbox import publish_event
@@ -20,6 +21,7 @@ from fanfold.payments.models import (
     BankAccount,
     Payment,
     PaymentMethod,
+    PaymentStatus,
     SepaMandate,
 )
 from fanfold.settings import SepaSettings, get_settings
@@ -28,6 +30,7 @@ MAX_TOTAL_MINOR = 50_000
 MAX_PENDING_PAYMENT_COUNT = 3
 COLLECTION_BUSINESS_DAYS = 2
 TIMEOUT_BUSINESS_DAYS = 5
+DUPLICATE_WINDOW = timedelta(hours=1)
 
 DEFAULT_AUTHORIZATION_TEXT = (
     "You authorize {creditor} to instruct your bank to debit your account once for this order, "
@@ -57,6 +60,21 @@ def find_sepa_refusal_reason(
     if buyer_id and _count_pending_payments(session, buyer_id) >= MAX_PENDING_PAYMENT_COUNT:
         return f"You already have {MAX_PENDING_PAYMENT_COUNT} direct debits in progress"
     return None
+
+
+def find_duplicate_debit(session: Session, buyer_id: UUID, request_digest: str) -> Payment | None:
+    """Return the buyer's recent pending payment for an identical SEPA request.
+
+    A signed mandate is never replaced, so a new checkout after a lost response would debit twice.
+    """
+    return session.scalar(
+        select(Payment).where(
+            Payment.buyer_id == buyer_id,
+            Payment.request_digest == request_digest,
+            Payment.status == PaymentStatus.PENDING,
+            Payment.created_at > get_current_time() - DUPLICATE_WINDOW,
+        )
+    )
 
 
 def build_mandate_text(sepa_settings: SepaSettings) -> str:
