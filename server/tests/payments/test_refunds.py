@@ -4,13 +4,12 @@ import pytest
 from sqlalchemy import select
 
 from dev.fake_paypal.faults import Fault
-from fanfold.core.database import create_session
 from fanfold.core.outbox import process_outbox
 from fanfold.payments.models import Payment, RefundStatus
 from fanfold.payments.refund_tasks import reconcile_pending_refunds
 from fanfold.payments.refunds import request_refund
 from tests.factories.catalog import create_variant
-from tests.support.background import run_outbox, run_task
+from tests.support.background import run_in_transaction, run_outbox, run_task
 from tests.support.checkout import build_line, complete_payment, deliver_webhook, start_payment
 from tests.support.commands import run_command
 from tests.support.concurrency import run_concurrently, run_during_transaction
@@ -105,7 +104,7 @@ def test_failed_refund_is_emailed_to_the_operator(inbox, failed_refund):
 
 def test_concurrent_attempts_report_a_failure_once(session, inbox, fake_paypal, refund):
     fake_paypal.captures.refund_outcome = "TRANSACTION_DISPUTED"
-    attempts = [partial(run_task, create_session(), reconcile_pending_refunds) for _ in range(3)]
+    attempts = [partial(run_in_transaction, reconcile_pending_refunds) for _ in range(3)]
 
     run_concurrently(session, attempts)
 
@@ -147,8 +146,18 @@ def test_concurrent_retry_commands_queue_one_attempt(app, session, failed_refund
     assert "is not a failed refund" in result.output
 
 
-def test_retry_command_refuses_a_refund_that_has_not_failed(session, pending_refund):
-    result = run_command(session, "refunds", "retry", pending_refund.id)
+def test_complete_command_sends_no_money(session, fake_paypal, failed_refund):
+    fake_paypal.captures.refund_outcome = "COMPLETED"
+
+    run_command(session, "refunds", "complete", failed_refund.id)
+
+    run_outbox(session)
+    assert (failed_refund.status, list_refunded_values(fake_paypal)) == ("completed", [])
+
+
+@pytest.mark.parametrize("command_name", ["retry", "complete"])
+def test_command_refuses_a_refund_that_has_not_failed(session, pending_refund, command_name):
+    result = run_command(session, "refunds", command_name, pending_refund.id)
 
     assert result.exit_code == 1
 
