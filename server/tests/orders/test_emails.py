@@ -80,3 +80,11 @@ def test_creator_is_told_about_a_reversal_after_shipping(session, inbox, shop, v
     (email,) = read_user_emails(session, inbox, shop.owner_id, "was reversed")
 
     assert "deducted the order's earnings" in email.text
+
+
+def test_buyer_is_told_that_a_reversal_cancelled_the_order(session, inbox, fan, variant):
+    reverse_orders(session, create_paid_order(session, variant, buyer=fan).payment_id)
+
+    (email,) = read_user_emails(session, inbox, fan.id, "was cancelled")
+
+    assert "we won't ship this order" in email.text

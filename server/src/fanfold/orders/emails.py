@@ -71,6 +71,19 @@ def build_reversed_sale_email(order: Order) -> Email:
     )
 
 
+def build_reversed_purchase_email(order: Order) -> Email:
+    return Email(
+        subject=f"Your order #{order.number} was cancelled",
+        heading="Your order was cancelled",
+        paragraphs=[
+            "Your bank or payment service took your payment back, so we won't ship this order.",
+            "If you still want the items, you can order them again.",
+        ],
+        rows=build_item_rows(order, order.quantity_by_item_id),
+        button=build_buyer_button(order),
+    )
+
+
 def build_shipped_email(order: Order) -> Email:
     return Email(
         subject=f"Order #{order.number} has shipped",

@@ -6,6 +6,7 @@ from fanfold.orders.emails import (
     build_cancelled_sale_email,
     build_new_order_email,
     build_refunded_email,
+    build_reversed_purchase_email,
     build_reversed_sale_email,
     build_shipped_email,
     build_tracking_corrected_email,
@@ -57,6 +58,14 @@ def send_cancelled_sale_email(session: Session, event: OrderCancelled) -> None:
         order = load_order(session, event.order_id)
         email = build_cancelled_sale_email(order, event.source)
         send_user_email(session, order.shop.owner_id, email)
+
+
+@subscribe_to(OrderCancelled)
+def send_reversed_purchase_email(session: Session, event: OrderCancelled) -> None:
+    # The refund email covers the other sources.
+    if event.source is CancellationSource.PAYMENT_REVERSAL:
+        order = load_order(session, event.order_id)
+        send_user_email(session, order.buyer_id, build_reversed_purchase_email(order))
 
 
 @subscribe_to(OrderReversed)
