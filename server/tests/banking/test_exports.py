@@ -1,5 +1,6 @@
 import stat
 from datetime import UTC, datetime
+from functools import partial
 
 import pytest
 from defusedxml.ElementTree import fromstring
@@ -8,7 +9,6 @@ from sqlalchemy import select, text
 from fanfold.banking.exports import create_bank_files
 from fanfold.banking.models import BankFile
 from fanfold.checkout.settlement import fail_payment, reverse_payment
-from fanfold.core.database import create_session
 from fanfold.settings import SepaSettings, get_settings
 from tests.factories.banking import create_sepa_order
 from tests.factories.payouts import (
@@ -17,6 +17,7 @@ from tests.factories.payouts import (
     create_pending_payout,
     set_payout_account,
 )
+from tests.support.background import run_in_transaction
 from tests.support.commands import run_command
 from tests.support.concurrency import run_concurrently
 
@@ -85,9 +86,7 @@ def test_second_export_repeats_nothing(session, shop, due_refund, export_files):
 
 
 def test_concurrent_exports_store_debit_once(session, order, export_entries):
-    def create_files():
-        with create_session() as thread_session:
-            create_bank_files(thread_session, get_settings().sepa)
+    create_files = partial(run_in_transaction, create_bank_files, get_settings().sepa)
 
     run_concurrently(session, [create_files] * 2)
 

@@ -3,9 +3,8 @@ from functools import partial
 
 import pytest
 
-from fanfold.core.database import create_session
 from fanfold.order_returns.tasks import reject_overdue_returns
-from tests.support.background import run_task
+from tests.support.background import run_in_transaction, run_task
 from tests.support.concurrency import run_concurrently
 from tests.support.payouts import get_available_minor
 from tests.support.user_emails import read_user_emails
@@ -33,7 +32,7 @@ def test_refunded_return_does_not_time_out(session, order_return, staff_client, 
 
 def test_concurrent_tasks_email_the_buyer_once(session, inbox, fan, order_return, time_machine):
     time_machine.shift(timedelta(days=60))
-    tasks = [partial(run_task, create_session(), reject_overdue_returns) for _ in range(2)]
+    tasks = [partial(run_in_transaction, reject_overdue_returns) for _ in range(2)]
 
     run_concurrently(session, tasks)
 

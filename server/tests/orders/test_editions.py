@@ -3,11 +3,11 @@ from functools import partial
 import pytest
 from sqlalchemy import select
 
-from fanfold.core.database import create_session
 from fanfold.orders.models import EditionNumber
 from fanfold.orders.settlement import mark_orders_paid, reverse_orders
 from tests.factories.catalog import create_variant
 from tests.factories.orders import create_paid_order, create_pending_order
+from tests.support.background import run_in_transaction
 from tests.support.concurrency import run_concurrently
 
 
@@ -18,12 +18,6 @@ def edition_variant(session, shop):
 
 def get_assigned_numbers(session):
     return sorted(session.scalars(select(EditionNumber.number)))
-
-
-def pay_orders(payment_id):
-    with create_session() as session:
-        mark_orders_paid(session, payment_id)
-        session.commit()
 
 
 def test_fan_sees_a_number_for_each_paid_unit(session, fan, fan_client, edition_variant):
@@ -62,6 +56,9 @@ def test_product_without_an_edition_gets_no_number(session, variant):
 def test_concurrent_payments_get_distinct_numbers(session, edition_variant):
     payment_ids = [create_pending_order(session, edition_variant).payment_id for _ in range(6)]
 
-    run_concurrently(session, [partial(pay_orders, payment_id) for payment_id in payment_ids])
+    run_concurrently(
+        session,
+        [partial(run_in_transaction, mark_orders_paid, payment_id) for payment_id in payment_ids],
+    )
 
     assert get_assigned_numbers(session) == [1, 2, 3, 4, 5, 6]

@@ -32,7 +32,9 @@ def send_order_confirmation_email(session: Session, event: PaymentSucceeded) -> 
     email = Email(
         subject=f"Your order from {orders[0].shop.display_name} is confirmed",
         heading="Thanks for your order",
-        paragraphs=[f"We've received your payment for {_name_orders(orders)}. {shipping_text}"],
+        paragraphs=[
+            f"We've received your payment for {_format_order_numbers(orders)}. {shipping_text}"
+        ],
         rows=_build_receipt_rows(orders),
         button=build_buyer_button(orders[0]),
     )
@@ -47,7 +49,7 @@ def send_payment_failed_email(session: Session, event: PaymentFailed) -> None:
         heading="Your payment didn't go through",
         paragraphs=[
             event.reason,
-            f"We won't ship {_name_orders(orders)}. "
+            f"We won't ship {_format_order_numbers(orders)}. "
             "If your money still reaches us, we'll refund it in full.",
         ],
         button=build_buyer_button(orders[0]),
@@ -63,8 +65,8 @@ def send_late_payment_email(session: Session, event: PaymentCollectedLate) -> No
         subject=f"We're refunding your payment of {total}",
         heading="We're refunding your payment",
         paragraphs=[
-            f"Your payment for {_name_orders(orders)} from {orders[0].shop.display_name} reached "
-            "us after we had released the items, so nothing will ship.",
+            f"Your payment for {_format_order_numbers(orders)} from {orders[0].shop.display_name} "
+            "reached us after we had released the items, so nothing will ship.",
             f"We're sending {total} back the way you paid. You don't need to do anything.",
         ],
         button=build_buyer_button(orders[0]),
@@ -82,7 +84,7 @@ def send_sepa_prenotification_email(session: Session, event: SepaMandateSigned) 
         subject=f"Direct debit of {total} on {collection_date}",
         heading="Your direct debit is scheduled",
         paragraphs=[
-            f"We'll debit your account for {_name_orders(orders)} from "
+            f"We'll debit your account for {_format_order_numbers(orders)} from "
             f"{orders[0].shop.display_name} on {collection_date} or shortly after.",
             "Your items are held for you, and they ship once the money arrives.",
         ],
@@ -98,7 +100,7 @@ def send_sepa_prenotification_email(session: Session, event: SepaMandateSigned) 
     send_user_email(session, orders[0].buyer_id, email)
 
 
-def _name_orders(orders: Sequence[Order]) -> str:
+def _format_order_numbers(orders: Sequence[Order]) -> str:
     numbers = ", ".join(f"#{order.number}" for order in orders)
     return f"order {numbers}" if len(orders) == 1 else f"orders {numbers}"
 

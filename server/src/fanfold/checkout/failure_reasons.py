@@ -11,7 +11,7 @@ DECLINED = "The payment was declined. Try another card or payment method."
 WRONG_SECURITY_CODE = "The card's security code is wrong. Check it and try again."
 
 # Keyed by PayPal's issue or the card processor's response code. The codes for fraud and for lost
-# or stolen cards are omitted on purpose, so that a thief learns nothing.
+# or stolen cards are omitted on purpose, so that the response reveals no fraud detection.
 REASON_BY_DECLINE_CODE = {
     "INSTRUMENT_DECLINED": "Your bank or card declined the payment. Try another way to pay.",
     "PAYER_CANNOT_PAY": "Your PayPal account can't make this payment. Try another way to pay.",

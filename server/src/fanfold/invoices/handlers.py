@@ -3,11 +3,10 @@
 from sqlalchemy.orm import Session, selectinload
 
 from fanfold.auth.notifications import send_user_email
-from fanfold.core.app_links import build_app_link
 from fanfold.core.live_updates import get_user_room, invalidate_resources
 from fanfold.core.money import format_money
 from fanfold.core.outbox import publish_event, subscribe_to
-from fanfold.integrations.mail.email import Email, EmailAttachment, EmailButton
+from fanfold.integrations.mail.email import Email, EmailAttachment
 from fanfold.integrations.pdf.renderer import render_pdf
 from fanfold.integrations.pdf.responses import PDF_CONTENT_TYPE
 from fanfold.invoices.events import InvoiceIssued, InvoiceStored
@@ -20,6 +19,7 @@ from fanfold.invoices.issuing import (
 )
 from fanfold.invoices.models import Invoice
 from fanfold.invoices.sheets import HEADING_BY_TYPE, TOTAL_LABEL_BY_TYPE
+from fanfold.orders.emails import build_buyer_button
 from fanfold.orders.events import OrderPaid, OrderRefunded, OrderReversed
 from fanfold.orders.models import Order, OrderRefund
 
@@ -72,6 +72,6 @@ def _build_email(invoice: Invoice, order: Order, pdf_content: bytes) -> Email:
         heading=f"Your {document_name}",
         paragraphs=[f"Your {document_name} is attached. It's for your records: nothing is due."],
         rows=[("Number", invoice.number), (TOTAL_LABEL_BY_TYPE[invoice.type], total)],
-        button=EmailButton("View order", build_app_link(f"orders/{order.id}")),
+        button=build_buyer_button(order),
         attachments=[EmailAttachment(invoice.file_name, PDF_CONTENT_TYPE, pdf_content)],
     )

@@ -1,15 +1,12 @@
 """Applies PayPal's webhooks. They arrive in any order, so each handler asks for current data."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fanfold.checkout.capturing import reconcile_payment
 from fanfold.checkout.settlement import reverse_payment
-from fanfold.core.background import run_periodically
-from fanfold.core.clock import get_current_time
 from fanfold.core.money import format_money, to_minor_units
 from fanfold.core.outbox import publish_event, subscribe_to
 from fanfold.integrations.paypal.captures import fetch_capture
@@ -23,10 +20,6 @@ from fanfold.webhooks.paypal_events import (
     PayPalOrderChanged,
     PayPalRefundFailed,
 )
-from fanfold.webhooks.paypal_models import PayPalWebhookReceipt
-
-# PayPal redelivers a webhook for 3 days.
-RECEIPT_RETENTION = timedelta(days=30)
 
 
 @subscribe_to(PayPalOrderChanged)
@@ -55,12 +48,6 @@ def record_paypal_capture_debit(session: Session, event: PayPalCaptureDebited) -
         _record_unrequested_debit(session, payment, event, capture.status == "REFUNDED")
 
 
-@run_periodically(timedelta(hours=1))
-def delete_old_webhook_receipts(session: Session) -> None:
-    cutoff = get_current_time() - RECEIPT_RETENTION
-    session.execute(delete(PayPalWebhookReceipt).where(PayPalWebhookReceipt.created_at < cutoff))
-
-
 def _find_payment(session: Session, paypal_order_id: str) -> Payment | None:
     """Return None for an order that another system created with the same PayPal account."""
     return session.scalar(select(Payment).where(Payment.paypal_order_id == paypal_order_id))
@@ -77,7 +64,7 @@ def _find_refund(session: Session, custom_id: str | None) -> Refund | None:
 def _record_unrequested_debit(
     session: Session, payment: Payment, event: PayPalCaptureDebited, is_fully_refunded: bool
 ) -> None:
-    """Reverse a payment of which nothing is left. A part cannot be assigned to an order."""
+    """Reverse a fully debited payment. Report a partial debit, which identifies no order."""
     amount_minor = int(to_minor_units(event.amount, payment.currency))
     cause = "Chargeback" if event.is_chargeback else "Refund made in PayPal"
     refunded_minor = sum(
