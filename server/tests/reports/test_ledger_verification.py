@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from fanfold.checkout.settlement import reverse_payment
 from fanfold.core.clock import get_current_time
+from fanfold.ledger.checkpoint_tasks import advance_ledger_checkpoints
 from fanfold.payouts.service import mark_payout_failed
 from fanfold.reports.ledger_checks import QUERY_BY_CHECK_NAME
 from fanfold.reports.ledger_verification import verify_ledger
@@ -12,7 +13,7 @@ from tests.factories.catalog import create_variant
 from tests.factories.orders import create_cancelled_order, create_paid_order, create_shipped_order
 from tests.factories.payouts import create_pending_payout
 from tests.support.accounting import disable_email_and_pdf_handlers, settle_bank_instructions
-from tests.support.background import run_outbox
+from tests.support.background import run_outbox, run_task
 from tests.support.commands import run_command
 
 CORRUPTIONS_BY_CHECK_NAME = {
@@ -35,6 +36,10 @@ CORRUPTIONS_BY_CHECK_NAME = {
         "DELETE FROM ledger_entries WHERE type = 'payout'",
         "DELETE FROM ledger_entries WHERE type = 'payout_failure'",
         "DELETE FROM payouts",
+    ],
+    "ledger_checkpoints": [
+        "UPDATE ledger_checkpoints SET amount_minor = amount_minor + 1",
+        "UPDATE ledger_checkpoints SET last_entry_id = last_entry_id + 1",
     ],
     "earnings_holds": [
         "UPDATE earnings_holds SET open_return_count = 1",
@@ -66,6 +71,7 @@ def records(session, shop, tmp_path, monkeypatch):
     create_pending_payout(session, shop)
     settle_bank_instructions(session, tmp_path)
     run_outbox(session)
+    run_task(session, advance_ledger_checkpoints)
 
 
 def find_failing_checks(session, corruption):

@@ -6,13 +6,13 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, case, func, or_, select, type_coerce
+from sqlalchemy import ColumnElement, Subquery, case, func, or_, select, type_coerce, union_all
 from sqlalchemy.orm import Session
 
 from fanfold.core.clock import get_current_time
 from fanfold.core.database import create_enum_type
 from fanfold.core.money import Currency
-from fanfold.ledger.models import EarningsHold, LedgerEntry
+from fanfold.ledger.models import EarningsHold, LedgerCheckpoint, LedgerEntry
 from fanfold.shops.models import Shop
 
 
@@ -45,7 +45,7 @@ class Balance:
 
 def get_balances(session: Session, shop_id: UUID) -> list[Balance]:
     """Return one balance for each currency in which the shop has entries."""
-    totals = _select_totals(shop_id)
+    totals = select_totals(shop_id)
     pending = _select_pending_amounts(shop_id)
     # One statement reads one snapshot. With two, a sale in between could count as available.
     rows = session.execute(
@@ -79,20 +79,31 @@ def build_clearing_status_column() -> ColumnElement[ClearingStatus]:
     return type_coerce(status, create_enum_type(ClearingStatus))  # type: ignore[arg-type]
 
 
+def select_totals(shop_id: UUID) -> Subquery:
+    """Select `currency` and `total_minor`: the checkpoint plus the entries after it."""
+    checkpoints = select(LedgerCheckpoint.currency, LedgerCheckpoint.amount_minor).where(
+        LedgerCheckpoint.shop_id == shop_id
+    )
+    # One transaction advances all checkpoints, so the highest id applies to each currency.
+    last_entry_id = checkpoints.with_only_columns(
+        func.coalesce(func.max(LedgerCheckpoint.last_entry_id), 0)
+    ).scalar_subquery()
+    later_entries = select(LedgerEntry.currency, LedgerEntry.amount_minor).where(
+        LedgerEntry.shop_id == shop_id, LedgerEntry.id > last_entry_id
+    )
+    amounts = union_all(checkpoints, later_entries).subquery()
+    return (
+        select(amounts.c.currency, func.sum(amounts.c.amount_minor).label("total_minor"))
+        .group_by(amounts.c.currency)
+        .subquery()
+    )
+
+
 def _build_balance(
     currency: Currency, total_minor: int, pending_amounts: list[PendingAmount]
 ) -> Balance:
     pending_minor = sum(amount.amount_minor for amount in pending_amounts)
     return Balance(currency, total_minor - pending_minor, pending_minor, pending_amounts)
-
-
-def _select_totals(shop_id: UUID) -> Subquery:
-    return (
-        select(LedgerEntry.currency, func.sum(LedgerEntry.amount_minor).label("total_minor"))
-        .where(LedgerEntry.shop_id == shop_id)
-        .group_by(LedgerEntry.currency)
-        .subquery()
-    )
 
 
 def _select_pending_amounts(shop_id: UUID) -> Subquery:

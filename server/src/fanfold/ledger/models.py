@@ -30,8 +30,9 @@ class LedgerEntry(Base):
     __tablename__ = "ledger_entries"
     __table_args__ = (
         UniqueConstraint("type", "source_id"),
-        # With the included columns, an index-only scan can sum a shop's entries.
+        # With the included columns, index-only scans sum the entries of a shop or an order.
         Index(None, "shop_id", "id", postgresql_include=["currency", "amount_minor"]),
+        Index(None, "order_id", postgresql_include=["currency", "amount_minor"]),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -39,10 +40,24 @@ class LedgerEntry(Base):
     type: Mapped[LedgerEntryType]
     # The order of a sale or reversal, the order refund of a refund, or the payout.
     source_id: Mapped[UUID]
-    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"))
     currency: Mapped[Currency]
     amount_minor: Mapped[AmountMinor]
     created_at: Mapped[CreatedAt]
+
+
+class LedgerCheckpoint(Base):
+    """The sum of a shop's entries in one currency, up to and including `last_entry_id`.
+
+    Derived from the entries alone: emptying the table changes no balance.
+    """
+
+    __tablename__ = "ledger_checkpoints"
+
+    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"), primary_key=True)
+    currency: Mapped[Currency] = mapped_column(primary_key=True)
+    last_entry_id: Mapped[int] = mapped_column(BigInteger, index=True)
+    amount_minor: Mapped[AmountMinor]
 
 
 class EarningsHold(Base):

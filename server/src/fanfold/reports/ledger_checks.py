@@ -74,6 +74,19 @@ LEDGER_ENTRIES = """
     FULL JOIN ledger_entries USING (type, source_id, shop_id, currency)
 """
 
+LEDGER_CHECKPOINTS = """
+    WITH expected AS (
+        SELECT shop_id, currency, max(id) AS last_entry_id, sum(amount_minor) AS amount_minor
+        FROM ledger_entries
+        WHERE id <= (SELECT max(last_entry_id) FROM ledger_checkpoints)
+        GROUP BY shop_id, currency
+    )
+    SELECT concat_ws(' ', currency, 'up to entry', last_entry_id, 'of shop', shop_id),
+        expected.amount_minor, ledger_checkpoints.amount_minor
+    FROM expected
+    FULL JOIN ledger_checkpoints USING (shop_id, currency, last_entry_id)
+"""
+
 EARNINGS_HOLDS = """
     SELECT 'order ' || orders.id,
         (SELECT count(*) FROM order_returns WHERE order_id = orders.id AND status = 'requested'),
@@ -139,6 +152,7 @@ QUERY_BY_CHECK_NAME = {
     "refund_amounts": REFUND_AMOUNTS,
     "reversals": REVERSALS,
     "ledger_entries": LEDGER_ENTRIES,
+    "ledger_checkpoints": LEDGER_CHECKPOINTS,
     "earnings_holds": EARNINGS_HOLDS,
     "bank_bookings": BANK_BOOKINGS,
     "invoices": INVOICES,
