@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from fanfold.accounts import export_stream
 from fanfold.core.clock import get_current_time
 from fanfold.messaging.models import ThreadRole
 from fanfold.payments.models import BankAccount, SepaMandate
@@ -10,6 +11,7 @@ from tests.factories.followers import create_follow, create_restock_alert
 from tests.factories.messaging import create_block, create_message, create_thread
 from tests.factories.orders import create_paid_order
 from tests.factories.payouts import create_pending_payout
+from tests.factories.users import create_user
 from tests.support.abuse_reports import file_report
 from tests.support.database import save_entity
 
@@ -87,3 +89,17 @@ def test_creator_export_has_payout_account(session, shop, creator_client):
     payout_account = creator_client.get("/me/export").json["shop"]["payoutAccount"]
 
     assert payout_account["identifier"] == "NL91ABNA0417164300"
+
+
+def test_export_lists_each_message_once_across_batches(session, shop, creator_client, monkeypatch):
+    monkeypatch.setattr(export_stream, "BATCH_SIZE", 1)
+    create_thread(session, shop, create_user(session))
+    create_message(session, create_thread(session, shop, create_user(session)), text="Thanks")
+
+    messages = creator_client.get("/me/export").json["messages"]
+
+    assert sorted(message["text"] for message in messages) == ["Hello", "Hi", "Thanks"]
+
+
+def test_export_is_streamed(fan_client):
+    assert "Content-Length" not in fan_client.get("/me/export").headers

@@ -1,8 +1,9 @@
 """Collects a user's data. The schemas decide which attributes of each row are exported."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import Select, case, select
 from sqlalchemy.orm import Session, selectinload, undefer
 
 from fanfold.accounts.export_schemas import AccountExport, ExportedShop
@@ -12,9 +13,8 @@ from fanfold.core.clock import get_current_time
 from fanfold.followers.models import Follow, RestockAlert
 from fanfold.media.models import Image
 from fanfold.media.urls import ImageSize, build_image_url
-from fanfold.messaging.models import Block, Message, Thread, ThreadParticipant, ThreadRole
+from fanfold.messaging.models import Block, Thread, ThreadParticipant, ThreadRole
 from fanfold.moderation.models import AbuseReport
-from fanfold.orders.models import Order
 from fanfold.payments.models import Payment, SepaMandate
 from fanfold.payouts.models import Payout, PayoutAccount
 from fanfold.shops.models import Shop
@@ -38,29 +38,32 @@ def build_account_export(session: Session, user_id: UUID) -> AccountExport:
             "abuse_reports": session.scalars(reports).all(),
             "image_urls": [build_image_url(image_id, ImageSize.FULL) for image_id in image_ids],
             "shop": _build_shop_export(session, shop) if shop else None,
-            **_fetch_purchase_sections(session, user_id),
+            "sepa_mandates": _fetch_mandates(session, user_id),
+            "blocks": _fetch_blocks(session, user_id),
             **_fetch_subscription_sections(session, user_id),
-            **_fetch_thread_sections(session, user_id),
         }
     )
 
 
-def _fetch_purchase_sections(session: Session, user_id: UUID) -> dict[str, object]:
-    orders = (
-        select(Order)
-        .filter_by(buyer_id=user_id)
-        .options(selectinload(Order.items), undefer(Order.shipping_address))
+def select_user_threads(user_id: UUID) -> Select[()]:
+    """Return the joins that COUNTERPART_NAME needs, without columns."""
+    return (
+        select()
+        .join_from(ThreadParticipant, Thread)
+        .join(Shop, Shop.id == Thread.shop_id)
+        .join(User, User.id == Thread.fan_id)
+        .where(ThreadParticipant.user_id == user_id)
     )
-    mandates = (
+
+
+def _fetch_mandates(session: Session, user_id: UUID) -> Sequence[SepaMandate]:
+    return session.scalars(
         select(SepaMandate)
         .join(Payment)
         .where(Payment.buyer_id == user_id)
         .options(undefer(SepaMandate.signer_ip_address))
-    )
-    return {
-        "orders": session.scalars(orders.order_by(Order.number)).all(),
-        "sepa_mandates": session.scalars(mandates.order_by(SepaMandate.signed_at)).all(),
-    }
+        .order_by(SepaMandate.signed_at)
+    ).all()
 
 
 def _fetch_subscription_sections(session: Session, user_id: UUID) -> dict[str, object]:
@@ -76,29 +79,13 @@ def _fetch_subscription_sections(session: Session, user_id: UUID) -> dict[str, o
     }
 
 
-def _fetch_thread_sections(session: Session, user_id: UUID) -> dict[str, object]:
-    threads = (
-        select()
-        .join_from(ThreadParticipant, Thread)
-        .join(Shop, Shop.id == Thread.shop_id)
-        .join(User, User.id == Thread.fan_id)
-        .where(ThreadParticipant.user_id == user_id)
-    )
-    messages = threads.join(Message, Message.thread_id == Thread.id).add_columns(
-        COUNTERPART_NAME.label("counterpart_name"),
-        (Message.sender_id == user_id).label("is_own"),
-        Message.text,
-        Message.sent_at,
-    )
-    blocks = (
-        threads.add_columns(COUNTERPART_NAME.label("name"), Block.created_at)
+def _fetch_blocks(session: Session, user_id: UUID) -> Sequence[object]:
+    return session.execute(
+        select_user_threads(user_id)
+        .add_columns(COUNTERPART_NAME.label("name"), Block.created_at)
         .join(Block, (Block.shop_id == Thread.shop_id) & (Block.fan_id == Thread.fan_id))
-        .where(Block.blocker_role == ThreadParticipant.role)
-    )
-    return {
-        "messages": session.execute(messages.order_by(Thread.id, Message.sequence_number)).all(),
-        "blocks": session.execute(blocks).all(),
-    }
+        .where(Block.blocker_id == user_id)
+    ).all()
 
 
 def _build_shop_export(session: Session, shop: Shop) -> ExportedShop:

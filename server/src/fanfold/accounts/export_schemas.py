@@ -104,12 +104,12 @@ class ExportedShop(Schema):
 
 
 class AccountExport(Schema):
+    """The sections other than `orders` and `messages`, which are streamed."""
+
     exported_at: datetime
     account: Account
     signed_up_at: datetime
-    orders: list[ExportedOrder]
     sepa_mandates: list[ExportedMandate]
-    messages: list[ExportedMessage]
     followed_shops: list[ExportedReference]
     restock_alerts: list[ExportedReference]
     blocks: list[ExportedReference]

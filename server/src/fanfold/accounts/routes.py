@@ -1,10 +1,10 @@
-from flask import Blueprint
+from flask import Blueprint, Response, stream_with_context
 from sqlalchemy.orm import Session
 
 from fanfold.accounts.blockers import find_deletion_blockers
 from fanfold.accounts.deletion import erase_account
 from fanfold.accounts.export import build_account_export
-from fanfold.accounts.export_schemas import AccountExport
+from fanfold.accounts.export_stream import stream_account_export
 from fanfold.accounts.schemas import DeletionBlockerList
 from fanfold.auth.access import require_user
 from fanfold.core.api import api_route
@@ -15,9 +15,11 @@ blueprint = Blueprint("accounts", __name__)
 
 @api_route(blueprint, "GET", "/me/export")
 @limit_per_user(lambda limits: limits.account_exports)
-def export_account(session: Session) -> AccountExport:
-    """Return the personal data that is stored about the user."""
-    return build_account_export(session, require_user(session).id)
+def export_account(session: Session) -> Response:
+    """Stream the personal data that is stored about the user, as JSON."""
+    user_id = require_user(session).id
+    chunks = stream_account_export(build_account_export(session, user_id), user_id)
+    return Response(stream_with_context(chunks), mimetype="application/json")
 
 
 @api_route(blueprint, "GET", "/me/deletion-blockers")

@@ -4,16 +4,15 @@ import csv
 import io
 import re
 from collections.abc import Iterable, Iterator, Sequence
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import Row, func, select
-from sqlalchemy.orm import selectinload
 
 from fanfold.core.countries import COUNTRY_NAMES
 from fanfold.core.database import create_session
 from fanfold.core.money import to_major_units
-from fanfold.orders.models import Order
+from fanfold.core.variant_names import format_variant_name
+from fanfold.orders.models import Order, OrderItem
 from fanfold.payouts.statement import NET_EARNINGS_COLUMN, SHIPPING_AND_DUTIES_COLUMN
 
 BATCH_SIZE = 500
@@ -37,23 +36,40 @@ HEADER = (
     "Earnings",
 )
 
+ITEM_AS_JSON = func.json_build_array(OrderItem.title, OrderItem.variant_label, OrderItem.quantity)
+ORDER_COLUMNS = (
+    Order.number,
+    Order.status,
+    Order.tier,
+    Order.ship_to_country,
+    Order.listing_currency,
+    Order.revenue_minor,
+    Order.fee_minor,
+    Order.earnings_minor,
+    SHIPPING_AND_DUTIES_COLUMN,
+    NET_EARNINGS_COLUMN,
+    select(func.json_agg(ITEM_AS_JSON).aggregate_order_by(OrderItem.position))
+    .where(OrderItem.order_id == Order.id)
+    .label("lines"),
+)
+# A row of ORDER_COLUMNS and `paid_date`.
+OrderRow = Row[*tuple[object, ...]]
+
 
 def stream_earnings_csv(shop_id: UUID, time_zone: str) -> Iterator[str]:
     yield BYTE_ORDER_MARK + _format_lines([HEADER])
     last_order_number = 0
     while rows := _fetch_batch(shop_id, time_zone, last_order_number):
-        yield _format_lines(_build_cells(*row) for row in rows)
-        last_order_number = rows[-1].Order.number
+        yield _format_lines(map(_build_cells, rows))
+        last_order_number = rows[-1].number
 
 
-def _fetch_batch(
-    shop_id: UUID, time_zone: str, last_order_number: int
-) -> Sequence[Row[Order, date, int, int]]:
-    paid_date = func.date(func.timezone(time_zone, Order.paid_at))
+def _fetch_batch(shop_id: UUID, time_zone: str, last_order_number: int) -> Sequence[OrderRow]:
+    paid_date = func.date(func.timezone(time_zone, Order.paid_at)).label("paid_date")
     # Each batch has its own session, so that a slow download holds no connection.
     with create_session() as session:
         return session.execute(
-            select(Order, paid_date, SHIPPING_AND_DUTIES_COLUMN, NET_EARNINGS_COLUMN)
+            select(*ORDER_COLUMNS, paid_date)
             .where(
                 Order.shop_id == shop_id,
                 Order.paid_at.is_not(None),
@@ -61,29 +77,29 @@ def _fetch_batch(
             )
             .order_by(Order.number)
             .limit(BATCH_SIZE)
-            .options(selectinload(Order.items))
         ).all()
 
 
-def _build_cells(
-    order: Order, paid_date: date, shipping_and_duties_minor: int, net_earnings_minor: int
-) -> list[object]:
-    items_text = " | ".join(f"{item.display_name} x {item.quantity}" for item in order.items)
+def _build_cells(order: OrderRow) -> list[object]:
+    items_text = " | ".join(
+        f"{format_variant_name(title, label)} x {quantity}"
+        for title, label, quantity in order.lines
+    )
     amounts_minor = [
         order.revenue_minor,
         -order.fee_minor,
-        shipping_and_duties_minor,
-        net_earnings_minor - order.earnings_minor,
-        net_earnings_minor,
+        order.shipping_and_duties_minor,
+        order.net_minor - order.earnings_minor,
+        order.net_minor,
     ]
     return [
         order.number,
-        paid_date,
+        order.paid_date,
         order.status.capitalize(),
         order.tier.capitalize(),
         COUNTRY_NAMES[order.ship_to_country],
         _escape_formulas(items_text),
-        sum(item.quantity for item in order.items),
+        sum(quantity for _title, _label, quantity in order.lines),
         order.listing_currency,
         *(to_major_units(amount_minor, order.listing_currency) for amount_minor in amounts_minor),
     ]
