@@ -7,6 +7,7 @@ from fanfold.core.encryption import Encrypted
 DELETED_TABLES = {
     *(key.class_.__tablename__ for key in [*USER_FOREIGN_KEYS, *SHOP_FOREIGN_KEYS]),
     "email_codes",
+    "follows",
     "images",
     "messages",
     "thread_participants",
@@ -27,6 +28,8 @@ RETENTION_REASON_BY_TABLE = {
     "daily_view_stats": "counts only",
     "discount_codes": "accounting record",
     "earnings_holds": "accounting record",
+    "follower_counters": "counts only",
+    "ledger_checkpoints": "accounting record",
     "ledger_entries": "accounting record",
     "outbox_messages": "deleted once processed",
     "payments": "accounting record",

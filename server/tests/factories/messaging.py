@@ -1,6 +1,8 @@
 from uuid import uuid4
 
-from fanfold.messaging.models import Block, Message, Thread
+from sqlalchemy import select
+
+from fanfold.messaging.models import Block, Message, Thread, ThreadParticipant
 from fanfold.messaging.schemas import OpenThreadRequest, SendMessageRequest
 from fanfold.messaging.sending import add_message
 from fanfold.messaging.threads import get_participant, join_thread
@@ -25,5 +27,13 @@ def create_message(session, thread, *, sender_id=None, text="Hello", **reference
 
 
 def create_block(session, thread, blocker_role):
-    block = Block(shop_id=thread.shop_id, fan_id=thread.fan_id, blocker_role=blocker_role)
+    blocker_id = session.scalar(
+        select(ThreadParticipant.user_id).filter_by(thread_id=thread.id, role=blocker_role)
+    )
+    block = Block(
+        shop_id=thread.shop_id,
+        fan_id=thread.fan_id,
+        blocker_role=blocker_role,
+        blocker_id=blocker_id,
+    )
     return save_entity(session, block)

@@ -1,6 +1,9 @@
+from functools import partial
+
 from tests.factories.catalog import create_variant
 from tests.factories.followers import create_follow, create_restock_alert
 from tests.factories.shops import create_shop
+from tests.support.concurrency import run_concurrently
 
 
 def test_follow_sets_is_following(shop, fan_client):
@@ -49,3 +52,33 @@ def test_creator_receives_only_counts_of_own_shop(session, shop, creator_client)
             }
         ],
     }
+
+
+def get_follower_count(creator_client):
+    return creator_client.get("/stats/followers").json["followerCount"]
+
+
+def test_concurrent_follows_of_one_fan_count_once(session, shop, fan_client, creator_client):
+    run_concurrently(session, [partial(fan_client.put, f"/shops/{shop.slug}/follow")] * 4)
+
+    assert get_follower_count(creator_client) == 1
+
+
+def test_concurrent_unfollows_of_one_fan_count_once(session, shop, fan, fan_client, creator_client):
+    create_follow(session, shop)
+    create_follow(session, shop, fan)
+
+    run_concurrently(session, [partial(fan_client.delete, f"/shops/{shop.slug}/follow")] * 4)
+
+    assert get_follower_count(creator_client) == 1
+
+
+def test_deleting_an_account_lowers_the_follower_count(
+    session, shop, fan, fan_client, creator_client
+):
+    create_follow(session, shop)
+    create_follow(session, shop, fan)
+
+    fan_client.delete("/me")
+
+    assert get_follower_count(creator_client) == 1

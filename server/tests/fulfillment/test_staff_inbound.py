@@ -124,14 +124,14 @@ def test_list_returns_open_status_oldest_first(session, staff_client, variant):
     assert list_quantities(staff_client, status="kit_requested") == [1, 3]
 
 
-def test_list_counts_every_status_despite_filter(session, staff_client, variant):
+def test_list_counts_every_open_status_despite_filter(session, staff_client, variant):
     create_inbound_shipment(session, variant)
     create_sent_kit(session, variant)
     create_sent_kit(session, variant)
 
     counts = staff_client.get("/staff/inbound?status=received").json["counts"]
 
-    assert counts == {"kitRequested": 1, "kitSent": 2, "inTransit": 0, "received": 0}
+    assert counts == {"kitRequested": 1, "kitSent": 2, "inTransit": 0}
 
 
 @pytest.mark.parametrize("search", ["7", "#7", "Kit #7", "KIT-7", "cafe"])

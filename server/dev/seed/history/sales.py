@@ -6,10 +6,10 @@ from collections.abc import Iterator
 
 from dev.seed.history.purchases import Buyer, Line, buy_product
 from dev.seed.history.simulation import Scenario
-from fanfold.analytics.counters import increment_counters
 from fanfold.analytics.models import DailyViewStat
 from fanfold.analytics.periods import get_shop_day
 from fanfold.core.clock import get_current_time
+from fanfold.core.counters import increment_counters
 from fanfold.core.database import create_session
 from fanfold.shops.access import get_public_shop
 

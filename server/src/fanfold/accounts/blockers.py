@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session
 
 from fanfold.accounts.schemas import DeletionBlocker, DeletionBlockerCode
 from fanfold.catalog.models import Product, Variant
 from fanfold.fulfillment.models import InboundShipment, InboundShipmentStatus
-from fanfold.ledger.models import LedgerEntry
+from fanfold.ledger.balances import select_totals
 from fanfold.order_returns.models import IS_RETURN_REQUESTED, OrderReturn
 from fanfold.orders.models import Order, OrderStatus
 from fanfold.payments.models import Payment, Refund, RefundStatus
@@ -65,10 +65,7 @@ def _build_buyer_conditions(user_id: UUID) -> ConditionByCode:
 def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
     is_sale = Order.shop_id == shop_id
     is_return_open = IS_RETURN_REQUESTED | OrderReturn.is_awaiting_forwarding
-    currencies = (
-        select(LedgerEntry.currency).filter_by(shop_id=shop_id).group_by(LedgerEntry.currency)
-    )
-    balance_minor = func.sum(LedgerEntry.amount_minor)
+    total_minor = select_totals(shop_id).c.total_minor
     pending_payouts = select(Payout.id).filter_by(shop_id=shop_id, status=PayoutStatus.PENDING)
     has_warehouse_stock = exists().where(
         Variant.product_id == Product.id, Product.shop_id == shop_id, Variant.fulfillment_stock > 0
@@ -80,8 +77,8 @@ def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
     return {
         DeletionBlockerCode.OPEN_SALE: exists().where(is_sale, IS_ORDER_IN_PROGRESS),
         DeletionBlockerCode.OPEN_RETURN: HAS_RETURN.where(is_sale, is_return_open),
-        DeletionBlockerCode.BALANCE: currencies.having(balance_minor > 0).exists(),
-        DeletionBlockerCode.NEGATIVE_BALANCE: currencies.having(balance_minor < 0).exists(),
+        DeletionBlockerCode.BALANCE: exists().where(total_minor > 0),
+        DeletionBlockerCode.NEGATIVE_BALANCE: exists().where(total_minor < 0),
         DeletionBlockerCode.PENDING_PAYOUT: pending_payouts.exists(),
         DeletionBlockerCode.WAREHOUSE_STOCK: has_warehouse_stock | has_open_shipment,
     }

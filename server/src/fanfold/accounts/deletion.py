@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, false, select, update
 from sqlalchemy.orm import Session
 
 from fanfold.accounts.blockers import find_deletion_blockers
@@ -14,6 +14,7 @@ from fanfold.core.clock import get_current_time
 from fanfold.core.errors import ConflictError
 from fanfold.core.outbox import publish_event
 from fanfold.followers.models import Follow, RestockAlert
+from fanfold.followers.service import delete_follows
 from fanfold.fulfillment.models import InboundShipment
 from fanfold.media.models import Image
 from fanfold.messaging.models import Block, Thread
@@ -28,11 +29,10 @@ from fanfold.shops.models import Shop, ShopSlug
 USER_FOREIGN_KEYS = [
     AuthSession.user_id,
     Block.fan_id,
-    Follow.user_id,
     RestockAlert.user_id,
     Thread.fan_id,
 ]
-SHOP_FOREIGN_KEYS = [Block.shop_id, Follow.shop_id, PayoutAccount.shop_id, Thread.shop_id]
+SHOP_FOREIGN_KEYS = [Block.shop_id, PayoutAccount.shop_id, Thread.shop_id]
 
 
 class DeletionBlockedError(ConflictError):
@@ -48,6 +48,8 @@ def erase_account(session: Session, user_id: UUID) -> None:
         raise DeletionBlockedError(" ".join(blocker.message for blocker in blockers))
 
     _anonymize_purchases(session, user_id)
+    is_follow_of_own_shop = Follow.shop_id == shop.id if shop else false()
+    delete_follows(session, (Follow.user_id == user_id) | is_follow_of_own_shop)
     if shop is not None:
         _anonymize_products(session, shop.id)
         _anonymize_shipments(session, shop.id)

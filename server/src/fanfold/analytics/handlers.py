@@ -1,9 +1,9 @@
 from sqlalchemy.orm import Session
 
-from fanfold.analytics.counters import increment_counters
 from fanfold.analytics.models import DailyMessageStat
 from fanfold.analytics.periods import get_shop_day
 from fanfold.analytics.sales import recount_order
+from fanfold.core.counters import increment_counters
 from fanfold.core.live_updates import get_shop_room, invalidate_resources
 from fanfold.core.outbox import subscribe_to
 from fanfold.messaging.events import FanMessageSent

@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from fanfold.analytics.counters import increment_counters
 from fanfold.analytics.models import (
     CountedOrderItem,
     DailyStat,
@@ -16,6 +15,7 @@ from fanfold.analytics.models import (
     SegmentStat,
 )
 from fanfold.analytics.periods import get_shop_day, get_week_start
+from fanfold.core.counters import increment_counters
 from fanfold.core.live_updates import get_shop_room, invalidate_resources
 from fanfold.orders.locks import lock_order
 from fanfold.orders.models import Order, OrderItem, OrderRefundItem

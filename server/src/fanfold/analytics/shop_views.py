@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from fanfold.analytics.counters import increment_counters
 from fanfold.analytics.models import DailyViewStat, ShopVisit
 from fanfold.analytics.periods import get_shop_day
 from fanfold.analytics.schemas import RecordShopViewRequest
 from fanfold.core.clock import get_current_time
+from fanfold.core.counters import increment_counters
 from fanfold.core.encryption import calculate_keyed_hash
 from fanfold.shops.models import Shop
 from fanfold.shops.urls import parse_traffic_source

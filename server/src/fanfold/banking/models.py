@@ -51,6 +51,7 @@ class BankInstruction(Base):
             unique=True,
             postgresql_where=text("status != 'returned'"),
         ),
+        Index(None, "status", postgresql_where=text("status = 'exported'")),
     )
 
     end_to_end_id: Mapped[str] = mapped_column(primary_key=True)

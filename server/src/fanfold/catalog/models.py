@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -28,6 +28,14 @@ class Product(Base):
         Index(None, "shop_id", "created_at", "id"),
         Index(None, "shop_id", "status", "created_at", "id"),
         Index(None, "created_at", "id", postgresql_where=text("tier = 'premium'")),
+        Index(None, "shop_id", "release_at", postgresql_where=text("release_at IS NOT NULL")),
+        Index(
+            None,
+            "search_title",
+            postgresql_using="gin",
+            postgresql_ops={"search_title": "gin_trgm_ops"},
+            postgresql_where=text("tier = 'premium'"),
+        ),
         CheckConstraint(
             "status <> 'published' OR "
             "(cardinality(image_ids) > 0 AND price_minor > 0 AND weight_grams > 0)",
@@ -38,6 +46,9 @@ class Product(Base):
     id: Mapped[UuidPrimaryKey]
     shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
     title: Mapped[str]
+    search_title: Mapped[str] = mapped_column(
+        Computed("normalize_search_text(title)", persisted=True), deferred=True
+    )
     description: Mapped[str]
     image_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     # Excludes VAT. In a draft, 0 means that the price or weight is not set.

@@ -16,6 +16,15 @@ class Follow(Base):
     created_at: Mapped[CreatedAt]
 
 
+class FollowerCounter(Base):
+    """The number of a shop's follows. `add_follow` and `delete_follows` keep it current."""
+
+    __tablename__ = "follower_counters"
+
+    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"), primary_key=True)
+    follower_count: Mapped[int]
+
+
 class RestockAlert(Base):
     """A request for one email. The row is deleted when that email is queued."""
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.auth.notifications import send_user_email
@@ -48,7 +48,9 @@ def announce_restock(session: Session, event: VariantRestocked) -> None:
 @run_periodically(timedelta(minutes=1))
 def announce_delayed_restocks(session: Session) -> None:
     """Cover variants that were restocked while unpublished, unreleased or suspended."""
-    variant_ids = session.scalars(select(RestockAlert.variant_id).where(IS_ALERT_DUE).distinct())
+    # With an array, PostgreSQL looks up each awaited variant. With a join, it scans the catalog.
+    awaited_ids = func.array(select(RestockAlert.variant_id).distinct().scalar_subquery())
+    variant_ids = session.scalars(BUYABLE_VARIANT_IDS.where(Variant.id == any_(awaited_ids)))
     for variant_id in variant_ids:
         publish_event(session, RestockBatchDue(variant_id=variant_id))
 

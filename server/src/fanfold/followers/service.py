@@ -1,16 +1,19 @@
+from collections import Counter
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from fanfold.catalog.models import Product, Variant
 from fanfold.catalog.stock import AVAILABLE_STOCK, IS_FOR_SALE
+from fanfold.core.counters import increment_counters
 from fanfold.core.database import fetch_one
 from fanfold.core.errors import ConflictError
 from fanfold.core.live_updates import get_shop_room, invalidate_resources
 from fanfold.core.pagination import MAX_PAGE_SIZE
-from fanfold.followers.models import Follow, RestockAlert
+from fanfold.followers.models import Follow, FollowerCounter, RestockAlert
 from fanfold.followers.schemas import FollowerCounts, RestockAlertCount
 from fanfold.shops.models import Shop
 
@@ -18,15 +21,17 @@ from fanfold.shops.models import Shop
 def add_follow(session: Session, user_id: UUID, shop: Shop) -> None:
     if shop.owner_id == user_id:
         raise ConflictError("You can't follow your own shop.")
-    session.execute(
-        insert(Follow).values(shop_id=shop.id, user_id=user_id).on_conflict_do_nothing()
-    )
-    invalidate_resources(session, [get_shop_room(shop.id)], ["stats"])
+    statement = insert(Follow).values(shop_id=shop.id, user_id=user_id).on_conflict_do_nothing()
+    _adjust_follower_counts(session, session.scalars(statement.returning(Follow.shop_id)), delta=1)
 
 
 def remove_follow(session: Session, user_id: UUID, shop_id: UUID) -> None:
-    session.execute(delete(Follow).where(Follow.shop_id == shop_id, Follow.user_id == user_id))
-    invalidate_resources(session, [get_shop_room(shop_id)], ["stats"])
+    delete_follows(session, Follow.shop_id == shop_id, Follow.user_id == user_id)
+
+
+def delete_follows(session: Session, *conditions: ColumnElement[bool]) -> None:
+    shop_ids = session.scalars(delete(Follow).where(*conditions).returning(Follow.shop_id))
+    _adjust_follower_counts(session, shop_ids, delta=-1)
 
 
 def add_restock_alert(session: Session, user_id: UUID, variant_id: UUID) -> None:
@@ -60,7 +65,9 @@ def remove_shop_restock_alerts(session: Session, user_id: UUID, shop_id: UUID) -
 
 
 def count_followers(session: Session, shop_id: UUID) -> FollowerCounts:
-    follower_count = session.scalars(select(func.count()).where(Follow.shop_id == shop_id)).one()
+    follower_count = session.scalar(
+        select(FollowerCounter.follower_count).filter_by(shop_id=shop_id)
+    )
     alert_rows = session.execute(
         select(
             Variant.product_id,
@@ -78,6 +85,20 @@ def count_followers(session: Session, shop_id: UUID) -> FollowerCounts:
         .limit(MAX_PAGE_SIZE)
     )
     return FollowerCounts(
-        follower_count=follower_count,
+        follower_count=follower_count or 0,
         restock_alerts=[RestockAlertCount.model_validate(row) for row in alert_rows],
     )
+
+
+def _adjust_follower_counts(session: Session, shop_ids: Iterable[UUID], delta: int) -> None:
+    """Add `delta` to a shop's counter for each occurrence of its id in `shop_ids`."""
+    row_count_by_shop_id = Counter(shop_ids)
+    if not row_count_by_shop_id:
+        return
+    rows = [
+        {"shop_id": shop_id, "follower_count": delta * row_count}
+        for shop_id, row_count in row_count_by_shop_id.items()
+    ]
+    increment_counters(session, FollowerCounter, rows)
+    rooms = [get_shop_room(shop_id) for shop_id in row_count_by_shop_id]
+    invalidate_resources(session, rooms, ["stats"])

@@ -68,7 +68,7 @@ def fetch_staff_shipments(session: Session, query: StaffInboundQuery) -> StaffIn
     return StaffInboundPage(
         items=[_build_staff_summary(item, contents_by_id[item.id]) for item in shipments],
         next_cursor=next_cursor,
-        counts=_count_shipments(session),
+        counts=_count_open_shipments(session),
     )
 
 
@@ -182,14 +182,16 @@ def _build_staff_summary(
 
 
 def _build_search_condition(search: str) -> ColumnElement[bool]:
-    matches_shop = build_text_match(Shop.display_name, search)
+    matches_shop = build_text_match(Shop.search_name, search)
     if match := KIT_NUMBER_PATTERN.fullmatch(search):
         return matches_shop | (InboundShipment.number == int(match[1]))
     return matches_shop
 
 
-def _count_shipments(session: Session) -> InboundStatusCounts:
+def _count_open_shipments(session: Session) -> InboundStatusCounts:
     rows = session.execute(
-        select(InboundShipment.status, func.count()).group_by(InboundShipment.status)
+        select(InboundShipment.status, func.count())
+        .where(InboundShipment.status.in_(UNSENT_STATUSES | RECEIVABLE_STATUSES))
+        .group_by(InboundShipment.status)
     )
     return InboundStatusCounts.model_validate({status.value: count for status, count in rows})

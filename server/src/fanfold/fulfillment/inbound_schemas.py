@@ -112,7 +112,6 @@ class InboundStatusCounts(Schema):
     kit_requested: int = 0
     kit_sent: int = 0
     in_transit: int = 0
-    received: int = 0
 
 
 class StaffInboundPage(Page[StaffInboundSummary]):

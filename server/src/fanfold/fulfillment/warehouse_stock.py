@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, any_, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from fanfold.catalog.models import COVER_IMAGE_ID, Product, ProductStatus, Tier, Variant
@@ -65,9 +65,7 @@ def fetch_staff_stock(session: Session, query: WarehouseStockQuery) -> Page[Staf
         .where(IS_PREMIUM, Product.variants.any(IS_IN_WAREHOUSE))
     )
     for word in query.search.split():
-        statement = statement.where(
-            build_text_match(Product.title, word) | build_text_match(Shop.display_name, word)
-        )
+        statement = statement.where(_build_product_match(word))
     rows, next_cursor = NEWEST_FIRST.fetch_rows(session, statement, query)
     variants_by_product_id = _fetch_variants(session, [row.id for row in rows])
     products = [
@@ -89,8 +87,17 @@ def invalidate_warehouse(session: Session, shop_id: UUID) -> None:
 
 
 def build_text_match(column: InstrumentedAttribute[str], text: str) -> ColumnElement[bool]:
-    """Return whether `column` contains `text`, ignoring case and accents."""
-    return func.strpos(func.normalize_search_text(column), func.normalize_search_text(text)) > 0
+    """Return whether the normalized `column` contains `text`, ignoring case and accents."""
+    # Escaping follows normalization, which turns a full-width percent sign into "%".
+    term = func.regexp_replace(func.normalize_search_text(text), "([%_/])", r"/\1", "g")
+    return column.contains(term, escape="/")
+
+
+def _build_product_match(word: str) -> ColumnElement[bool]:
+    shop_ids = select(Shop.id).where(build_text_match(Shop.search_name, word)).correlate(None)
+    # With an array, both alternatives are conditions on products, which its indexes can serve.
+    matches_shop = Product.shop_id == any_(func.array(shop_ids.scalar_subquery()))
+    return build_text_match(Product.search_title, word) | matches_shop
 
 
 def _fetch_variants(

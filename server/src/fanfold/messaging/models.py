@@ -92,10 +92,15 @@ class Block(Base):
     """
 
     __tablename__ = "blocks"
-    __table_args__ = (UniqueConstraint("shop_id", "fan_id", "blocker_role"),)
+    __table_args__ = (
+        UniqueConstraint("shop_id", "fan_id", "blocker_role"),
+        Index(None, "blocker_id", "created_at", "id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
     fan_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     blocker_role: Mapped[ThreadRole]
+    # Only selects the list of blocks in which the row appears.
+    blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[CreatedAt]

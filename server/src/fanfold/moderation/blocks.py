@@ -22,7 +22,12 @@ def add_block(session: Session, blocker: ThreadParticipant) -> None:
     thread = session.get_one(Thread, blocker.thread_id)
     session.execute(
         insert(Block)
-        .values(shop_id=thread.shop_id, fan_id=thread.fan_id, blocker_role=blocker.role)
+        .values(
+            shop_id=thread.shop_id,
+            fan_id=thread.fan_id,
+            blocker_role=blocker.role,
+            blocker_id=blocker.user_id,
+        )
         .on_conflict_do_nothing()
     )
     _invalidate_thread(session, thread)
@@ -39,7 +44,6 @@ def remove_block(session: Session, blocker: ThreadParticipant) -> None:
 
 
 def fetch_block_page(session: Session, user_id: UUID, query: PageQuery) -> Page[BlockedThread]:
-    own_shop_id = select(Shop.id).filter_by(owner_id=user_id).correlate(None).scalar_subquery()
     statement = (
         select(
             Block.id,
@@ -52,10 +56,7 @@ def fetch_block_page(session: Session, user_id: UUID, query: PageQuery) -> Page[
         .join_from(Block, Shop)
         .join(User, User.id == Block.fan_id)
         .join(Thread, (Thread.shop_id == Block.shop_id) & (Thread.fan_id == Block.fan_id))
-        .where(
-            (IS_BLOCK_BY_FAN & (Block.fan_id == user_id))
-            | (~IS_BLOCK_BY_FAN & (Block.shop_id == own_shop_id))
-        )
+        .where(Block.blocker_id == user_id)
     )
     rows, next_cursor = NEWEST_BLOCK_FIRST.fetch_rows(session, statement, query)
     items = [

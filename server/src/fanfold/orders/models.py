@@ -47,6 +47,7 @@ class Order(Base):
         Index(None, "shop_id", "status", "number"),
         Index(None, "shop_id", "number"),
         Index(None, "buyer_id", "number"),
+        Index(None, "buyer_id", "shop_id", "number"),
         Index(None, "discount_code_id", postgresql_where=text("discount_code_id IS NOT NULL")),
         Index(None, "status", "number", postgresql_where=text("tier = 'premium'")),
         Index(None, "shipped_at", postgresql_where=text("status = 'shipped'")),

@@ -62,7 +62,7 @@ export function StaffInboundShipmentsScreen() {
             count: counts?.inTransit,
           },
           { value: 'kit_sent', label: 'Kit sent', count: counts?.kitSent },
-          { value: 'received', label: 'Received', count: counts?.received },
+          { value: 'received', label: 'Received' },
         ]}
         status={status}
         onChangeStatus={setStatus}
