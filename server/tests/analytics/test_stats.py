@@ -125,5 +125,5 @@ def test_stats_use_a_constant_number_of_queries_and_read_no_orders(session, shop
     with record_queries() as statements:
         creator_client.get("/stats?days=90")
 
-    assert len(statements) == 11
+    assert len(statements) == 8
     assert not [statement for statement in statements if "orders" in statement]

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,20 +19,20 @@ from fanfold.shops.models import Shop
 
 DASHBOARD_DAY_COUNT = 30
 
+HAS_PRODUCTS = exists().where(Product.shop_id == bindparam("shop_id"))
+SHOP_SUMMARY = select(
+    OPEN_ORDER_COUNT.label("open_order_count"),
+    select_unread_count(ThreadRole.CREATOR).label("unread_message_count"),
+    HAS_PRODUCTS.label("has_products"),
+    HAS_PRODUCTS.where(IS_PUBLISHED).label("has_published_product"),
+    exists().where(ShopLinkShare.shop_id == bindparam("shop_id")).label("has_shared_link"),
+    exists().where(DailyStat.shop_id == bindparam("shop_id")).label("has_sale"),
+)
+
 
 def fetch_dashboard(session: Session, shop: Shop) -> Dashboard:
     daily_sales = fetch_daily_sales(session, shop, get_current_period(shop, DASHBOARD_DAY_COUNT))
-    has_products = exists().where(Product.shop_id == shop.id)
-    summary = session.execute(
-        select(
-            OPEN_ORDER_COUNT.params(shop_id=shop.id).label("open_order_count"),
-            select_unread_count(shop.owner_id, ThreadRole.CREATOR).label("unread_message_count"),
-            has_products.label("has_products"),
-            has_products.where(IS_PUBLISHED).label("has_published_product"),
-            exists().where(ShopLinkShare.shop_id == shop.id).label("has_shared_link"),
-            exists().where(DailyStat.shop_id == shop.id).label("has_sale"),
-        )
-    ).one()
+    summary = session.execute(SHOP_SUMMARY, {"shop_id": shop.id, "user_id": shop.owner_id}).one()
     return Dashboard(
         shop_name=shop.display_name,
         currency=shop.default_currency,

@@ -21,10 +21,6 @@ class Period:
     def days(self) -> list[date]:
         return [self.last_day - timedelta(days=age) for age in reversed(range(self.day_count))]
 
-    @property
-    def previous_period(self) -> "Period":
-        return Period(self.first_day - timedelta(days=1), self.day_count)
-
 
 def get_shop_day(shop: Shop, instant: datetime) -> date:
     return instant.astimezone(ZoneInfo(shop.time_zone)).date()

@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.analytics.models import DailyStat, Dimension, Granularity, SegmentStat
@@ -13,6 +13,37 @@ from fanfold.analytics.schemas import DailySales
 from fanfold.core.money import Currency, convert_amount
 from fanfold.integrations.services import get_services
 from fanfold.shops.models import Shop
+
+DAILY_SALES = select(
+    DailyStat.day,
+    DailyStat.currency,
+    DailyStat.revenue_minor,
+    DailyStat.order_count,
+    DailyStat.unit_count,
+).where(
+    DailyStat.shop_id == bindparam("shop_id"),
+    DailyStat.day.between(bindparam("first_day"), bindparam("last_day")),
+)
+IS_LEADING_DAY = (
+    (SegmentStat.granularity == Granularity.DAY)
+    & (SegmentStat.day >= bindparam("first_day"))
+    & (SegmentStat.day < bindparam("first_monday"))
+)
+IS_LATER_WEEK = (SegmentStat.granularity == Granularity.WEEK) & (
+    SegmentStat.day >= bindparam("first_monday")
+)
+SEGMENT_SALES = (
+    select(
+        SegmentStat.dimension,
+        SegmentStat.segment,
+        SegmentStat.currency,
+        func.sum(SegmentStat.revenue_minor),
+        func.sum(SegmentStat.order_count),
+        func.sum(SegmentStat.unit_count),
+    )
+    .where(SegmentStat.shop_id == bindparam("shop_id"), IS_LEADING_DAY | IS_LATER_WEEK)
+    .group_by(SegmentStat.dimension, SegmentStat.segment, SegmentStat.currency)
+)
 
 
 @dataclass
@@ -42,16 +73,9 @@ TotalBySegment = defaultdict[str, SalesTotal]
 def fetch_daily_sales(session: Session, shop: Shop, period: Period) -> list[DailySales]:
     """Return one element for each day of `period`, the oldest first."""
     rows = session.execute(
-        select(
-            DailyStat.day,
-            DailyStat.currency,
-            DailyStat.revenue_minor,
-            DailyStat.order_count,
-            DailyStat.unit_count,
-        ).where(
-            DailyStat.shop_id == shop.id, DailyStat.day.between(period.first_day, period.last_day)
-        )
-    )
+        DAILY_SALES,
+        {"shop_id": shop.id, "first_day": period.first_day, "last_day": period.last_day},
+    ).all()
     total_by_day = {day: SalesTotal(shop.default_currency) for day in period.days}
     for day, currency, revenue_minor, order_count, unit_count in rows:
         total_by_day[day].add_sales(currency, revenue_minor, order_count, unit_count)
@@ -71,26 +95,9 @@ def fetch_segment_sales(
 ) -> dict[Dimension, TotalBySegment]:
     """Return the sales from `first_day` until today."""
     first_monday = get_week_start(first_day + timedelta(days=6))
-    is_leading_day = (
-        (SegmentStat.granularity == Granularity.DAY)
-        & (SegmentStat.day >= first_day)
-        & (SegmentStat.day < first_monday)
-    )
-    is_later_week = (SegmentStat.granularity == Granularity.WEEK) & (
-        SegmentStat.day >= first_monday
-    )
     rows = session.execute(
-        select(
-            SegmentStat.dimension,
-            SegmentStat.segment,
-            SegmentStat.currency,
-            func.sum(SegmentStat.revenue_minor),
-            func.sum(SegmentStat.order_count),
-            func.sum(SegmentStat.unit_count),
-        )
-        .where(SegmentStat.shop_id == shop.id, is_leading_day | is_later_week)
-        .group_by(SegmentStat.dimension, SegmentStat.segment, SegmentStat.currency)
-    )
+        SEGMENT_SALES, {"shop_id": shop.id, "first_day": first_day, "first_monday": first_monday}
+    ).all()
     totals: dict[Dimension, TotalBySegment] = {
         dimension: defaultdict(lambda: SalesTotal(shop.default_currency)) for dimension in Dimension
     }

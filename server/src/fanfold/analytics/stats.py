@@ -1,10 +1,10 @@
 """Builds the Analytics screen's figures from the counters."""
 
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from fanfold.analytics.low_stock import fetch_low_stock
@@ -31,22 +31,50 @@ from fanfold.shops.models import Shop, TrafficSource
 
 MAX_TOP_PRODUCT_COUNT = 10
 
+# Both statements cover two periods. The current one starts on `first_day`.
+VIEW_COUNTS = (
+    select(
+        (DailyViewStat.day >= bindparam("first_day")).label("is_current"),
+        DailyViewStat.traffic_source,
+        func.sum(DailyViewStat.view_count),
+    )
+    .where(
+        DailyViewStat.shop_id == bindparam("shop_id"),
+        DailyViewStat.day.between(bindparam("previous_first_day"), bindparam("last_day")),
+    )
+    .group_by("is_current", DailyViewStat.traffic_source)
+)
+MESSAGE_COUNTS = (
+    select(
+        (DailyMessageStat.day >= bindparam("first_day")).label("is_current"),
+        func.sum(DailyMessageStat.message_count),
+    )
+    .where(
+        DailyMessageStat.shop_id == bindparam("shop_id"),
+        DailyMessageStat.day.between(bindparam("previous_first_day"), bindparam("last_day")),
+    )
+    .group_by("is_current")
+)
+PRODUCT_PREVIEWS = select(Product.id, Product.title, COVER_IMAGE_ID).where(
+    Product.id.in_(bindparam("product_ids"))
+)
 
-@dataclass(frozen=True)
+
+@dataclass
 class PeriodActivity:
     daily_sales: list[DailySales]
-    view_count_by_source: Counter[TrafficSource]
-    message_count: int
+    view_count_by_source: Counter[TrafficSource] = field(default_factory=Counter)
+    message_count: int = 0
 
 
 def fetch_stats(session: Session, shop: Shop, day_count: int) -> ShopStats:
     period = get_current_period(shop, day_count)
-    activity = _fetch_activity(session, shop, period)
+    previous_activity, activity = _fetch_activities(session, shop, period)
     segment_sales = fetch_segment_sales(session, shop, period.first_day)
     return ShopStats(
         currency=shop.default_currency,
         current_period=_calculate_totals(activity),
-        previous_period=_calculate_totals(_fetch_activity(session, shop, period.previous_period)),
+        previous_period=_calculate_totals(previous_activity),
         daily_sales=activity.daily_sales,
         top_products=_fetch_top_products(session, segment_sales[Dimension.PRODUCT]),
         countries=_build_countries(segment_sales[Dimension.COUNTRY]),
@@ -57,26 +85,27 @@ def fetch_stats(session: Session, shop: Shop, day_count: int) -> ShopStats:
     )
 
 
-def _fetch_activity(session: Session, shop: Shop, period: Period) -> PeriodActivity:
-    view_rows = session.execute(
-        select(DailyViewStat.traffic_source, func.sum(DailyViewStat.view_count).label("total"))
-        .where(
-            DailyViewStat.shop_id == shop.id,
-            DailyViewStat.day.between(period.first_day, period.last_day),
-        )
-        .group_by(DailyViewStat.traffic_source)
-    )
-    message_count = session.scalar(
-        select(func.sum(DailyMessageStat.message_count)).where(
-            DailyMessageStat.shop_id == shop.id,
-            DailyMessageStat.day.between(period.first_day, period.last_day),
-        )
-    )
-    return PeriodActivity(
-        daily_sales=fetch_daily_sales(session, shop, period),
-        view_count_by_source=Counter({row.traffic_source: row.total for row in view_rows}),
-        message_count=message_count or 0,
-    )
+def _fetch_activities(
+    session: Session, shop: Shop, period: Period
+) -> tuple[PeriodActivity, PeriodActivity]:
+    """Return the activity of the equally long period before `period`, and that of `period`."""
+    both_periods = Period(period.last_day, 2 * period.day_count)
+    daily_sales = fetch_daily_sales(session, shop, both_periods)
+    previous = PeriodActivity(daily_sales[: period.day_count])
+    current = PeriodActivity(daily_sales[period.day_count :])
+    parameters = {
+        "shop_id": shop.id,
+        "previous_first_day": both_periods.first_day,
+        "first_day": period.first_day,
+        "last_day": period.last_day,
+    }
+    for is_current, traffic_source, view_count in session.execute(VIEW_COUNTS, parameters):
+        activity = current if is_current else previous
+        activity.view_count_by_source[traffic_source] = view_count
+    for is_current, message_count in session.execute(MESSAGE_COUNTS, parameters):
+        activity = current if is_current else previous
+        activity.message_count = message_count
+    return previous, current
 
 
 def _calculate_totals(activity: PeriodActivity) -> PeriodTotals:
@@ -104,9 +133,7 @@ def _rank_segments(totals: TotalBySegment) -> list[tuple[str, SalesTotal]]:
 def _fetch_top_products(session: Session, totals: TotalBySegment) -> list[ProductSales]:
     top_segments = _rank_segments(totals)[:MAX_TOP_PRODUCT_COUNT]
     total_by_id = {UUID(segment): total for segment, total in top_segments}
-    rows = session.execute(
-        select(Product.id, Product.title, COVER_IMAGE_ID).where(Product.id.in_(total_by_id.keys()))
-    )
+    rows = session.execute(PRODUCT_PREVIEWS, {"product_ids": list(total_by_id)})
     product_by_id = {row.id: row for row in rows}
     return [
         ProductSales(

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, literal_column, select, update
+from sqlalchemy import Select, bindparam, case, func, literal_column, select, update
 from sqlalchemy.orm import Session
 
 from fanfold.core.live_updates import get_user_room, invalidate_resources
@@ -17,15 +17,20 @@ UNREAD_EMAIL_DELAY = timedelta(minutes=15)
 HAS_UNREAD_MESSAGES = ThreadParticipant.unread_count > literal_column("0")
 
 
-def select_unread_count(user_id: UUID, role: ThreadRole) -> Select[int]:
+def select_unread_count(role: ThreadRole) -> Select[int]:
+    """Return a statement that has the parameter `user_id`."""
     return select(func.coalesce(func.sum(ThreadParticipant.unread_count), 0)).where(
-        ThreadParticipant.user_id == user_id, ThreadParticipant.role == role, HAS_UNREAD_MESSAGES
+        ThreadParticipant.user_id == bindparam("user_id"),
+        ThreadParticipant.role == role,
+        HAS_UNREAD_MESSAGES,
     )
 
 
 def count_unread_messages(session: Session, user_id: UUID) -> UnreadCounts:
-    columns = [select_unread_count(user_id, role).label(role) for role in ThreadRole]
-    return UnreadCounts.model_validate(session.execute(select(*columns)).one())
+    columns = [select_unread_count(role).label(role) for role in ThreadRole]
+    return UnreadCounts.model_validate(
+        session.execute(select(*columns), {"user_id": user_id}).one()
+    )
 
 
 def add_unread_message(session: Session, message: Message) -> None:

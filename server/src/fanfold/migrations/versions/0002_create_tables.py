@@ -170,6 +170,13 @@ def upgrade() -> None:
         op.f("ix_bank_instructions_source_id"), "bank_instructions", ["source_id"], unique=False
     )
     op.create_index(
+        op.f("ix_bank_instructions_status"),
+        "bank_instructions",
+        ["status"],
+        unique=False,
+        postgresql_where=sa.text("status = 'exported'"),
+    )
+    op.create_index(
         "uq_bank_instructions_source_id",
         "bank_instructions",
         ["source_id"],
@@ -349,13 +356,21 @@ def upgrade() -> None:
             sa.Enum("creator", "fan", name="threadrole", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
         sa.ForeignKeyConstraint(["fan_id"], ["users.id"], name=op.f("fk_blocks_fan_id")),
         sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_blocks_shop_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
         sa.UniqueConstraint(
             "shop_id", "fan_id", "blocker_role", name=op.f("uq_blocks_shop_id_fan_id_blocker_role")
         ),
+    )
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at_id"),
+        "blocks",
+        ["blocker_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(op.f("ix_blocks_fan_id"), "blocks", ["fan_id"], unique=False)
     op.create_table(
@@ -464,6 +479,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "follower_counters",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("follower_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_follower_counters_shop_id")
+        ),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_follower_counters")),
+    )
+    op.create_table(
         "follows",
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -565,6 +589,51 @@ def upgrade() -> None:
         op.f("ix_inbound_shipments_status_number"),
         "inbound_shipments",
         ["status", "number"],
+        unique=False,
+    )
+    op.create_table(
+        "ledger_checkpoints",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "AUD",
+                "CAD",
+                "CHF",
+                "CZK",
+                "DKK",
+                "EUR",
+                "GBP",
+                "HKD",
+                "HUF",
+                "ILS",
+                "JPY",
+                "MXN",
+                "NOK",
+                "NZD",
+                "PHP",
+                "PLN",
+                "SEK",
+                "SGD",
+                "THB",
+                "USD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_entry_id", sa.BigInteger(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_ledger_checkpoints_shop_id")
+        ),
+        sa.PrimaryKeyConstraint("shop_id", "currency", name=op.f("pk_ledger_checkpoints")),
+    )
+    op.create_index(
+        op.f("ix_ledger_checkpoints_last_entry_id"),
+        "ledger_checkpoints",
+        ["last_entry_id"],
         unique=False,
     )
     op.create_table(
@@ -721,6 +790,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "search_title",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("image_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("price_minor", sa.BigInteger(), nullable=False),
@@ -791,10 +866,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("tier = 'premium'"),
     )
     op.create_index(
+        op.f("ix_products_search_title"),
+        "products",
+        ["search_title"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+        postgresql_where=sa.text("tier = 'premium'"),
+    )
+    op.create_index(
         op.f("ix_products_shop_id_created_at_id"),
         "products",
         ["shop_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_shop_id_release_at"),
+        "products",
+        ["shop_id", "release_at"],
+        unique=False,
+        postgresql_where=sa.text("release_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_products_shop_id_status_created_at_id"),
@@ -1078,6 +1169,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_orders_buyer_id_number"), "orders", ["buyer_id", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_buyer_id_shop_id_number"),
+        "orders",
+        ["buyer_id", "shop_id", "number"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_orders_discount_code_id"),
@@ -1449,7 +1546,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("type", "source_id", name=op.f("uq_ledger_entries_type_source_id")),
     )
     op.create_index(
-        op.f("ix_ledger_entries_order_id"), "ledger_entries", ["order_id"], unique=False
+        op.f("ix_ledger_entries_order_id"),
+        "ledger_entries",
+        ["order_id"],
+        unique=False,
+        postgresql_include=["currency", "amount_minor"],
     )
     op.create_index(
         op.f("ix_ledger_entries_shop_id_id"),
@@ -1818,7 +1919,11 @@ def downgrade() -> None:
         table_name="ledger_entries",
         postgresql_include=["currency", "amount_minor"],
     )
-    op.drop_index(op.f("ix_ledger_entries_order_id"), table_name="ledger_entries")
+    op.drop_index(
+        op.f("ix_ledger_entries_order_id"),
+        table_name="ledger_entries",
+        postgresql_include=["currency", "amount_minor"],
+    )
     op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_invoices_tax_date"), table_name="invoices")
     op.drop_index(op.f("ix_invoices_order_id"), table_name="invoices")
@@ -1879,6 +1984,7 @@ def downgrade() -> None:
         table_name="orders",
         postgresql_where=sa.text("discount_code_id IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_orders_buyer_id_shop_id_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_buyer_id_number"), table_name="orders")
     op.drop_table("orders")
     op.drop_table("threads")
@@ -1887,7 +1993,19 @@ def downgrade() -> None:
     op.drop_table("shop_link_shares")
     op.drop_table("segment_stats")
     op.drop_index(op.f("ix_products_shop_id_status_created_at_id"), table_name="products")
+    op.drop_index(
+        op.f("ix_products_shop_id_release_at"),
+        table_name="products",
+        postgresql_where=sa.text("release_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_products_shop_id_created_at_id"), table_name="products")
+    op.drop_index(
+        op.f("ix_products_search_title"),
+        table_name="products",
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+        postgresql_where=sa.text("tier = 'premium'"),
+    )
     op.drop_index(
         op.f("ix_products_created_at_id"),
         table_name="products",
@@ -1904,17 +2022,21 @@ def downgrade() -> None:
     op.drop_table("payout_accounts")
     op.drop_index(op.f("ix_payments_status_expires_at"), table_name="payments")
     op.drop_table("payments")
+    op.drop_index(op.f("ix_ledger_checkpoints_last_entry_id"), table_name="ledger_checkpoints")
+    op.drop_table("ledger_checkpoints")
     op.drop_index(op.f("ix_inbound_shipments_status_number"), table_name="inbound_shipments")
     op.drop_index(op.f("ix_inbound_shipments_shop_id_number"), table_name="inbound_shipments")
     op.drop_table("inbound_shipments")
     op.drop_index(op.f("ix_follows_user_id_created_at_shop_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_table("follower_counters")
     op.drop_index(op.f("ix_discount_codes_shop_id_created_at_id"), table_name="discount_codes")
     op.drop_table("discount_codes")
     op.drop_table("daily_view_stats")
     op.drop_table("daily_stats")
     op.drop_table("daily_message_stats")
     op.drop_index(op.f("ix_blocks_fan_id"), table_name="blocks")
+    op.drop_index(op.f("ix_blocks_blocker_id_created_at_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(
         op.f("ix_abuse_reports_target_id_reporter_id"),
@@ -1938,6 +2060,11 @@ def downgrade() -> None:
         "uq_bank_instructions_source_id",
         table_name="bank_instructions",
         postgresql_where=sa.text("status != 'returned'"),
+    )
+    op.drop_index(
+        op.f("ix_bank_instructions_status"),
+        table_name="bank_instructions",
+        postgresql_where=sa.text("status = 'exported'"),
     )
     op.drop_index(op.f("ix_bank_instructions_source_id"), table_name="bank_instructions")
     op.drop_index(op.f("ix_bank_instructions_file_id"), table_name="bank_instructions")
