@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { PendingPurchaseObservers } from './presentation/components/checkout/PendingPurchases';
+import { PendingPurchaseObservers } from './presentation/components/checkout/PendingPurchaseObservers';
 import { RootNavigator } from './presentation/navigation/RootNavigator';
 import { AppProviders } from './presentation/runtime/AppProviders';
 import { AppRuntime } from './presentation/runtime/AppRuntime';

@@ -6,7 +6,7 @@ import type {
   Quote,
 } from '../data/api/generated/types';
 
-export interface CheckoutChoices {
+interface CheckoutChoices {
   lines: CartLineRequest[];
   shippingAddress: Address | null;
   paymentMethod: PaymentMethod;

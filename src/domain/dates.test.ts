@@ -1,4 +1,4 @@
-import { formatRelativeTime } from './dates';
+import { formatElapsedTime } from './dates';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T15:00:00') }));
 afterEach(() => jest.useRealTimers());
@@ -11,5 +11,5 @@ it.each([
   ['2027-01-05T09:12:00', '5 Jan'],
   ['2026-12-24T09:12:00', '24 Dec 2026'],
 ])('formats %s as %p', (timestamp, expected) => {
-  expect(formatRelativeTime(timestamp)).toBe(expected);
+  expect(formatElapsedTime(timestamp)).toBe(expected);
 });

@@ -6,7 +6,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns "5 Jan", with the year if it is not the current one. Accepts a date or a timestamp. */
-export function formatDate(isoText: string): string {
+export function formatShortDate(isoText: string): string {
   const date = parseISO(isoText);
   return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
 }
@@ -16,11 +16,11 @@ export function formatTime(timestamp: string): string {
 }
 
 export function formatDateTime(timestamp: string): string {
-  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+  return `${formatShortDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
 /** Returns "Just now", "4 min ago", "3 h ago", "Yesterday" or the date. */
-export function formatRelativeTime(timestamp: string): string {
+export function formatElapsedTime(timestamp: string): string {
   const date = parseISO(timestamp);
   const ageMinutes = differenceInMinutes(Date.now(), date);
   if (ageMinutes < 1) {
@@ -32,5 +32,5 @@ export function formatRelativeTime(timestamp: string): string {
   if (isToday(date)) {
     return `${Math.floor(ageMinutes / 60)} h ago`;
   }
-  return isYesterday(date) ? 'Yesterday' : formatDate(timestamp);
+  return isYesterday(date) ? 'Yesterday' : formatShortDate(timestamp);
 }

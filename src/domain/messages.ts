@@ -7,8 +7,8 @@ import type {
   SendMessageRequest,
   ThreadMessage,
 } from '../data/api/generated/types';
-import { formatDate, formatTime } from './dates';
-import { countCodePoints, formatCount } from './text';
+import { formatShortDate, formatTime } from './dates';
+import { countCodePoints, pluralizeCount } from './text';
 
 /** A message that the user has submitted and the server has not confirmed. */
 export interface PendingMessage extends SendMessageRequest {
@@ -61,7 +61,7 @@ function formatDayLabel(timestamp: string): string {
   if (isToday(timestamp)) {
     return 'Today';
   }
-  return isYesterday(timestamp) ? 'Yesterday' : formatDate(timestamp);
+  return isYesterday(timestamp) ? 'Yesterday' : formatShortDate(timestamp);
 }
 
 /** Returns "09:12" for today, or else the day. "4 min ago" would go stale in a memoized row. */
@@ -73,6 +73,6 @@ export function getMessageLengthError(text: string): string | undefined {
   const excessLength =
     countCodePoints(text) - constraints.SendMessageRequest.text.maxLength;
   return excessLength > 0
-    ? `This message is ${formatCount(excessLength, 'character')} too long.`
+    ? `This message is ${pluralizeCount(excessLength, 'character')} too long.`
     : undefined;
 }

@@ -1,9 +1,9 @@
 import type { PaymentState } from '../data/api/generated/types';
 
-export type PaymentStage =
+type PaymentStage =
   'awaitingApproval' | 'awaitingDebit' | 'capturing' | 'paid' | 'failed';
 
-export type PaymentUrlKind = 'return' | 'cancel' | 'trusted' | 'untrusted';
+type PaymentUrlKind = 'return' | 'cancel' | 'trusted' | 'untrusted';
 
 // React Native's URL class misreads hosts, so origins are compared as text.
 const ORIGIN = /^https?:\/\/[^/?#]+/;

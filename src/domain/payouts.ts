@@ -7,7 +7,7 @@ import type {
   PayoutRefusal,
   PayoutStatus,
 } from '../data/api/generated/types';
-import { formatDate } from './dates';
+import { formatShortDate } from './dates';
 import { formatMoney } from './money';
 import type { StatusBadge } from './orderStatus';
 import { joinDetails } from './text';
@@ -61,7 +61,7 @@ export function formatClearingStatus(
   clearsAt: string | null,
 ): string {
   return status === 'in_return_window' && clearsAt
-    ? `Clears on ${formatDate(clearsAt)}`
+    ? `Clears on ${formatShortDate(clearsAt)}`
     : LABEL_BY_CLEARING_STATUS[status];
 }
 

@@ -1,7 +1,7 @@
 import type { ShopStats } from '../data/api/generated/types';
 import { formatMoney } from './money';
 
-export interface MetricChange {
+interface MetricChange {
   direction: 'up' | 'down' | 'none';
   text: string;
 }

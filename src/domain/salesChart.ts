@@ -3,20 +3,20 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Currency, DailySales } from '../data/api/generated/types';
 import { formatMoney } from './money';
-import { formatCount } from './text';
+import { pluralizeCount } from './text';
 
 // Keeps each axis label a whole number of major units, also without sales.
 const MIN_AXIS_STEP_MINOR = 1000;
 const AXIS_STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 const MAX_BAR_HEIGHT_RATIO = 0.3;
 
-export interface ChartSize {
+interface ChartSize {
   width: number;
   height: number;
 }
 
 /** One day of the chart. `y` is the revenue, measured from the top. */
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
   barHeight: number;
@@ -98,5 +98,5 @@ function describeTotal(dailySales: DailySales[], currency: Currency): string {
     0,
   );
   const orderCount = dailySales.reduce((sum, day) => sum + day.orderCount, 0);
-  return `${formatMoney(revenueMinor, currency)} from ${formatCount(orderCount, 'order')}`;
+  return `${formatMoney(revenueMinor, currency)} from ${pluralizeCount(orderCount, 'order')}`;
 }

@@ -4,7 +4,7 @@ export function countCodePoints(text: string): number {
 }
 
 /** Returns "1 order" or "2 orders". */
-export function formatCount(
+export function pluralizeCount(
   count: number,
   singular: string,
   plural = `${singular}s`,

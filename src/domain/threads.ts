@@ -21,7 +21,7 @@ export interface MessageSubject {
   reference: Pick<SendMessageRequest, 'productId' | 'orderId'>;
 }
 
-const QUICK_REPLIES = {
+const QUICK_REPLIES_BY_CONTEXT = {
   creator: [
     'Thanks for your support!',
     "I'll check and get back to you.",
@@ -48,7 +48,9 @@ export function getQuickReplies(
   role: ThreadRole,
   subject: MessageSubject | null,
 ): string[] {
-  return QUICK_REPLIES[role === 'creator' ? role : (subject?.type ?? 'shop')];
+  return QUICK_REPLIES_BY_CONTEXT[
+    role === 'creator' ? role : (subject?.type ?? 'shop')
+  ];
 }
 
 export function getMessageSubject(origin: ThreadOrigin): MessageSubject | null {

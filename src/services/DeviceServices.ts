@@ -41,7 +41,7 @@ export interface ImagePicker {
   openPermissionSettings(): Promise<void>;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   fileName: string;
@@ -49,7 +49,7 @@ export interface DownloadRequest {
 }
 
 /** `body` is the parsed response if that is JSON. */
-export type DownloadResult =
+type DownloadResult =
   | { status: 'downloaded'; file: LocalFile }
   | { status: 'rejected'; httpStatus: number; body: unknown };
 

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 
 import type { PaymentState, Quote } from '../../src/data/api/generated/types';
-import { PendingPurchaseObservers } from '../../src/presentation/components/checkout/PendingPurchases';
+import { PendingPurchaseObservers } from '../../src/presentation/components/checkout/PendingPurchaseObservers';
 import type { RootStackParamList } from '../../src/presentation/navigation/routeParams';
 import { addCartLine } from '../../src/presentation/redux/cartSlice';
 import { loadStore } from '../../src/presentation/redux/store';

@@ -37,7 +37,7 @@ export function hasErrorStatus(
 }
 
 /** Returns text for the user, which the message of a programming error is not. */
-export function getErrorMessage(error: unknown): string {
+export function describeError(error: unknown): string {
   if (error instanceof ApiError) {
     return Object.values(error.body.fieldErrors)[0] ?? error.message;
   }
@@ -49,5 +49,5 @@ export function reportError(error: unknown): string {
   if (!(error instanceof ApiError || error instanceof NetworkError)) {
     console.error(error);
   }
-  return getErrorMessage(error);
+  return describeError(error);
 }

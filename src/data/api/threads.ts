@@ -71,7 +71,7 @@ export function sendMessage(
   });
 }
 
-export function markThreadRead(
+export function updateReadPosition(
   api: ApiClient,
   threadId: string,
   sequenceNumber: number,

@@ -3,7 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import { SOCKET_AUTH_RETRY_DELAY_MS } from '../../constants/timing';
 import type { TokenManager } from '../api/TokenManager';
 
-export type LiveUpdateSocket = Socket<{
+type LiveUpdateSocket = Socket<{
   invalidate(event: { resources: string[] }): void;
 }>;
 

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 import { countCodePoints } from '../text';
 
-export const REQUIRED_MESSAGE = 'This field is required.';
+const REQUIRED_MESSAGE = 'This field is required.';
 export const EMAIL_CODE_LENGTH = 6;
 
 export const emailSchema = z

@@ -70,7 +70,7 @@ const fieldsSchema = z.object({
 });
 
 export type ProductFormValues = z.input<typeof fieldsSchema>;
-export type VariantFormValues = z.input<typeof variantSchema>;
+type VariantFormValues = z.input<typeof variantSchema>;
 type ParsedFields = z.output<typeof fieldsSchema>;
 
 /** Maps a field's path to its message, or to false if the field is valid. */
@@ -82,7 +82,7 @@ export const productFormSchema = z
   .pipe(fieldsSchema.superRefine(checkFields).transform(buildSaveRequest));
 
 /** Parses the price input, in which blank means 0. */
-export function parsePrice(
+export function parsePriceText(
   text: string,
   currency: Currency,
 ): AmountParseResult {
@@ -124,7 +124,7 @@ function checkFields(fields: ParsedFields, context: z.RefinementCtx): void {
 }
 
 function findDraftErrors(fields: ParsedFields): MessageByPath {
-  const price = parsePrice(fields.priceMinor, fields.currency);
+  const price = parsePriceText(fields.priceMinor, fields.currency);
   return {
     imageIds:
       fields.imageIds.some(image => image.status === 'uploading') &&
@@ -135,7 +135,7 @@ function findDraftErrors(fields: ParsedFields): MessageByPath {
 
 function findPublishingErrors(fields: ParsedFields): MessageByPath {
   const { imageIds: images, isSoldInternationally } = fields;
-  const price = parsePrice(fields.priceMinor, fields.currency);
+  const price = parsePriceText(fields.priceMinor, fields.currency);
   const stockErrors = fields.variants.map(({ stock }, index) => [
     `variants.${index}.stock`,
     fields.tier === 'basic' && stock === null && 'Enter the stock.',
@@ -163,7 +163,7 @@ function findPublishingErrors(fields: ParsedFields): MessageByPath {
 }
 
 function buildSaveRequest(fields: ParsedFields): SaveProductRequest {
-  const price = parsePrice(fields.priceMinor, fields.currency);
+  const price = parsePriceText(fields.priceMinor, fields.currency);
   return {
     ...fields,
     imageIds: fields.imageIds.flatMap(image =>

@@ -26,7 +26,7 @@ import {
 } from '../redux/sessionSlice';
 import { useApi, useRuntime } from '../runtime/RuntimeContext';
 
-export const accountKey = ['account'];
+const accountKey = ['account'];
 const deletionBlockersKey = ['deletionBlockers'];
 
 export function useAccount() {

@@ -1,9 +1,10 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { fetchBlocks, setThreadBlocked } from '../../data/api/blocks';
 import { PAGINATED_QUERY_OPTIONS } from '../../data/cache/queryOptions';
-import { useApi, useRuntime } from '../runtime/RuntimeContext';
+import { useApi } from '../runtime/RuntimeContext';
 import { threadKeys } from './threads';
+import { useResourceMutation } from './useResourceMutation';
 
 export function useBlocks() {
   const api = useApi();
@@ -15,11 +16,7 @@ export function useBlocks() {
 }
 
 export function useSetThreadBlocked(threadId: string) {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (isBlocked: boolean) =>
-      setThreadBlocked(api, threadId, isBlocked),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: threadKeys.all }),
-  });
+  return useResourceMutation(threadKeys.all, (api, isBlocked: boolean) =>
+    setThreadBlocked(api, threadId, isBlocked),
+  );
 }

@@ -23,9 +23,9 @@ import {
   POLLED_QUERY_OPTIONS,
 } from '../../data/cache/queryOptions';
 import { useApi } from '../runtime/RuntimeContext';
+import { PRODUCT_RESOURCES } from './products';
 import { useClientGeneratedId } from './useClientGeneratedId';
 import { useResourceMutation } from './useResourceMutation';
-import { WAREHOUSE_RESOURCES } from './warehouseStock';
 
 export function useInboundShipments() {
   const api = useApi();
@@ -73,41 +73,38 @@ export function useStaffInboundShipment(shipmentId: string) {
 
 export function useRequestKit() {
   const id = useClientGeneratedId();
-  return useResourceMutation(WAREHOUSE_RESOURCES, (api, body: KitRequest) =>
+  return useResourceMutation(PRODUCT_RESOURCES, (api, body: KitRequest) =>
     requestKit(api, { ...body, id }),
   );
 }
 
 export function useCancelKitRequest(shipmentId: string) {
-  return useResourceMutation(WAREHOUSE_RESOURCES, api =>
+  return useResourceMutation(PRODUCT_RESOURCES, api =>
     cancelKitRequest(api, shipmentId),
   );
 }
 
 export function useSetInboundTracking(shipmentId: string) {
-  return useResourceMutation(
-    WAREHOUSE_RESOURCES,
-    (api, body: TrackingRequest) => setInboundTracking(api, shipmentId, body),
+  return useResourceMutation(PRODUCT_RESOURCES, (api, body: TrackingRequest) =>
+    setInboundTracking(api, shipmentId, body),
   );
 }
 
 export function useSendKit(shipmentId: string) {
-  return useResourceMutation(
-    WAREHOUSE_RESOURCES,
-    (api, body: TrackingRequest) => sendKit(api, shipmentId, body),
+  return useResourceMutation(PRODUCT_RESOURCES, (api, body: TrackingRequest) =>
+    sendKit(api, shipmentId, body),
   );
 }
 
 export function useCorrectKitTracking(shipmentId: string) {
-  return useResourceMutation(
-    WAREHOUSE_RESOURCES,
-    (api, body: TrackingRequest) => correctKitTracking(api, shipmentId, body),
+  return useResourceMutation(PRODUCT_RESOURCES, (api, body: TrackingRequest) =>
+    correctKitTracking(api, shipmentId, body),
   );
 }
 
 export function useReceiveInboundShipment(shipmentId: string) {
   return useResourceMutation(
-    WAREHOUSE_RESOURCES,
+    PRODUCT_RESOURCES,
     (api, body: ReceiveInboundRequest) =>
       receiveInboundShipment(api, shipmentId, body),
   );

@@ -12,8 +12,8 @@ import { reportError } from '../../data/api/ApiError';
 import type { ThreadMessage } from '../../data/api/generated/types';
 import {
   fetchMessages,
-  markThreadRead,
   sendMessage,
+  updateReadPosition,
 } from '../../data/api/threads';
 import {
   type Page,
@@ -127,7 +127,7 @@ export function useMarkMessagesRead(
   const isOffline = useIsOffline();
   const { mutate: markRead } = useMutation({
     mutationFn: (sequenceNumber: number) =>
-      markThreadRead(api, threadId, sequenceNumber),
+      updateReadPosition(api, threadId, sequenceNumber),
     retry: 1,
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: threadKeys.inbox });

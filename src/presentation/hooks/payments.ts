@@ -12,7 +12,10 @@ export function getPaymentKey(orderId: string): string[] {
  * Polls the payment until it is paid or has failed. Each fetch is a confirmation, which is safe to
  * repeat, so an approval is captured whether it happened here, in a browser or before a restart.
  */
-export function usePayment(orderId: string, pollIntervalMs = POLL_INTERVAL_MS) {
+export function usePaymentState(
+  orderId: string,
+  pollIntervalMs = POLL_INTERVAL_MS,
+) {
   const api = useApi();
   return useQuery({
     queryKey: getPaymentKey(orderId),

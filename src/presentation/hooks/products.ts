@@ -3,13 +3,11 @@ import {
   keepPreviousData,
   type QueryClient,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { ApiClient } from '../../data/api/ApiClient';
 import type {
   CreatorProductPage,
   CreatorProductSummary,
@@ -27,7 +25,6 @@ import {
   unarchiveProduct,
   updateProduct,
 } from '../../data/api/products';
-import { invalidateResources } from '../../data/cache/queryClient';
 import {
   PAGINATED_QUERY_OPTIONS,
   PERSISTED_QUERY_OPTIONS,
@@ -37,9 +34,13 @@ import {
   type ProductFilter,
   QUERY_BY_PRODUCT_FILTER,
 } from '../../domain/products';
-import { useApi, useRuntime } from '../runtime/RuntimeContext';
+import { useApi } from '../runtime/RuntimeContext';
 import { useClientGeneratedId } from './useClientGeneratedId';
 import { useIsOffline } from './useIsOffline';
+import { useResourceMutation } from './useResourceMutation';
+
+/** The resources that a change to a product or its stock affects. */
+export const PRODUCT_RESOURCES = ['inboundShipments', 'products', 'stats'];
 
 const ownProductListsKey = ['products', 'ownList'];
 
@@ -116,38 +117,25 @@ export function usePricePreview(query: PricePreviewQuery) {
   });
 }
 
-function useProductMutation<Variables>(
-  sendRequest: (api: ApiClient, variables: Variables) => Promise<unknown>,
-) {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (variables: Variables) => sendRequest(api, variables),
-    onSuccess: () =>
-      invalidateResources(queryClient, [
-        'products',
-        'stats',
-        'inboundShipments',
-      ]),
-  });
-}
-
 export function useSaveProduct(productId: string | undefined) {
   const newProductId = useClientGeneratedId();
-  return useProductMutation((api, request: SaveProductRequest) =>
-    productId === undefined
-      ? createProduct(api, { ...request, id: newProductId })
-      : updateProduct(api, productId, request),
+  return useResourceMutation(
+    PRODUCT_RESOURCES,
+    (api, request: SaveProductRequest) =>
+      productId === undefined
+        ? createProduct(api, { ...request, id: newProductId })
+        : updateProduct(api, productId, request),
   );
 }
 
 export function useArchiveProduct() {
-  return useProductMutation(archiveProduct);
+  return useResourceMutation(PRODUCT_RESOURCES, archiveProduct);
 }
 
 export function useUnarchiveProduct() {
-  return useProductMutation(unarchiveProduct);
+  return useResourceMutation(PRODUCT_RESOURCES, unarchiveProduct);
 }
 
 export function useDeleteProduct() {
-  return useProductMutation(deleteProduct);
+  return useResourceMutation(PRODUCT_RESOURCES, deleteProduct);
 }

@@ -7,8 +7,6 @@ import { POLLED_QUERY_OPTIONS } from '../../data/cache/queryOptions';
 import { selectCartLineRequests } from '../redux/cartSlice';
 import { useApi } from '../runtime/RuntimeContext';
 
-export const quotesKey = ['quotes'];
-
 /**
  * Prices the cart, unless it is empty.
  * After a change, `data` is the previous quote for as long as `isPlaceholderData` is true.
@@ -18,7 +16,7 @@ export function useCartQuote(options: Omit<QuoteRequest, 'lines'>) {
   const request = { ...options, lines: useSelector(selectCartLineRequests) };
   return useQuery({
     ...POLLED_QUERY_OPTIONS,
-    queryKey: [...quotesKey, request],
+    queryKey: ['quotes', request],
     queryFn: () => fetchQuote(api, request),
     enabled: request.lines.length > 0,
     placeholderData: keepPreviousData,

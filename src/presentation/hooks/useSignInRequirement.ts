@@ -28,6 +28,6 @@ export function useSignInRequirement(): (action: Action) => unknown {
       return action();
     }
     pendingAction.current = action;
-    return navigation.navigate('SignIn');
+    return navigation.navigate('GuestSignIn');
   };
 }

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { StockCorrectionRequest } from '../../data/api/generated/types';
 import {
@@ -13,10 +14,9 @@ import {
   POLLED_QUERY_OPTIONS,
 } from '../../data/cache/queryOptions';
 import { useApi } from '../runtime/RuntimeContext';
+import { PRODUCT_RESOURCES } from './products';
 import { useClientGeneratedId } from './useClientGeneratedId';
 import { useResourceMutation } from './useResourceMutation';
-
-export const WAREHOUSE_RESOURCES = ['inboundShipments', 'products', 'stats'];
 
 export function useWarehouseStock() {
   const api = useApi();
@@ -26,6 +26,23 @@ export function useWarehouseStock() {
     queryKey: ['products', 'warehouseStock'],
     queryFn: ({ pageParam }) => fetchWarehouseStock(api, pageParam),
   });
+}
+
+/** Loads further pages until one has `variantId`. */
+export function useWarehouseStockWithVariant(variantId: string | undefined) {
+  const query = useWarehouseStock();
+  const { data, hasNextPage, fetchNextPage } = query;
+
+  useEffect(() => {
+    const isVariantLoaded = data?.pages
+      .flatMap(page => page.items)
+      .some(product => product.variants.some(({ id }) => id === variantId));
+    if (variantId && !isVariantLoaded && hasNextPage) {
+      void fetchNextPage();
+    }
+  }, [data, fetchNextPage, hasNextPage, variantId]);
+
+  return query;
 }
 
 export function useStockCorrections() {
@@ -61,7 +78,7 @@ export function useVariantStockCorrections(variantId: string) {
 export function useCorrectWarehouseStock(variantId: string) {
   const id = useClientGeneratedId();
   return useResourceMutation(
-    WAREHOUSE_RESOURCES,
+    PRODUCT_RESOURCES,
     (api, body: StockCorrectionRequest) =>
       correctWarehouseStock(api, variantId, { ...body, id }),
   );

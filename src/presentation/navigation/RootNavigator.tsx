@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 
 import { renderWithSignInGate } from '../components/auth/SignInGate';
 import { selectSignOutCount } from '../redux/sessionSlice';
-import { BlockedUsersScreen } from '../screens/account/BlockedUsersScreen';
+import { BlockListScreen } from '../screens/account/BlockListScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { PrivacyAndSecurityScreen } from '../screens/account/PrivacyAndSecurityScreen';
-import { SignInScreen } from '../screens/auth/SignInScreen';
+import { GuestSignInScreen } from '../screens/auth/GuestSignInScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
 import { OrderConfirmationScreen } from '../screens/checkout/OrderConfirmationScreen';
@@ -53,7 +53,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Group navigationKey={navigationKey}>
         <Stack.Screen name="Home" component={HomeNavigator} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="GuestSignIn" component={GuestSignInScreen} />
         <Stack.Screen name="Shop" component={ShopScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
         <Stack.Screen name="Cart" component={CartScreen} />
@@ -141,7 +141,7 @@ export function RootNavigator() {
           name="PrivacyAndSecurity"
           component={PrivacyAndSecurityScreen}
         />
-        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="BlockList" component={BlockListScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -32,7 +32,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Home: NavigatorScreenParams<TabParamList> | undefined;
-  SignIn: undefined;
+  GuestSignIn: undefined;
 
   ShopSetup: undefined;
   ProductsTabRedirect: undefined;
@@ -77,7 +77,7 @@ export type RootStackParamList = {
   };
   EditProfile: undefined;
   PrivacyAndSecurity: undefined;
-  BlockedUsers: undefined;
+  BlockList: undefined;
   DeleteAccount: undefined;
 };
 

@@ -22,7 +22,7 @@ interface CartState {
   ref: string | null;
 }
 
-export interface CartAddition {
+interface CartAddition {
   shop: CartShop;
   line: CartLine;
   ref?: string;

@@ -13,7 +13,7 @@ import {
 } from '../../domain/color';
 import { type Colors, darkColors, lightColors } from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 
 import type { FollowerCounts } from '../../../data/api/generated/types';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { joinDetails, pluralizeCount } from '../../../domain/text';
 import { Card, IconCircle, ListRow, Section } from '../common';
 import { BreakdownSection } from './BreakdownSection';
 
@@ -11,7 +11,7 @@ export function AudienceSections({ counts }: { counts: FollowerCounts }) {
       <BreakdownSection
         title="Waiting for a restock"
         emptyText="Fans can ask for an email when a sold-out item is back. Nobody is waiting right now."
-        formatValue={alertCount => formatCount(alertCount, 'fan')}
+        formatValue={alertCount => pluralizeCount(alertCount, 'fan')}
         entries={counts.restockAlerts.map(variant => ({
           id: variant.variantId,
           title: joinDetails(variant.title, variant.variantLabel),
@@ -22,7 +22,7 @@ export function AudienceSections({ counts }: { counts: FollowerCounts }) {
         <Card variant="rows">
           <ListRow
             leading={<IconCircle icon={Users} />}
-            title={formatCount(counts.followerCount, 'follower')}
+            title={pluralizeCount(counts.followerCount, 'follower')}
             subtitle="Followers get one email for each release."
           />
         </Card>

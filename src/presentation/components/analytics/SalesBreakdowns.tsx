@@ -1,6 +1,6 @@
 import type { ShopStats } from '../../../data/api/generated/types';
 import { formatMoney } from '../../../domain/money';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { joinDetails, pluralizeCount } from '../../../domain/text';
 import { TRAFFIC_SOURCE_LABELS } from '../../../domain/trafficSources';
 import { BreakdownSection } from './BreakdownSection';
 
@@ -16,7 +16,7 @@ export function SalesBreakdowns({ stats }: { stats: ShopStats }) {
         entries={stats.topProducts.map(product => ({
           id: product.productId,
           title: product.title,
-          detail: formatCount(product.unitCount, 'unit'),
+          detail: pluralizeCount(product.unitCount, 'unit'),
           thumbnailUrl: product.thumbnailUrl,
           value: product.revenueMinor,
         }))}
@@ -29,8 +29,8 @@ export function SalesBreakdowns({ stats }: { stats: ShopStats }) {
           id: source.trafficSource,
           title: TRAFFIC_SOURCE_LABELS[source.trafficSource],
           detail: joinDetails(
-            formatCount(source.viewCount, 'view'),
-            formatCount(source.orderCount, 'order'),
+            pluralizeCount(source.viewCount, 'view'),
+            pluralizeCount(source.orderCount, 'order'),
           ),
           value: source.revenueMinor,
         }))}
@@ -42,7 +42,7 @@ export function SalesBreakdowns({ stats }: { stats: ShopStats }) {
         entries={stats.countries.map(sales => ({
           id: sales.country,
           title: sales.countryName,
-          detail: formatCount(sales.orderCount, 'order'),
+          detail: pluralizeCount(sales.orderCount, 'order'),
           value: sales.revenueMinor,
         }))}
       />

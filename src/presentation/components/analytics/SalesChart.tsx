@@ -8,7 +8,7 @@ import {
   calculateAxisMaximumMinor,
   formatChartDay,
 } from '../../../domain/salesChart';
-import { formatCount } from '../../../domain/text';
+import { pluralizeCount } from '../../../domain/text';
 import {
   type ColorName,
   MAX_COMPACT_FONT_SCALE,
@@ -35,7 +35,7 @@ export function SalesChart({ dailySales, currency }: SalesChartProps) {
     ? {
         title: formatChartDay(selectedDay.date),
         revenue: formatMoney(selectedDay.revenueMinor, currency),
-        orders: formatCount(selectedDay.orderCount, 'order'),
+        orders: pluralizeCount(selectedDay.orderCount, 'order'),
       }
     : {
         title: `Last ${dailySales.length} days`,

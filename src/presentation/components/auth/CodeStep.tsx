@@ -1,14 +1,12 @@
 import { useState } from 'react';
 
-import { CODE_RESEND_DELAY_MS } from '../../../constants/timing';
-import { getErrorMessage } from '../../../data/api/ApiError';
 import type { Role } from '../../../data/api/generated/types';
 import { EMAIL_CODE_LENGTH } from '../../../domain/forms/fieldSchemas';
 import type { CodeRequest } from '../../../domain/forms/signInForm';
 import { useRequestCode, useVerifyCode } from '../../hooks/account';
-import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
-import { Button, CodeInput, Column, Typography, useToast } from '../common';
-import { Field } from '../forms';
+import { Button, Column, Typography } from '../common';
+import { EmailCodeField } from './EmailCodeField';
+import { ResendCodeButton } from './ResendCodeButton';
 
 interface CodeStepProps {
   request: CodeRequest;
@@ -42,17 +40,11 @@ export function CodeStep({
           We sent a code to {request.email}.
         </Typography>
       </Column>
-      <Field
-        errorMessage={
-          verifyCode.error ? getErrorMessage(verifyCode.error) : undefined
-        }
-      >
-        <CodeInput
-          value={code}
-          hasError={verifyCode.isError}
-          onChange={handleCodeChange}
-        />
-      </Field>
+      <EmailCodeField
+        value={code}
+        error={verifyCode.error}
+        onChange={handleCodeChange}
+      />
       <Button
         label="Continue"
         disabled={code.length < EMAIL_CODE_LENGTH}
@@ -69,35 +61,5 @@ export function CodeStep({
         />
       </Column>
     </>
-  );
-}
-
-export function ResendCodeButton({
-  onResend,
-}: {
-  onResend(): Promise<unknown>;
-}) {
-  const showToast = useToast();
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const remainingSeconds = useRemainingSeconds(sentAtMs + CODE_RESEND_DELAY_MS);
-
-  async function resendCode() {
-    await onResend();
-    setSentAtMs(Date.now());
-    showToast('We sent you a new code.');
-  }
-
-  return (
-    <Button
-      label={
-        remainingSeconds > 0
-          ? `Resend code in ${remainingSeconds} s`
-          : 'Resend code'
-      }
-      variant="link"
-      size="small"
-      disabled={remainingSeconds > 0}
-      onPress={resendCode}
-    />
   );
 }

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../../data/api/ApiError';
 import { EMAIL_CODE_LENGTH } from '../../../domain/forms/fieldSchemas';
 import { useAccount } from '../../hooks/account';
-import { Button, CodeInput, Sheet, Typography } from '../common';
-import { Field } from '../forms';
-import { ResendCodeButton } from './CodeStep';
+import { Button, Sheet, Typography } from '../common';
+import { EmailCodeField } from './EmailCodeField';
+import { ResendCodeButton } from './ResendCodeButton';
 
 interface EmailCodeSheetProps {
   submitLabel: string;
@@ -32,17 +31,11 @@ export function EmailCodeSheet({
       <Typography color="textSecondary">
         We sent a code to {recipient}.
       </Typography>
-      <Field
-        errorMessage={
-          submission.error ? getErrorMessage(submission.error) : undefined
-        }
-      >
-        <CodeInput
-          value={code}
-          hasError={submission.isError}
-          onChange={setCode}
-        />
-      </Field>
+      <EmailCodeField
+        value={code}
+        error={submission.error}
+        onChange={setCode}
+      />
       <Button
         label={submitLabel}
         disabled={code.length < EMAIL_CODE_LENGTH}

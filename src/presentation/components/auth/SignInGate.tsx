@@ -34,7 +34,7 @@ export function SignInPrompt() {
       message="Your orders and messages are kept in your account. All it takes is your email."
       action={{
         label: 'Sign in or sign up',
-        onPress: () => navigation.navigate('SignIn'),
+        onPress: () => navigation.navigate('GuestSignIn'),
       }}
     />
   );

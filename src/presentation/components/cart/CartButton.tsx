@@ -1,7 +1,7 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useSelector } from 'react-redux';
 
-import { formatCount } from '../../../domain/text';
+import { pluralizeCount } from '../../../domain/text';
 import { useOpenCart } from '../../hooks/useOpenCart';
 import { selectCartItemCount } from '../../redux/cartSlice';
 import { IconButton } from '../common';
@@ -12,7 +12,7 @@ export function CartButton() {
   return (
     <IconButton
       icon={ShoppingBag}
-      label={`Cart, ${formatCount(itemCount, 'item')}`}
+      label={`Cart, ${pluralizeCount(itemCount, 'item')}`}
       variant="floating"
       badgeCount={itemCount}
       onPress={openCart}

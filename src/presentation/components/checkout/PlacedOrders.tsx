@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import type { PaymentState } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { Card, Divider, MenuRow, Notice } from '../common';
@@ -16,7 +16,7 @@ export function PlacedOrders({ payment }: { payment: PaymentState }) {
       {sepaDebit && payment.status === 'pending' && (
         <Notice
           icon={CalendarClock}
-          title={`We'll debit ${formatMoney(payment.totalMinor, currency)} on or after ${formatDate(sepaDebit.collectionDate)}`}
+          title={`We'll debit ${formatMoney(payment.totalMinor, currency)} on or after ${formatShortDate(sepaDebit.collectionDate)}`}
           message={`Account ${sepaDebit.maskedIban}\nMandate ${sepaDebit.mandateReference}`}
         />
       )}

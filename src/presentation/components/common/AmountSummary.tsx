@@ -4,7 +4,7 @@ import { Card } from './Card';
 import { Column, Divider, Row } from './Layout';
 import { Typography } from './Typography';
 
-export interface AmountLine {
+interface AmountLine {
   label: string;
   amountMinor: number;
 }

@@ -10,9 +10,9 @@ import { joinDetails, matchesSearchText } from '../../../domain/text';
 import { sizes, spacing } from '../../theme';
 import { Icon, IconCircle } from './Icon';
 import { ListRow } from './ListRow';
+import { SearchInput } from './SearchInput';
 import { Sheet, SheetHeader, SheetModal } from './Sheet';
 import { StatusView } from './StatusView';
-import { SearchInput } from './TextBox';
 import { Touchable } from './Touchable';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
@@ -109,13 +109,11 @@ function SearchableOptions<Value extends string>({
   );
   return (
     <>
-      <View style={styles.margin}>
-        <SearchInput
-          label="Search"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      <SearchInput
+        label="Search"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <BottomSheetFlatList
         data={matchingOptions}
         keyExtractor={option => option.value}
@@ -131,7 +129,7 @@ function SearchableOptions<Value extends string>({
         initialNumToRender={MAX_OPTION_COUNT_WITHOUT_SEARCH}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
-          styles.margin,
+          styles.list,
           { paddingBottom: insets.bottom + spacing.lg },
         ]}
       />
@@ -140,5 +138,5 @@ function SearchableOptions<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  margin: { paddingBottom: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  list: { paddingHorizontal: sizes.screenMargin },
 });

@@ -15,7 +15,9 @@ import { useContentBottomPadding } from './Screen';
 
 const CELL_PADDING = spacing.md / 2;
 
-type PaginatedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+export type PaginatedQuery<Item> = UseInfiniteQueryResult<
+  InfiniteData<Page<Item>>
+>;
 
 interface PaginatedListProps<Item> {
   query: PaginatedQuery<Item>;

@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage } from '../../../data/api/ApiError';
+import { describeError } from '../../../data/api/ApiError';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Skeleton } from './Skeleton';
 import { StatusView } from './StatusView';
@@ -13,7 +13,7 @@ export interface QueryFallbackProps {
   skeletonHeights?: number[];
 }
 
-interface QueryViewProps<Data> extends QueryFallbackProps {
+export interface QueryViewProps<Data> extends QueryFallbackProps {
   query: QueryFallbackProps['query'] & { data: Data | undefined };
   children(data: Data): ReactNode;
 }
@@ -51,7 +51,7 @@ export function QueryFallback({ query, skeletonHeights }: QueryFallbackProps) {
         icon={CloudAlert}
         tone="error"
         title="This didn't load"
-        message={getErrorMessage(query.error)}
+        message={describeError(query.error)}
         action={{ label: 'Retry', onPress: () => query.refetch() }}
       />
     );

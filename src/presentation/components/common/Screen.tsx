@@ -81,9 +81,12 @@ export function Screen({
   );
 }
 
-type HeaderProps = Pick<ScreenProps, 'title' | 'overline' | 'headerAction'>;
+type ScreenHeaderProps = Pick<
+  ScreenProps,
+  'title' | 'overline' | 'headerAction'
+>;
 
-function TabHeader({ title, overline, headerAction }: HeaderProps) {
+function TabHeader({ title, overline, headerAction }: ScreenHeaderProps) {
   return (
     <Row gap="sm" style={styles.tabHeader}>
       <Column fill>
@@ -106,7 +109,7 @@ function TabHeader({ title, overline, headerAction }: HeaderProps) {
   );
 }
 
-function StackHeader({ title, headerAction }: HeaderProps) {
+function StackHeader({ title, headerAction }: ScreenHeaderProps) {
   return (
     <Row gap="xs" style={styles.stackHeader}>
       <View style={styles.headerSlot}>

@@ -1,6 +1,4 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useContext, useState } from 'react';
 import {
   type StyleProp,
@@ -19,8 +17,6 @@ import {
   typography,
   useTheme,
 } from '../../theme';
-import { IconButton } from './Button';
-import { Icon } from './Icon';
 import { IsInSheetContext } from './Sheet';
 
 /** Returns the style of the filled box that inputs and selects share. */
@@ -107,34 +103,6 @@ export function TextBox({
       />
       {trailing}
     </View>
-  );
-}
-
-interface SearchInputProps {
-  label: string;
-  value: string;
-  onChangeText(text: string): void;
-}
-
-export function SearchInput({ label, value, onChangeText }: SearchInputProps) {
-  return (
-    <TextBox
-      label={label}
-      placeholder={label}
-      value={value}
-      onChangeText={onChangeText}
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="search"
-      leading={
-        <Icon icon={Search} color="textSecondary" size={sizes.smallIcon} />
-      }
-      trailing={
-        value !== '' && (
-          <IconButton icon={X} label="Clear" onPress={() => onChangeText('')} />
-        )
-      }
-    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { SuspensionNotice } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { useOpenPlatformLink } from '../../hooks/platformLinks';
 import { Button, Notice } from '../common';
 
@@ -14,7 +14,7 @@ export function SuspensionAlert({
   return (
     <Notice
       tone="error"
-      title={`Your shop was suspended on ${formatDate(suspendedAt)}`}
+      title={`Your shop was suspended on ${formatShortDate(suspendedAt)}`}
       message={
         reason ? `${CONSEQUENCE_TEXT}\nReason: ${reason}` : CONSEQUENCE_TEXT
       }

@@ -1,17 +1,12 @@
-import type {
-  InfiniteData,
-  UseInfiniteQueryResult,
-} from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { Page } from '../../../data/cache/queryOptions';
 import { sizes, spacing } from '../../theme';
-import { Typography } from '../common';
+import { loadNextPage, type PaginatedQuery, Typography } from '../common';
 
 interface HorizontalSectionProps<Item> {
   title: string;
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  query: PaginatedQuery<Item>;
   getItemKey(item: Item): string;
   renderItem(item: Item): ReactElement;
 }
@@ -35,11 +30,7 @@ export function HorizontalSection<Item>({
         data={items}
         keyExtractor={getItemKey}
         renderItem={({ item }) => renderItem(item)}
-        onEndReached={() => {
-          if (query.hasNextPage) {
-            void query.fetchNextPage({ cancelRefetch: false });
-          }
-        }}
+        onEndReached={() => loadNextPage(query)}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}

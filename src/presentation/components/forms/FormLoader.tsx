@@ -1,6 +1,4 @@
-import type { ComponentProps } from 'react';
-
-import { QueryView, Screen } from '../common';
+import { QueryFallback, type QueryViewProps, Screen } from '../common';
 
 const FORM_SKELETON_HEIGHTS = [136, 76, 76, 96, 76];
 
@@ -9,12 +7,10 @@ export function FormLoader<Data>({
   title,
   query,
   children,
-}: ComponentProps<typeof QueryView<Data>> & { title: string }) {
+}: Omit<QueryViewProps<Data>, 'skeletonHeights'> & { title: string }) {
   return query.data === undefined ? (
     <Screen title={title}>
-      <QueryView query={query} skeletonHeights={FORM_SKELETON_HEIGHTS}>
-        {children}
-      </QueryView>
+      <QueryFallback query={query} skeletonHeights={FORM_SKELETON_HEIGHTS} />
     </Screen>
   ) : (
     children(query.data)

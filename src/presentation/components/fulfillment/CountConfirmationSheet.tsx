@@ -1,5 +1,5 @@
 import type { InboundLine } from '../../../data/api/generated/types';
-import { formatCount } from '../../../domain/text';
+import { pluralizeCount } from '../../../domain/text';
 import { ConfirmSheet } from '../common';
 import { InboundLineCards } from './InboundSections';
 
@@ -26,7 +26,7 @@ export function CountConfirmationSheet({
 
   return (
     <ConfirmSheet
-      title={`Add ${formatCount(unitCount, 'unit')} to stock?`}
+      title={`Add ${pluralizeCount(unitCount, 'unit')} to stock?`}
       message={`A kit can be received only once. ${comparison}`}
       confirmLabel="Yes, add to stock"
       cancelLabel="Count again"

@@ -15,7 +15,7 @@ import {
   groupLinesByProduct,
 } from '../../../domain/inboundShipments';
 import type { PdfDocument } from '../../../domain/orderDocuments';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { joinDetails, pluralizeCount } from '../../../domain/text';
 import { getVariantName } from '../../../domain/warehouseStock';
 import {
   Badge,
@@ -63,7 +63,7 @@ export function InboundContentsSection({
   const { lines, quantity, receivedQuantity } = contents;
   const total =
     receivedQuantity === null
-      ? formatCount(quantity, 'unit')
+      ? pluralizeCount(quantity, 'unit')
       : `${receivedQuantity} of ${quantity} counted`;
   return (
     <Section
@@ -101,7 +101,7 @@ function InboundLineRow({ line }: { line: InboundLine }) {
       }
       trailing={
         difference === null ? (
-          <Typography>{formatCount(quantity, 'unit')}</Typography>
+          <Typography>{pluralizeCount(quantity, 'unit')}</Typography>
         ) : (
           <Badge {...getDifferenceBadge(difference)} />
         )

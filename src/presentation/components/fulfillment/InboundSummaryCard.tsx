@@ -2,8 +2,8 @@ import type {
   CreatorInboundShipment,
   StaffInboundSummary,
 } from '../../../data/api/generated/types';
-import { formatRelativeTime } from '../../../domain/dates';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { formatElapsedTime } from '../../../domain/dates';
+import { joinDetails, pluralizeCount } from '../../../domain/text';
 import type { BadgeProps } from '../common';
 import { OrderSummaryCard } from '../orders/OrderSummaryCard';
 
@@ -27,8 +27,8 @@ export function InboundSummaryCard({
         imageUrl: line.thumbnailUrl ?? '',
       }))}
       caption={joinDetails(
-        formatCount(contents.quantity, 'unit'),
-        formatRelativeTime(updatedAt),
+        pluralizeCount(contents.quantity, 'unit'),
+        formatElapsedTime(updatedAt),
       )}
     />
   );

@@ -1,7 +1,7 @@
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 
 import type { StockCorrectionSummary } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import { LABEL_BY_CORRECTION_REASON } from '../../../domain/warehouseStock';
 import { Card, Column, IconCircle, Row, Typography } from '../common';
@@ -24,7 +24,7 @@ export function StockCorrectionCard({
             {joinDetails(
               `${quantity} removed`,
               LABEL_BY_CORRECTION_REASON[reason],
-              formatDate(createdAt),
+              formatShortDate(createdAt),
             )}
           </Typography>
           {note ? <Typography variant="footnote">{note}</Typography> : null}

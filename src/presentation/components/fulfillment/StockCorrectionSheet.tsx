@@ -3,7 +3,7 @@ import {
   correctionReasonSchema,
   stockCorrectionFormSchema,
 } from '../../../domain/forms/warehouseForms';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { joinDetails, pluralizeCount } from '../../../domain/text';
 import {
   describeVariantStock,
   LABEL_BY_CORRECTION_REASON,
@@ -49,7 +49,9 @@ export function StockCorrectionSheet({
   function handleSubmit() {
     return submitForm(form, async request => {
       await correctStock.mutateAsync(request);
-      showToast(`${formatCount(request.quantity, 'unit')} removed from stock`);
+      showToast(
+        `${pluralizeCount(request.quantity, 'unit')} removed from stock`,
+      );
       onClose();
     });
   }

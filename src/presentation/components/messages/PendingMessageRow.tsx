@@ -7,7 +7,7 @@ import { useIsSending, useSendMessage } from '../../hooks/messages';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { removePendingMessage } from '../../redux/unsentMessagesSlice';
 import { Button, Column, MenuRow } from '../common';
-import { MessageBubble } from './MessageBubble';
+import { MessageBody } from './MessageBody';
 import { MessageMenuSheet } from './MessageMenuSheet';
 
 interface PendingMessageRowProps {
@@ -27,7 +27,7 @@ export function PendingMessageRow({
 
   return (
     <Column gap="xs" align="flex-end">
-      <MessageBubble
+      <MessageBody
         text={text}
         caption={isSending ? 'Sending…' : 'Not sent'}
         isOwn

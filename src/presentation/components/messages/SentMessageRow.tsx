@@ -6,7 +6,7 @@ import { formatTime } from '../../../domain/dates';
 import type { Thread } from '../../../domain/threads';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Column, MenuRow } from '../common';
-import { MessageBubble } from './MessageBubble';
+import { MessageBody } from './MessageBody';
 import { MessageMenuSheet } from './MessageMenuSheet';
 import { OrderSubjectCard, ProductSubjectCard } from './SubjectCards';
 
@@ -32,7 +32,7 @@ export function SentMessageRow({ thread, message }: SentMessageRowProps) {
     <Column gap="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
       {product && <ProductSubjectCard thread={thread} product={product} />}
       {order && <OrderSubjectCard thread={thread} order={order} />}
-      <MessageBubble
+      <MessageBody
         text={text}
         caption={formatTime(message.sentAt)}
         isOwn={isOwn}

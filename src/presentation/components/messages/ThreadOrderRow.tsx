@@ -4,7 +4,7 @@ import type {
   ThreadOrder,
   ThreadRole,
 } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { getOrderBadge } from '../../../domain/orderStatus';
 import { joinDetails } from '../../../domain/text';
@@ -45,7 +45,7 @@ export function ThreadOrderRow({ order, role }: ThreadOrderRowProps) {
           <Typography variant="caption" color="textSecondary" numberOfLines={1}>
             {joinDetails(
               formatMoney(order.totalMinor, order.currency),
-              formatDate(order.createdAt),
+              formatShortDate(order.createdAt),
             )}
           </Typography>
         </Column>

@@ -11,7 +11,7 @@ import { invalidateResources } from '../../../data/cache/queryClient';
 import { CreatorThreadsScreen } from '../../screens/messages/CreatorThreadsScreen';
 import { Conversation } from './Conversation';
 import * as avatarModule from './CounterpartAvatar';
-import * as bubbleModule from './MessageBubble';
+import * as bubbleModule from './MessageBody';
 import * as composerModule from './MessageComposer';
 import * as menuModule from './ThreadMenu';
 
@@ -31,7 +31,7 @@ function wrapInProfiler<Props extends object>(
 }
 
 beforeAll(() => {
-  const Bubble = wrapInProfiler(bubbleModule.MessageBubble, ({ text }) => text);
+  const Bubble = wrapInProfiler(bubbleModule.MessageBody, ({ text }) => text);
   const Composer = wrapInProfiler(
     composerModule.MessageComposer,
     () => 'composer',
@@ -42,7 +42,7 @@ beforeAll(() => {
     avatarModule.CounterpartAvatar,
     ({ counterpart }) => counterpart.displayName,
   );
-  jest.spyOn(bubbleModule, 'MessageBubble').mockImplementation(Bubble);
+  jest.spyOn(bubbleModule, 'MessageBody').mockImplementation(Bubble);
   jest.spyOn(composerModule, 'MessageComposer').mockImplementation(Composer);
   jest.spyOn(menuModule, 'ThreadMenu').mockImplementation(Menu);
   jest.spyOn(avatarModule, 'CounterpartAvatar').mockImplementation(Avatar);

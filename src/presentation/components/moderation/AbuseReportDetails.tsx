@@ -43,7 +43,9 @@ export function AbuseReportDetails({ report }: { report: StaffAbuseReport }) {
       </Card>
       <Section title={`The ${report.targetType} when it was reported`}>
         <Card variant="filled">
-          {report.imageUrls.length > 0 && <ImageGrid urls={report.imageUrls} />}
+          {report.imageUrls.length > 0 && (
+            <ReportedImages urls={report.imageUrls} />
+          )}
           <Column>
             <Typography variant="bodyStrong">{report.title}</Typography>
             {report.text !== '' && (
@@ -69,7 +71,7 @@ export function AbuseReportDetails({ report }: { report: StaffAbuseReport }) {
   );
 }
 
-function ImageGrid({ urls }: { urls: string[] }) {
+function ReportedImages({ urls }: { urls: string[] }) {
   const services = useDeviceServices();
   const { runAction } = useAsyncAction();
   return (

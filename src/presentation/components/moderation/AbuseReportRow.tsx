@@ -9,7 +9,7 @@ import {
   LABEL_BY_ABUSE_REASON,
   LABEL_BY_ABUSE_TARGET_TYPE,
 } from '../../../domain/abuseReports';
-import { formatRelativeTime } from '../../../domain/dates';
+import { formatElapsedTime } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import { spacing } from '../../theme';
 import {
@@ -57,7 +57,7 @@ export function AbuseReportRow({ report }: { report: StaffAbuseReport }) {
           <Typography variant="caption" color="textSecondary">
             {joinDetails(
               LABEL_BY_ABUSE_TARGET_TYPE[targetType],
-              formatRelativeTime(report.createdAt),
+              formatElapsedTime(report.createdAt),
             )}
           </Typography>
         </Column>

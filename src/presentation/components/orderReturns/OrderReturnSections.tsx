@@ -7,7 +7,7 @@ import type {
   FanOrderReturn,
   FormattedAddress,
 } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { getReturnLabelDocument } from '../../../domain/orderDocuments';
 import { formatItem } from '../../../domain/orderItems';
 import {
@@ -94,7 +94,7 @@ function ReturnSection({
 }: ReturnSectionProps) {
   return (
     <Section
-      title={`Return started ${formatDate(orderReturn.createdAt)}`}
+      title={`Return started ${formatShortDate(orderReturn.createdAt)}`}
       action={<Badge {...getReturnBadge(orderReturn.status)} />}
     >
       <Card>

@@ -7,7 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type { InvoiceSummary } from '../../../data/api/generated/types';
 import type { BuyerOrderDetails } from '../../../data/api/orders';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { getInvoiceDocument } from '../../../domain/orderDocuments';
 import { joinDetails } from '../../../domain/text';
 import { useConfirmOrderDelivery } from '../../hooks/orders';
@@ -50,7 +50,7 @@ export function BuyerOrderMenu({
           title={isCancellation ? 'Cancel order' : 'Return items'}
           subtitle={joinDetails(
             'Withdraw from contract here',
-            returnDeadline && `until ${formatDate(returnDeadline)}`,
+            returnDeadline && `until ${formatShortDate(returnDeadline)}`,
           )}
           onPress={() =>
             navigation.navigate('OrderReturnRequest', { orderId: order.id })
@@ -71,7 +71,7 @@ function InvoiceRow({ invoice }: { invoice: InvoiceSummary }) {
       title={isCreditNote ? 'View credit note' : 'View invoice'}
       subtitle={
         isCreditNote
-          ? joinDetails(invoice.number, formatDate(invoice.issuedAt))
+          ? joinDetails(invoice.number, formatShortDate(invoice.issuedAt))
           : null
       }
       onPress={() =>

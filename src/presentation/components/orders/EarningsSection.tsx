@@ -1,5 +1,5 @@
 import type { CreatorOrderEarnings } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { AmountSummary, Section, Typography } from '../common';
 
 export function EarningsSection({
@@ -46,6 +46,6 @@ function describeClearing({
     return 'On hold until the return is settled.';
   }
   return clearsAt
-    ? `Available for payout on ${formatDate(clearsAt)}.`
+    ? `Available for payout on ${formatShortDate(clearsAt)}.`
     : 'Available for payout after delivery, once the return window has closed.';
 }

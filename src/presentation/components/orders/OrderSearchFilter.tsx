@@ -1,6 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
-import { sizes, spacing } from '../../theme';
 import { FilterChips, SearchInput } from '../common';
 
 interface OrderSearchFilterProps<Status> {
@@ -23,13 +20,11 @@ export function OrderSearchFilter<Status>({
 }: OrderSearchFilterProps<Status>) {
   return (
     <>
-      <View style={styles.search}>
-        <SearchInput
-          label={searchLabel}
-          value={searchText}
-          onChangeText={onChangeSearchText}
-        />
-      </View>
+      <SearchInput
+        label={searchLabel}
+        value={searchText}
+        onChangeText={onChangeSearchText}
+      />
       {searchText.trim() === '' && (
         <FilterChips
           options={statusOptions}
@@ -40,7 +35,3 @@ export function OrderSearchFilter<Status>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingBottom: spacing.sm, paddingHorizontal: sizes.screenMargin },
-});

@@ -3,7 +3,7 @@ import type {
   FanOrderRefund,
   RefundStatus,
 } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import {
   Badge,
@@ -33,7 +33,7 @@ export function RefundsSection({ refunds, currency }: RefundsSectionProps) {
           <ListRow
             key={refund.id}
             title={formatMoney(refund.amountMinor, currency)}
-            subtitle={`${formatDate(refund.createdAt)}, to the account that you paid from`}
+            subtitle={`${formatShortDate(refund.createdAt)}, to the account that you paid from`}
             trailing={<Badge {...BADGE_BY_STATUS[refund.status]} />}
           />
         ))}

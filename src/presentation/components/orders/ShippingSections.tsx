@@ -34,14 +34,13 @@ export function ShippingSections({ shipper, order }: ShippingSectionsProps) {
           onCorrect={order.canCorrectTracking ? trackingSheet.open : undefined}
         />
       )}
-      {order.shippingAddress && (
+      {order.shippingAddress ? (
         <AddressSection
           title="Ship to"
           address={order.shippingAddress}
           copySubject="shipping address"
         />
-      )}
-      {!order.shippingAddress && (
+      ) : (
         <Notice
           tone="neutral"
           message="To protect the buyer, their address is no longer shown."

@@ -1,5 +1,5 @@
 import type { EarningsEntry } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import {
   findPendingBadge,
   formatEntryAmount,
@@ -17,7 +17,7 @@ export function EarningsEntryCard({ entry, onPress }: EarningsEntryCardProps) {
   const title = formatEntryTitle(entry);
   const amount = formatEntryAmount(entry);
   const caption = joinDetails(
-    formatDate(entry.createdAt),
+    formatShortDate(entry.createdAt),
     entry.order?.firstItemTitle,
   );
   const badge = findPendingBadge(entry);

@@ -1,5 +1,5 @@
 import type { CreatorPayout } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import {
   BADGE_BY_PAYOUT_STATUS,
@@ -12,7 +12,7 @@ export function PayoutCard({ payout }: { payout: CreatorPayout }) {
   const amount = formatMoney(payout.amountMinor, payout.currency);
   const badge = BADGE_BY_PAYOUT_STATUS[payout.status];
   const caption = joinDetails(
-    formatDate(payout.createdAt),
+    formatShortDate(payout.createdAt),
     formatPayoutAccount(payout.destination),
   );
   return (

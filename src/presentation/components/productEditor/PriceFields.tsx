@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import {
-  parsePrice,
+  parsePriceText,
   type ProductFormValues,
 } from '../../../domain/forms/productForm';
 import { formatPricePreview } from '../../../domain/products';
@@ -44,7 +44,7 @@ function EarningsPreview() {
     control,
     name: ['priceMinor', 'currency', 'tier'],
   });
-  const price = parsePrice(useDebouncedValue(priceText), currency);
+  const price = parsePriceText(useDebouncedValue(priceText), currency);
   const priceMinor = price.isValid ? price.amountMinor : 0;
   const { data: preview, isPaused } = usePricePreview({ priceMinor, currency });
 

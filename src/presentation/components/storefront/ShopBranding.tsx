@@ -5,7 +5,7 @@ import type { ShopSummary } from '../../../data/api/generated/types';
 import { radii, sizes, spacing, useTheme } from '../../theme';
 import { Avatar, Column, Row, Typography } from '../common';
 
-const AVATAR_SIZE = 80;
+const AVATAR_DIAMETER = 80;
 const RING_WIDTH = 4;
 
 interface ShopBrandingProps {
@@ -31,7 +31,7 @@ export function ShopBranding({
             <Avatar
               name={shop.displayName}
               url={shop.avatarUrl}
-              size={AVATAR_SIZE}
+              size={AVATAR_DIAMETER}
             />
           </View>
           <Row fill wrap justify="flex-end" gap="sm" style={styles.actions}>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   details: { paddingHorizontal: sizes.screenMargin },
   ring: {
     borderRadius: radii.pill,
-    marginTop: -AVATAR_SIZE / 2,
+    marginTop: -AVATAR_DIAMETER / 2,
     padding: RING_WIDTH,
   },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PublicShop } from '../../../data/api/generated/types';
 import { SOCIAL_LINK_LABELS } from '../../../domain/socialLinks';
-import { formatCount } from '../../../domain/text';
+import { pluralizeCount } from '../../../domain/text';
 import { useSignInRequirement } from '../../hooks/useSignInRequirement';
 import { useDeviceServices } from '../../runtime/RuntimeContext';
 import { sizes, spacing } from '../../theme';
@@ -44,7 +44,7 @@ export function ShopHeader({
       </Row>
       <Row wrap justify="space-between" style={styles.listHeading}>
         <Typography variant="bodyStrong" role="heading">
-          {formatCount(shop.productCount, 'product')}
+          {pluralizeCount(shop.productCount, 'product')}
         </Typography>
         <RegionButton includesVat={includesVat} />
       </Row>

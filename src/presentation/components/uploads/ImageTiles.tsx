@@ -66,8 +66,7 @@ export function AddImageTile({
   async function pickImages() {
     const result = await imagePicker.pickImages(maxImageCount);
     if (result.status === 'picked') {
-      // Galleries before Android 13 ignore the selection limit.
-      onPick(result.images.slice(0, maxImageCount).map(createPickedImage));
+      onPick(result.images.map(createPickedImage));
     } else if (result.status === 'permissionDenied') {
       permissionSheet.open();
     }

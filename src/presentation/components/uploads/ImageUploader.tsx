@@ -28,7 +28,7 @@ export function ImageUploader({ image, onSettled }: ImageUploaderProps) {
       />
       {image.status === 'failed' && <IconCircle icon={RotateCw} tone="error" />}
       {image.status === 'uploading' && (
-        <UploadProgress
+        <ActiveUpload
           key={image.key}
           file={image.file}
           onSuccess={id => onSettled({ ...image, status: 'uploaded', id })}
@@ -41,14 +41,14 @@ export function ImageUploader({ image, onSettled }: ImageUploaderProps) {
   );
 }
 
-interface UploadProgressProps {
+interface ActiveUploadProps {
   file: LocalFile;
   onSuccess(imageId: string): void;
   onError(message: string): void;
 }
 
 /** Uploads `file` when it mounts. Neither callback runs after it has unmounted. */
-function UploadProgress({ file, onSuccess, onError }: UploadProgressProps) {
+function ActiveUpload({ file, onSuccess, onError }: ActiveUploadProps) {
   const { colors } = useTheme();
   const [progress, setProgress] = useState(0);
   const uploadImage = useUploadImage(setProgress);

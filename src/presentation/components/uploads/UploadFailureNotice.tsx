@@ -1,5 +1,5 @@
 import type { FormImage } from '../../../domain/forms/formImages';
-import { formatCount } from '../../../domain/text';
+import { pluralizeCount } from '../../../domain/text';
 import { Button, Notice } from '../common';
 
 interface UploadFailureNoticeProps {
@@ -17,7 +17,7 @@ export function UploadFailureNotice({
     failedImages[0] && (
       <Notice
         tone="error"
-        title={`${formatCount(failedImages.length, 'photo')} didn't upload`}
+        title={`${pluralizeCount(failedImages.length, 'photo')} didn't upload`}
         message={failedImages[0].errorMessage}
         action={
           <Button

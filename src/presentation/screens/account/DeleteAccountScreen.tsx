@@ -10,9 +10,8 @@ import {
   IconCircle,
   ListRow,
   Notice,
-  QueryView,
   Screen,
-  ScrollContent,
+  ScrollingQueryView,
   Section,
   useToast,
 } from '../../components/common';
@@ -44,14 +43,14 @@ export function DeleteAccountScreen() {
         />
       }
     >
-      <QueryView query={blockersQuery} skeletonHeights={[240]}>
+      <ScrollingQueryView query={blockersQuery} skeletonHeights={[240]}>
         {({ items: blockers }) => (
-          <ScrollContent onRefresh={blockersQuery.refetch}>
+          <>
             {blockers.length > 0 && <BlockerList blockers={blockers} />}
             <DeletionEffects />
-          </ScrollContent>
+          </>
         )}
-      </QueryView>
+      </ScrollingQueryView>
       {confirmSheet.isOpen && (
         <ConfirmSheet
           title="Delete your account for good?"

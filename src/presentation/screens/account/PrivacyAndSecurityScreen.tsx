@@ -36,7 +36,7 @@ export function PrivacyAndSecurityScreen() {
               icon={Ban}
               title="Blocked"
               subtitle="Shops and fans that can't message you"
-              onPress={() => navigation.navigate('BlockedUsers')}
+              onPress={() => navigation.navigate('BlockList')}
             />
             <MenuRow
               icon={MonitorSmartphone}

@@ -1,14 +1,14 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useSelector } from 'react-redux';
 
-import { getErrorMessage } from '../../../data/api/ApiError';
+import { describeError } from '../../../data/api/ApiError';
 import {
   type CartShop,
   getCartLineKey,
   getCartLineStatus,
   sumQuantities,
 } from '../../../domain/cart';
-import { formatCount } from '../../../domain/text';
+import { pluralizeCount } from '../../../domain/text';
 import { CartFooter } from '../../components/cart/CartFooter';
 import { CartLineCard } from '../../components/cart/CartLineCard';
 import { CartShopCard } from '../../components/cart/CartShopCard';
@@ -54,7 +54,7 @@ function FilledCart({ shop }: { shop: CartShop }) {
           <Notice
             tone="error"
             title="Prices didn't load"
-            message={getErrorMessage(quoteQuery.error)}
+            message={describeError(quoteQuery.error)}
             action={
               <Button
                 label="Retry"
@@ -66,7 +66,7 @@ function FilledCart({ shop }: { shop: CartShop }) {
           />
         )}
         <Section
-          title={formatCount(sumQuantities(lines), 'item')}
+          title={pluralizeCount(sumQuantities(lines), 'item')}
           action={<RegionButton />}
         >
           {lines.map((line, index) => (

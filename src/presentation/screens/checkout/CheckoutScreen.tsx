@@ -6,11 +6,11 @@ import type { PaymentMethod } from '../../../data/api/generated/types';
 import { getCheckoutStep } from '../../../domain/checkoutSteps';
 import { CheckoutFooter } from '../../components/checkout/CheckoutFooter';
 import { CheckoutItems } from '../../components/checkout/CheckoutItems';
-import { CheckoutTotals } from '../../components/checkout/CheckoutTotals';
 import { CurrencyButton } from '../../components/checkout/CurrencyButton';
 import { DiscountCodeButton } from '../../components/checkout/DiscountCodeButton';
 import { PaymentMethodSection } from '../../components/checkout/PaymentMethodSection';
-import { PendingPurchaseNotices } from '../../components/checkout/PendingPurchases';
+import { PendingPurchaseNotices } from '../../components/checkout/PendingPurchaseNotices';
+import { QuoteSummary } from '../../components/checkout/QuoteSummary';
 import { ShippingAddressSection } from '../../components/checkout/ShippingAddressSection';
 import {
   QueryView,
@@ -103,7 +103,7 @@ function CheckoutForm() {
                     onChange={setDiscountCode}
                   />
                 </Row>
-                <CheckoutTotals quote={quote} />
+                <QuoteSummary quote={quote} />
               </ScrollContent>
             )}
           </QueryView>

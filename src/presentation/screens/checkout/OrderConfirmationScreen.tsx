@@ -13,7 +13,7 @@ import {
   ScrollContent,
   Typography,
 } from '../../components/common';
-import { usePayment } from '../../hooks/payments';
+import { usePaymentState } from '../../hooks/payments';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { StackScreenProps } from '../../navigation/routeParams';
 import { selectCartItemCount } from '../../redux/cartSlice';
@@ -22,7 +22,7 @@ export function OrderConfirmationScreen({
   route,
   navigation,
 }: StackScreenProps<'OrderConfirmation'>) {
-  const paymentQuery = usePayment(
+  const paymentQuery = usePaymentState(
     route.params.orderId,
     PAYMENT_POLL_INTERVAL_MS,
   );

@@ -5,7 +5,7 @@ import { toDeviceTimeMs } from '../../../domain/countdown';
 import { ApprovalPage } from '../../components/checkout/ApprovalPage';
 import { ReservationTimer } from '../../components/checkout/ReservationTimer';
 import { ConfirmSheet, QueryView, Screen } from '../../components/common';
-import { useAbandonPayment, usePayment } from '../../hooks/payments';
+import { useAbandonPayment, usePaymentState } from '../../hooks/payments';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
@@ -15,7 +15,7 @@ export function PaymentScreen({
 }: StackScreenProps<'Payment'>) {
   const { orderId } = route.params;
   const isFocused = useIsFocused();
-  const paymentQuery = usePayment(orderId);
+  const paymentQuery = usePaymentState(orderId);
   const abandonPayment = useAbandonPayment(orderId);
   const cancelSheet = useDisclosure();
   const [isApproved, setIsApproved] = useState(false);

@@ -5,9 +5,8 @@ import type { Dashboard } from '../../../data/api/generated/types';
 import { LowStockList } from '../../components/analytics/LowStockList';
 import { SalesChart } from '../../components/analytics/SalesChart';
 import {
-  QueryView,
   Screen,
-  ScrollContent,
+  ScrollingQueryView,
   StatusView,
 } from '../../components/common';
 import { CountTiles } from '../../components/dashboard/CountTiles';
@@ -26,9 +25,12 @@ export function DashboardScreen() {
       overline={dashboardQuery.data?.shopName}
       headerAction={<LiveBadge />}
     >
-      <QueryView query={dashboardQuery} skeletonHeights={[88, 76, 196, 68]}>
+      <ScrollingQueryView
+        query={dashboardQuery}
+        skeletonHeights={[88, 76, 196, 68]}
+      >
         {dashboard => (
-          <ScrollContent onRefresh={dashboardQuery.refetch}>
+          <>
             {dashboard.suspension && (
               <SuspensionAlert suspension={dashboard.suspension} />
             )}
@@ -37,9 +39,9 @@ export function DashboardScreen() {
             ) : (
               <EmptyShopOverview dashboard={dashboard} />
             )}
-          </ScrollContent>
+          </>
         )}
-      </QueryView>
+      </ScrollingQueryView>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import {
   formatKitTitle,
   getKitReturnLabelDocument,
 } from '../../../domain/inboundShipments';
-import { Button, Screen } from '../../components/common';
+import { Button, Screen, ScrollingQueryView } from '../../components/common';
 import { CancelKitRequestButton } from '../../components/fulfillment/CancelKitRequestButton';
 import {
   InboundContentsSection,
@@ -13,7 +13,6 @@ import {
   KitDocumentCard,
 } from '../../components/fulfillment/InboundSections';
 import { InboundStatusNotice } from '../../components/fulfillment/InboundStatusNotice';
-import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { TrackingSheet } from '../../components/orders/TrackingSheet';
 import {
   useInboundShipment,
@@ -41,7 +40,7 @@ export function InboundShipmentScreen({
 
   return (
     <Screen title={formatKitTitle(shipmentQuery.data)} footer={footer}>
-      <OrderQueryView query={shipmentQuery}>
+      <ScrollingQueryView query={shipmentQuery}>
         {shipment => (
           <>
             <InboundStatusNotice shipment={shipment} />
@@ -69,7 +68,7 @@ export function InboundShipmentScreen({
             )}
           </>
         )}
-      </OrderQueryView>
+      </ScrollingQueryView>
       {trackingSheet.isOpen && (
         <TrackingSheet
           title="Your parcel to us"

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import {
   findKitSizeError,
   kitRequestFormSchema,
@@ -17,7 +15,7 @@ import { NoPremiumProductsView } from '../../components/fulfillment/NoPremiumPro
 import { VariantQuantityField } from '../../components/fulfillment/VariantQuantityField';
 import { WarehouseProductCard } from '../../components/fulfillment/WarehouseProductCard';
 import { useRequestKit } from '../../hooks/inboundShipments';
-import { useWarehouseStock } from '../../hooks/warehouseStock';
+import { useWarehouseStockWithVariant } from '../../hooks/warehouseStock';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
 const TITLE = 'Request a kit';
@@ -99,21 +97,4 @@ export function KitRequestScreen({
       </Section>
     </FormScreen>
   );
-}
-
-/** Loads further pages until one has `variantId`. */
-function useWarehouseStockWithVariant(variantId: string | undefined) {
-  const query = useWarehouseStock();
-  const { data, hasNextPage, fetchNextPage } = query;
-
-  useEffect(() => {
-    const isVariantLoaded = data?.pages
-      .flatMap(page => page.items)
-      .some(product => product.variants.some(({ id }) => id === variantId));
-    if (variantId && !isVariantLoaded && hasNextPage) {
-      void fetchNextPage();
-    }
-  }, [data, fetchNextPage, hasNextPage, variantId]);
-
-  return query;
 }

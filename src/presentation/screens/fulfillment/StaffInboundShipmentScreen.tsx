@@ -12,6 +12,7 @@ import {
   Button,
   Row,
   Screen,
+  ScrollingQueryView,
   Typography,
 } from '../../components/common';
 import {
@@ -25,7 +26,6 @@ import {
   SendKitSheet,
 } from '../../components/fulfillment/KitTracking';
 import { AddressSection } from '../../components/orders/AddressSection';
-import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { useStaffInboundShipment } from '../../hooks/inboundShipments';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { StackScreenProps } from '../../navigation/routeParams';
@@ -60,9 +60,9 @@ export function StaffInboundShipmentScreen({
       title={formatKitTitle(shipment)}
       footer={sendButton || receiveButton}
     >
-      <OrderQueryView query={shipmentQuery}>
+      <ScrollingQueryView query={shipmentQuery}>
         {data => <ShipmentDetails shipment={data} />}
-      </OrderQueryView>
+      </ScrollingQueryView>
       {shipment && sendSheet.isOpen && (
         <SendKitSheet shipmentId={shipment.id} onClose={sendSheet.close} />
       )}

@@ -1,6 +1,5 @@
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '../../../domain/text';
 import {
@@ -22,7 +21,6 @@ import {
 import { WarehouseProductCard } from '../../components/fulfillment/WarehouseProductCard';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStaffWarehouseStock } from '../../hooks/warehouseStock';
-import { sizes, spacing } from '../../theme';
 
 export function StaffWarehouseStockScreen() {
   const [searchText, setSearchText] = useState('');
@@ -52,13 +50,11 @@ export function StaffWarehouseStockScreen() {
 
   return (
     <Screen title="Warehouse stock">
-      <View style={styles.search}>
-        <SearchInput
-          label="Search by product or shop"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      <SearchInput
+        label="Search by product or shop"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <PaginatedList
         query={stockQuery}
         renderItem={product => (
@@ -84,7 +80,3 @@ export function StaffWarehouseStockScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingBottom: spacing.sm, paddingHorizontal: sizes.screenMargin },
-});

@@ -1,5 +1,5 @@
 import { getMessageSubject, type ThreadOrigin } from '../../../domain/threads';
-import { QueryView, Screen } from '../../components/common';
+import { QueryFallback, Screen } from '../../components/common';
 import { Conversation } from '../../components/messages/Conversation';
 import { useOpenedThreadId } from '../../hooks/threads';
 import type { StackScreenProps } from '../../navigation/routeParams';
@@ -20,7 +20,7 @@ function ConversationFromOrigin({ origin }: { origin: ThreadOrigin }) {
   if (threadIdQuery.data === undefined) {
     return (
       <Screen title="">
-        <QueryView query={threadIdQuery}>{() => null}</QueryView>
+        <QueryFallback query={threadIdQuery} />
       </Screen>
     );
   }

@@ -1,4 +1,4 @@
-import { QueryView, Screen, ScrollContent } from '../../components/common';
+import { Screen, ScrollingQueryView } from '../../components/common';
 import { AbuseReportDetails } from '../../components/moderation/AbuseReportDetails';
 import { ActiveRestrictions } from '../../components/moderation/ActiveRestrictions';
 import { ModerationActions } from '../../components/moderation/ModerationActions';
@@ -23,14 +23,14 @@ export function StaffAbuseReportScreen({
         )
       }
     >
-      <QueryView query={reportQuery} skeletonHeights={[96, 240, 64]}>
+      <ScrollingQueryView query={reportQuery} skeletonHeights={[96, 240, 64]}>
         {report => (
-          <ScrollContent onRefresh={reportQuery.refetch}>
+          <>
             <ActiveRestrictions report={report} />
             <AbuseReportDetails report={report} />
-          </ScrollContent>
+          </>
         )}
-      </QueryView>
+      </ScrollingQueryView>
     </Screen>
   );
 }

@@ -10,10 +10,10 @@ import {
   Button,
   ConfirmSheet,
   Screen,
+  ScrollingQueryView,
   useToast,
 } from '../../components/common';
 import { WithdrawalItems } from '../../components/orderReturns/WithdrawalItems';
-import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { useWithdrawFromOrder } from '../../hooks/orderReturns';
 import { useBuyerOrderDetails } from '../../hooks/orders';
 import type { StackScreenProps } from '../../navigation/routeParams';
@@ -64,7 +64,7 @@ export function OrderReturnRequestScreen({
       title={overview?.isCancellation ? 'Cancel order' : 'Return items'}
       footer={footer}
     >
-      <OrderQueryView query={detailsQuery}>
+      <ScrollingQueryView query={detailsQuery}>
         {({ returnOverview }) => (
           <WithdrawalItems
             overview={overviewSnapshot ?? returnOverview}
@@ -72,7 +72,7 @@ export function OrderReturnRequestScreen({
             onChange={setQuantityByItemId}
           />
         )}
-      </OrderQueryView>
+      </ScrollingQueryView>
       {overviewSnapshot && (
         <ConfirmSheet
           title="Withdraw from this purchase?"

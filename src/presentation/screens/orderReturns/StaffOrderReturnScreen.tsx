@@ -1,13 +1,17 @@
 import { useState } from 'react';
 
-import { Button, Row, Screen } from '../../components/common';
+import {
+  Button,
+  Row,
+  Screen,
+  ScrollingQueryView,
+} from '../../components/common';
 import { StaffReturnDetails } from '../../components/orderReturns/StaffReturnDetails';
 import {
   ForwardReturnSheet,
   RefundReturnSheet,
   RejectReturnSheet,
 } from '../../components/orderReturns/StaffReturnSheets';
-import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { useStaffOrderReturn } from '../../hooks/orderReturns';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
@@ -64,9 +68,9 @@ export function StaffOrderReturnScreen({
       title={orderReturn ? `Return of #${orderReturn.orderNumber}` : 'Return'}
       footer={footer}
     >
-      <OrderQueryView query={returnQuery}>
+      <ScrollingQueryView query={returnQuery}>
         {data => <StaffReturnDetails orderReturn={data} />}
-      </OrderQueryView>
+      </ScrollingQueryView>
       {orderReturn && activeAction && (
         <activeAction.Sheet
           orderReturn={orderReturn}

@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
 import type { StaffReturnFilter } from '../../../data/api/generated/types';
-import { formatRelativeTime } from '../../../domain/dates';
+import { formatElapsedTime } from '../../../domain/dates';
 import { getStaffReturnBadge } from '../../../domain/orderReturns';
 import { joinDetails } from '../../../domain/text';
 import { PaginatedList, Screen, StatusView } from '../../components/common';
@@ -50,7 +50,7 @@ export function StaffOrderReturnsScreen({
               orderReturn.shopName,
             )}
             items={orderReturn.items}
-            caption={formatRelativeTime(orderReturn.createdAt)}
+            caption={formatElapsedTime(orderReturn.createdAt)}
             badge={getStaffReturnBadge(orderReturn)}
             onPress={() =>
               navigation.navigate('StaffOrderReturn', {

@@ -1,12 +1,17 @@
 import type { BuyerOrderDetails } from '../../../data/api/orders';
 import { getOrderBadge } from '../../../domain/orderStatus';
-import { Button, Card, Screen, Timeline } from '../../components/common';
+import {
+  Button,
+  Card,
+  Screen,
+  ScrollingQueryView,
+  Timeline,
+} from '../../components/common';
 import { BuyerReturnSection } from '../../components/orderReturns/OrderReturnSections';
 import { AddressSection } from '../../components/orders/AddressSection';
 import { BuyerOrderMenu } from '../../components/orders/BuyerOrderMenu';
 import { BuyerOrderNotice } from '../../components/orders/BuyerOrderNotice';
 import { OrderItemsCard } from '../../components/orders/OrderItemsCard';
-import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { OrderTotals } from '../../components/orders/OrderTotals';
 import { RefundsSection } from '../../components/orders/RefundsSection';
 import { buildTimelineSteps } from '../../components/orders/timelineSteps';
@@ -38,9 +43,9 @@ export function BuyerOrderScreen({
         )
       }
     >
-      <OrderQueryView query={detailsQuery}>
+      <ScrollingQueryView query={detailsQuery}>
         {details => <BuyerOrderContent {...details} />}
-      </OrderQueryView>
+      </ScrollingQueryView>
     </Screen>
   );
 }

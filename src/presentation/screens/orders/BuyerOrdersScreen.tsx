@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { getOrderBadge } from '../../../domain/orderStatus';
 import { joinDetails } from '../../../domain/text';
@@ -23,7 +23,7 @@ export function BuyerOrdersScreen() {
             items={order.items}
             caption={joinDetails(
               `#${order.number}`,
-              formatDate(order.createdAt),
+              formatShortDate(order.createdAt),
             )}
             badge={getOrderBadge(order.status)}
             tracking={order.tracking}

@@ -5,13 +5,18 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { CreatorOrder } from '../../../data/api/generated/types';
 import type { CreatorOrderDetails } from '../../../data/api/orders';
 import { getCreatorOrderBadge } from '../../../domain/orderStatus';
-import { Card, MenuRow, Notice, Timeline } from '../../components/common';
+import {
+  Card,
+  MenuRow,
+  Notice,
+  ScrollingQueryView,
+  Timeline,
+} from '../../components/common';
 import { CreatorReturnSection } from '../../components/orderReturns/OrderReturnSections';
 import { AddressSection } from '../../components/orders/AddressSection';
 import { CancelOrderRow } from '../../components/orders/CancelOrderRow';
 import { EarningsSection } from '../../components/orders/EarningsSection';
 import { OrderItemsCard } from '../../components/orders/OrderItemsCard';
-import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { ShipperOrderLayout } from '../../components/orders/ShipperOrderLayout';
 import { ShippingSections } from '../../components/orders/ShippingSections';
 import { buildTimelineSteps } from '../../components/orders/timelineSteps';
@@ -25,9 +30,9 @@ export function CreatorOrderScreen({
   const detailsQuery = useCreatorOrderDetails(orderId);
   return (
     <ShipperOrderLayout orderId={orderId} order={detailsQuery.data?.order}>
-      <OrderQueryView query={detailsQuery}>
+      <ScrollingQueryView query={detailsQuery}>
         {details => <CreatorOrderContent {...details} />}
-      </OrderQueryView>
+      </ScrollingQueryView>
     </ShipperOrderLayout>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 
 import type { CreatorOrderPage } from '../../../data/api/generated/types';
-import { formatRelativeTime } from '../../../domain/dates';
+import { formatElapsedTime } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { getCreatorOrderBadge } from '../../../domain/orderStatus';
 import { joinDetails } from '../../../domain/text';
@@ -60,7 +60,7 @@ export function CreatorOrdersScreen() {
             items={order.items}
             caption={joinDetails(
               order.countryName,
-              formatRelativeTime(order.paidAt),
+              formatElapsedTime(order.paidAt),
             )}
             badge={getCreatorOrderBadge(order)}
             onPress={() =>

@@ -3,10 +3,15 @@ import Weight from 'lucide-react-native/icons/weight';
 import type { StaffOrder } from '../../../data/api/generated/types';
 import { formatMoney } from '../../../domain/money';
 import { getShipperOrderBadge } from '../../../domain/orderStatus';
-import { Card, IconCircle, ListRow, Timeline } from '../../components/common';
+import {
+  Card,
+  IconCircle,
+  ListRow,
+  ScrollingQueryView,
+  Timeline,
+} from '../../components/common';
 import { CancelOrderRow } from '../../components/orders/CancelOrderRow';
 import { OrderItemsCard } from '../../components/orders/OrderItemsCard';
-import { OrderQueryView } from '../../components/orders/OrderQueryView';
 import { ShipperOrderLayout } from '../../components/orders/ShipperOrderLayout';
 import { ShippingSections } from '../../components/orders/ShippingSections';
 import { buildTimelineSteps } from '../../components/orders/timelineSteps';
@@ -18,9 +23,9 @@ export function StaffOrderScreen({ route }: StackScreenProps<'StaffOrder'>) {
   const orderQuery = useStaffOrder(orderId);
   return (
     <ShipperOrderLayout orderId={orderId} order={orderQuery.data}>
-      <OrderQueryView query={orderQuery}>
+      <ScrollingQueryView query={orderQuery}>
         {order => <StaffOrderContent order={order} />}
-      </OrderQueryView>
+      </ScrollingQueryView>
     </ShipperOrderLayout>
   );
 }

@@ -3,7 +3,7 @@ import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
 
 import type { OrderStatus } from '../../../data/api/generated/types';
-import { formatRelativeTime } from '../../../domain/dates';
+import { formatElapsedTime } from '../../../domain/dates';
 import { getShipperOrderBadge } from '../../../domain/orderStatus';
 import { joinDetails } from '../../../domain/text';
 import {
@@ -63,7 +63,7 @@ export function StaffOrdersScreen() {
             items={order.items}
             caption={joinDetails(
               order.countryName,
-              formatRelativeTime(order.paidAt),
+              formatElapsedTime(order.paidAt),
             )}
             badge={getShipperOrderBadge(order.status)}
             onPress={() =>

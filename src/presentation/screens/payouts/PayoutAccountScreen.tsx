@@ -1,4 +1,4 @@
-import { QueryView, Screen } from '../../components/common';
+import { FormLoader } from '../../components/forms';
 import { PayoutAccountForm } from '../../components/payouts/PayoutAccountForm';
 import { usePayoutOverview } from '../../hooks/payouts';
 
@@ -6,12 +6,9 @@ const TITLE = 'Payout account';
 
 export function PayoutAccountScreen() {
   const overviewQuery = usePayoutOverview();
-  if (overviewQuery.data) {
-    return <PayoutAccountForm title={TITLE} overview={overviewQuery.data} />;
-  }
   return (
-    <Screen title={TITLE}>
-      <QueryView query={overviewQuery}>{() => null}</QueryView>
-    </Screen>
+    <FormLoader title={TITLE} query={overviewQuery}>
+      {overview => <PayoutAccountForm title={TITLE} overview={overview} />}
+    </FormLoader>
   );
 }

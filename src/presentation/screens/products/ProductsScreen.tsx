@@ -21,7 +21,7 @@ import type { TabScreenProps } from '../../navigation/routeParams';
 
 type Props = TabScreenProps<'Products'>;
 
-const FILTERS: { value: ProductFilter; label: string }[] = [
+const FILTER_OPTIONS: { value: ProductFilter; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'lowStock', label: 'Low stock' },
   { value: 'published', label: 'Published' },
@@ -87,7 +87,7 @@ export function ProductsScreen() {
       }
     >
       <FilterChips
-        options={FILTERS.map(option => ({
+        options={FILTER_OPTIONS.map(option => ({
           ...option,
           count: counts?.[option.value],
         }))}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import {
   findStorefrontLink,
@@ -16,7 +16,6 @@ import {
 } from '../../components/common';
 import { ShopResults } from '../../components/discover/ShopResults';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { sizes, spacing } from '../../theme';
 
 export function DiscoverScreen() {
   const navigation = useNavigation();
@@ -47,13 +46,11 @@ export function DiscoverScreen() {
 
   return (
     <Screen title="Discover">
-      <View style={styles.search}>
-        <SearchInput
-          label="Search or paste a link"
-          value={inputText}
-          onChangeText={handleChangeText}
-        />
-      </View>
+      <SearchInput
+        label="Search or paste a link"
+        value={inputText}
+        onChangeText={handleChangeText}
+      />
       {typedLink ? (
         <ScrollContent>
           <Card variant="rows">
@@ -70,7 +67,3 @@ export function DiscoverScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingBottom: spacing.sm, paddingHorizontal: sizes.screenMargin },
-});

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import type { BlockedThread } from '../../../data/api/generated/types';
-import { formatDate } from '../../../domain/dates';
+import { formatShortDate } from '../../../domain/dates';
 import {
   Avatar,
   Button,
@@ -13,7 +13,7 @@ import {
 } from '../../components/common';
 import { useBlocks, useSetThreadBlocked } from '../../hooks/blocks';
 
-export function BlockedUsersScreen() {
+export function BlockListScreen() {
   const blocksQuery = useBlocks();
   return (
     <Screen title="Blocked">
@@ -39,7 +39,7 @@ function BlockRow({ block }: { block: BlockedThread }) {
     <Card variant="rows">
       <ListRow
         title={block.displayName}
-        subtitle={`Since ${formatDate(block.createdAt)}`}
+        subtitle={`Since ${formatShortDate(block.createdAt)}`}
         leading={<Avatar name={block.displayName} url={block.avatarUrl} />}
         trailing={
           <Button

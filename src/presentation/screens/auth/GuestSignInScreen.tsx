@@ -7,7 +7,9 @@ import type { StackScreenProps } from '../../navigation/routeParams';
 import { selectIsSignedIn } from '../../redux/sessionSlice';
 
 /** Signs a guest in, and returns to the screen that asked for it. */
-export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
+export function GuestSignInScreen({
+  navigation,
+}: StackScreenProps<'GuestSignIn'>) {
   const isSignedIn = useSelector(selectIsSignedIn);
 
   useEffect(() => {

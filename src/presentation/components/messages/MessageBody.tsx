@@ -4,7 +4,7 @@ import { joinDetails } from '../../../domain/text';
 import { radii, spacing, useTheme } from '../../theme';
 import { Touchable, Typography } from '../common';
 
-interface MessageBubbleProps {
+interface MessageBodyProps {
   text: string;
   /** The time, or the state of a message that is not sent yet. */
   caption: string;
@@ -12,12 +12,12 @@ interface MessageBubbleProps {
   onPress(): void;
 }
 
-export function MessageBubble({
+export function MessageBody({
   text,
   caption,
   isOwn,
   onPress,
-}: MessageBubbleProps) {
+}: MessageBodyProps) {
   const { colors } = useTheme();
   const backgroundColor = isOwn ? colors.primaryContainer : colors.surface;
   return (

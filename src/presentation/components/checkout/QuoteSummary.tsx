@@ -1,18 +1,18 @@
 import { useSelector } from 'react-redux';
 
 import type { Quote } from '../../../data/api/generated/types';
-import { formatCount } from '../../../domain/text';
+import { pluralizeCount } from '../../../domain/text';
 import { selectCartLines } from '../../redux/cartSlice';
 import { Column, Notice, Typography } from '../common';
 import { OrderTotals } from '../orders/OrderTotals';
 
-export function CheckoutTotals({ quote }: { quote: Quote }) {
+export function QuoteSummary({ quote }: { quote: Quote }) {
   const { currency, discountError, totals } = quote;
   const isPersonalized = useSelector(selectCartLines).some(
     line => line.personalizationText,
   );
   const terms = [
-    `Sold by ${quote.sellerName}. You can return it within ${formatCount(quote.returnWindowDays, 'day')}.`,
+    `Sold by ${quote.sellerName}. You can return it within ${pluralizeCount(quote.returnWindowDays, 'day')}.`,
   ];
   if (isPersonalized) {
     terms.push("Personalized items can't be returned.");

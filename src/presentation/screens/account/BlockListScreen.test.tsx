@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../../../../tests/support/renderComponent';
-import { BlockedUsersScreen } from './BlockedUsersScreen';
+import { BlockListScreen } from './BlockListScreen';
 
 it('removes an unblocked fan from the list', async () => {
   let items = [
     { threadId: 'thread-1', displayName: 'Erika', createdAt: '2027-01-08' },
   ];
-  const { user } = await renderComponent(<BlockedUsersScreen />, {
+  const { user } = await renderComponent(<BlockListScreen />, {
     role: 'creator',
     handlers: {
       'GET /blocks': () => ({ body: { items, nextCursor: null } }),
