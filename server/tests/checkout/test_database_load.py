@@ -18,11 +18,11 @@ def test_creating_an_order_takes_11_statements(fan_client, variant):
     assert len(statements) == 11
 
 
-def test_confirming_an_order_takes_13_statements(fan_client, approved_payment):
+def test_confirming_an_order_takes_12_statements(fan_client, approved_payment):
     with record_queries() as statements:
         confirm_payment(fan_client, approved_payment)
 
-    assert len(statements) == 13
+    assert len(statements) == 12
 
 
 def test_checkout_takes_5_commits(fan_client, fake_paypal, variant):

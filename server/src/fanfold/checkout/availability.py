@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, load_only
 
 from fanfold.catalog.models import Product, Variant
@@ -31,6 +31,24 @@ from fanfold.shops.models import Shop
 
 UNAVAILABLE = CartProblem(
     code=CartProblemCode.UNAVAILABLE, message="This item is no longer available."
+)
+
+OFFERS = (
+    select(Shop, Product, Variant, AVAILABLE_STOCK)
+    .join_from(Variant, Product)
+    .join(Shop)
+    .where(Variant.id.in_(bindparam("variant_ids")), IS_FOR_SALE, Shop.suspended_at.is_(None))
+    .options(load_only(Shop.slug, Shop.display_name, Shop.ship_from_country))
+)
+BUYER_UNITS = (
+    select(OrderItem.product_id, OrderItem.variant_id, OrderItem.quantity, IS_UNAPPROVED)
+    .join_from(OrderItem, Order)
+    .join(Payment)
+    .where(
+        Order.buyer_id == bindparam("buyer_id"),
+        Order.status.in_(bindparam("statuses")),
+        IS_UNAPPROVED | OrderItem.product_id.in_(bindparam("limited_product_ids")),
+    )
 )
 
 
@@ -88,17 +106,7 @@ def check_lines(
 
 
 def _load_offers(session: Session, lines: Sequence[CartLineRequest]) -> dict[UUID, Offer]:
-    rows = session.execute(
-        select(Shop, Product, Variant, AVAILABLE_STOCK)
-        .join_from(Variant, Product)
-        .join(Shop)
-        .where(
-            Variant.id.in_([line.variant_id for line in lines]),
-            IS_FOR_SALE,
-            Shop.suspended_at.is_(None),
-        )
-        .options(load_only(Shop.slug, Shop.display_name, Shop.ship_from_country))
-    )
+    rows = session.execute(OFFERS, {"variant_ids": [line.variant_id for line in lines]})
     offers = [Offer(*row) for row in rows]
     if len({offer.shop.id for offer in offers}) > 1:
         raise InvalidInputError("A cart can hold items from one shop only.")
@@ -121,14 +129,8 @@ def _count_units(
     # Without a purchase limit, the query skips the buyer's order history.
     statuses = SOLD_OR_RESERVED_STATUSES if limited_product_ids else (OrderStatus.PENDING_PAYMENT,)
     rows = session.execute(
-        select(OrderItem.product_id, OrderItem.variant_id, OrderItem.quantity, IS_UNAPPROVED)
-        .join_from(OrderItem, Order)
-        .join(Payment)
-        .where(
-            Order.buyer_id == buyer_id,
-            Order.status.in_(statuses),
-            IS_UNAPPROVED | OrderItem.product_id.in_(limited_product_ids),
-        )
+        BUYER_UNITS,
+        {"buyer_id": buyer_id, "statuses": statuses, "limited_product_ids": limited_product_ids},
     )
     for product_id, variant_id, quantity, is_releasable in rows:
         if is_releasable:

@@ -27,8 +27,9 @@ from fanfold.core.database import select_for_update
 from fanfold.core.errors import UnauthorizedError
 from fanfold.discounts.models import DiscountCode
 from fanfold.discounts.service import claim_discount_use
+from fanfold.orders.locks import lock_payment_orders
 from fanfold.orders.models import Order
-from fanfold.orders.settlement import lock_payment_orders, sum_quantities
+from fanfold.orders.settlement import sum_quantities
 from fanfold.payments.models import IS_UNAPPROVED, Payment, PaymentMethod
 from fanfold.pricing.shipping import Destination
 from fanfold.settings import get_settings

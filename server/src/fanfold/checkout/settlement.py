@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from fanfold.checkout import failure_reasons
@@ -10,12 +11,8 @@ from fanfold.core.clock import get_current_time
 from fanfold.core.database import select_for_update
 from fanfold.core.outbox import publish_event
 from fanfold.discounts.service import release_discount_use
-from fanfold.orders.settlement import (
-    lock_payment_orders,
-    mark_orders_failed,
-    mark_orders_paid,
-    reverse_orders,
-)
+from fanfold.orders.locks import lock_payment_orders
+from fanfold.orders.settlement import mark_orders_failed, mark_orders_paid, reverse_orders
 from fanfold.payments.events import PaymentCollectedLate, PaymentFailed, PaymentSucceeded
 from fanfold.payments.models import (
     UNSETTLED_STATUSES,
@@ -25,6 +22,8 @@ from fanfold.payments.models import (
     PaymentStatus,
 )
 from fanfold.payments.refunds import is_payment_reversed, request_refund
+
+LOCKED_PAYMENT = select_for_update(Payment).where(Payment.id == bindparam("payment_id"))
 
 
 def record_collection(session: Session, payment_id: UUID) -> None:
@@ -71,7 +70,7 @@ def reverse_payment(
 
 
 def lock_payment(session: Session, payment_id: UUID) -> Payment:
-    return session.scalars(select_for_update(Payment).where(Payment.id == payment_id)).one()
+    return session.scalars(LOCKED_PAYMENT, {"payment_id": payment_id}).one()
 
 
 def collect_locked_payment(session: Session, payment: Payment) -> None:

@@ -1,7 +1,7 @@
 """Applies the result of a payment to its orders. The caller holds the payment's lock."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -13,7 +13,7 @@ from fanfold.ledger.service import set_clearing_time
 from fanfold.orders.earnings import credit_sale, debit_reversal
 from fanfold.orders.editions import assign_edition_numbers, release_edition_numbers
 from fanfold.orders.events import OrderCancelled, OrderPaid, OrderReversed
-from fanfold.orders.locks import lock_orders
+from fanfold.orders.locks import lock_payment_orders
 from fanfold.orders.models import ACTIVE_STATUSES, CancellationSource, Order, OrderStatus
 from fanfold.orders.transitions import invalidate_order, transition_order
 
@@ -59,10 +59,6 @@ def mark_order_cancelled(session: Session, order: Order, source: CancellationSou
     release_edition_numbers(session, order)
     set_clearing_time(session, order.id, get_current_time())
     publish_event(session, OrderCancelled(order_id=order.id, source=source))
-
-
-def lock_payment_orders(session: Session, payment_id: UUID) -> Sequence[Order]:
-    return lock_orders(session, Order.payment_id == payment_id)
 
 
 def sum_quantities(orders: Iterable[Order]) -> Counter[StockKey]:
