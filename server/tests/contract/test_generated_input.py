@@ -35,6 +35,7 @@ CHECKS = [
 def schema(app):
     schema = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
     schema.app = app
+    schema.config.generation.update(with_security_parameters=False)
     return schema
 
 

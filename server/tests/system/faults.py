@@ -52,6 +52,12 @@ class FaultyCluster:
         self._redis = self._cluster.start_redis()
 
     @contextmanager
+    def suspend_redis(self):
+        self._redis.send_signal(signal.SIGSTOP)
+        yield
+        self._redis.send_signal(signal.SIGCONT)
+
+    @contextmanager
     def stop_smtp(self):
         self._smtp_server.close()
         yield
