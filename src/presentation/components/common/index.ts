@@ -18,6 +18,7 @@ export * from './QueryView';
 export * from './Screen';
 export * from './ScrollContent';
 export * from './ScrollingQueryView';
+export * from './SearchableStatusFilter';
 export * from './SearchInput';
 export * from './Select';
 export * from './Sheet';

@@ -7,7 +7,7 @@ import {
 import { formatPricePreview } from '../../../domain/products';
 import { currencyOptions } from '../../../domain/regions';
 import { usePricePreview } from '../../hooks/products';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { Column, Row, Typography } from '../common';
 import { SelectField, TextField } from '../forms';
 
@@ -44,7 +44,7 @@ function EarningsPreview() {
     control,
     name: ['priceMinor', 'currency', 'tier'],
   });
-  const price = parsePriceText(useDebouncedValue(priceText), currency);
+  const price = parsePriceText(useDebouncedText(priceText), currency);
   const priceMinor = price.isValid ? price.amountMinor : 0;
   const { data: preview, isPaused } = usePricePreview({ priceMinor, currency });
 

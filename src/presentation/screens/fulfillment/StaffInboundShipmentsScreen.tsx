@@ -9,12 +9,12 @@ import {
   Button,
   PaginatedList,
   Screen,
+  SearchableStatusFilter,
   StatusView,
 } from '../../components/common';
 import { InboundSummaryCard } from '../../components/fulfillment/InboundSummaryCard';
-import { OrderSearchFilter } from '../../components/orders/OrderSearchFilter';
 import { useStaffInboundShipments } from '../../hooks/inboundShipments';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 
 const EMPTY_MESSAGE_BY_STATUS: Record<InboundShipmentStatus, string> = {
   kit_requested: 'New requests from creators appear here, oldest first.',
@@ -28,7 +28,7 @@ export function StaffInboundShipmentsScreen() {
   const navigation = useNavigation();
   const [status, setStatus] = useState<InboundShipmentStatus>('kit_requested');
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedText(searchText.trim());
   const shipmentsQuery = useStaffInboundShipments(status, search);
   // The initial filter's query keeps the counts on the chips while another filter loads.
   const counts = useStaffInboundShipments('kit_requested', '').data?.pages[0]
@@ -46,7 +46,7 @@ export function StaffInboundShipmentsScreen() {
         />
       }
     >
-      <OrderSearchFilter<InboundShipmentStatus>
+      <SearchableStatusFilter<InboundShipmentStatus>
         searchLabel="Search by kit number or shop"
         searchText={searchText}
         onChangeSearchText={setSearchText}

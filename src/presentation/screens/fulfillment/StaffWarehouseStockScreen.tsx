@@ -19,13 +19,13 @@ import {
   StockCorrectionSheet,
 } from '../../components/fulfillment/StockCorrectionSheet';
 import { WarehouseProductCard } from '../../components/fulfillment/WarehouseProductCard';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { useStaffWarehouseStock } from '../../hooks/warehouseStock';
 
 export function StaffWarehouseStockScreen() {
   const [searchText, setSearchText] = useState('');
   const [target, setTarget] = useState<CorrectionTarget | null>(null);
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedText(searchText.trim());
   const stockQuery = useStaffWarehouseStock(search);
 
   function renderVariant({ productTitle, variant }: CorrectionTarget) {

@@ -5,11 +5,15 @@ import type { StaffReturnFilter } from '../../../data/api/generated/types';
 import { formatElapsedTime } from '../../../domain/dates';
 import { getStaffReturnBadge } from '../../../domain/orderReturns';
 import { joinDetails } from '../../../domain/text';
-import { PaginatedList, Screen, StatusView } from '../../components/common';
-import { OrderSearchFilter } from '../../components/orders/OrderSearchFilter';
+import {
+  PaginatedList,
+  Screen,
+  SearchableStatusFilter,
+  StatusView,
+} from '../../components/common';
 import { OrderSummaryCard } from '../../components/orders/OrderSummaryCard';
 import { useStaffOrderReturns } from '../../hooks/orderReturns';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
 export function StaffOrderReturnsScreen({
@@ -17,14 +21,15 @@ export function StaffOrderReturnsScreen({
 }: StackScreenProps<'StaffOrderReturns'>) {
   const [status, setStatus] = useState<StaffReturnFilter>('requested');
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedText(searchText.trim());
   const returnsQuery = useStaffOrderReturns(status, search);
   // The initial filter's query keeps the counts on the chips while another filter loads.
   const counts = useStaffOrderReturns('requested', '').data?.pages[0];
 
   return (
     <Screen title="Returns">
-      <OrderSearchFilter<StaffReturnFilter>
+      <SearchableStatusFilter<StaffReturnFilter>
+        searchLabel="Search by order number"
         searchText={searchText}
         onChangeSearchText={setSearchText}
         statusOptions={[

@@ -15,12 +15,12 @@ import {
   SearchInput,
 } from '../../components/common';
 import { ShopResults } from '../../components/discover/ShopResults';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 
 export function DiscoverScreen() {
   const navigation = useNavigation();
   const [inputText, setInputText] = useState('');
-  const searchText = useDebouncedValue(inputText.trim());
+  const searchText = useDebouncedText(inputText.trim());
   const typedLink = findStorefrontLink(inputText);
 
   function openLink({ productId, ...shopParams }: StorefrontLink) {

@@ -1,7 +1,8 @@
-import { FilterChips, SearchInput } from '../common';
+import { FilterChips } from './FilterChips';
+import { SearchInput } from './SearchInput';
 
-interface OrderSearchFilterProps<Status> {
-  searchLabel?: string;
+interface SearchableStatusFilterProps<Status> {
+  searchLabel: string;
   searchText: string;
   onChangeSearchText(text: string): void;
   statusOptions: { value: Status; label: string; count?: number }[];
@@ -10,14 +11,14 @@ interface OrderSearchFilterProps<Status> {
 }
 
 /** A search covers every status, so it hides the status chips. */
-export function OrderSearchFilter<Status>({
-  searchLabel = 'Search by order number',
+export function SearchableStatusFilter<Status>({
+  searchLabel,
   searchText,
   onChangeSearchText,
   statusOptions,
   status,
   onChangeStatus,
-}: OrderSearchFilterProps<Status>) {
+}: SearchableStatusFilterProps<Status>) {
   return (
     <>
       <SearchInput
