@@ -11,7 +11,7 @@ from flask_mail import Mail
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 import fanfold
-from fanfold.core.background import create_celery
+from fanfold.core.background import TaskSender, create_celery
 from fanfold.core.database import create_database_engine
 from fanfold.core.error_handlers import register_error_handlers, reject_nul_in_path
 from fanfold.core.rate_limits import limiter
@@ -34,7 +34,6 @@ def load_app() -> Flask:
 def create_app(settings: Settings, services: Services) -> Flask:
     app = Flask("fanfold")
     app.config.update(
-        SECRET_KEY=settings.secret_key.get_secret_value(),
         JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         RATELIMIT_STORAGE_URI=settings.redis_url,
@@ -70,11 +69,13 @@ def _register_packages(app: Flask) -> None:
 
 
 def _register_extensions(app: Flask, settings: Settings, services: Services) -> None:
+    celery = create_celery(app, settings)
     app.extensions.update(
         settings=settings,
         services=services,
         engine=create_database_engine(settings.database_url),
-        celery=create_celery(app, settings),
+        celery=celery,
+        task_sender=TaskSender(celery),
         socket_emitter=SocketEmitter(settings),
     )
     JWTManager(app)

@@ -1,6 +1,8 @@
 """The Celery application and the registry of periodic tasks."""
 
+import time
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from typing import TypeVar
 
@@ -17,8 +19,35 @@ TaskFunction = Callable[[Session], None]
 TaskFunctionT = TypeVar("TaskFunctionT", bound=TaskFunction)
 
 INTERVAL_BY_TASK: dict[TaskFunction, timedelta] = {}
+MIN_TRIGGER_INTERVAL_SECONDS = 0.1
 
 logger = structlog.get_logger()
+
+
+class TaskSender:
+    """Sends from a background thread, and merges the triggers of a task that is not sent yet.
+
+    One run of a task does all of its pending work, so a burst of orders needs only a few runs.
+    """
+
+    def __init__(self, celery: Celery) -> None:
+        self._celery = celery
+        self._pending_task_names: set[str] = set()
+        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="task_sender")
+
+    def enqueue_task(self, task_name: str) -> None:
+        if task_name not in self._pending_task_names:
+            self._pending_task_names.add(task_name)
+            self._executor.submit(self._send_task, task_name)
+
+    def _send_task(self, task_name: str) -> None:
+        # Before sending, because the run may start before a later trigger's commit.
+        self._pending_task_names.discard(task_name)
+        try:
+            self._celery.send_task(task_name)
+        except OperationalError:
+            logger.warning("broker_unavailable", task=task_name)
+        time.sleep(MIN_TRIGGER_INTERVAL_SECONDS)
 
 
 def run_periodically(interval: timedelta) -> Callable[[TaskFunctionT], TaskFunctionT]:
@@ -33,11 +62,8 @@ def run_periodically(interval: timedelta) -> Callable[[TaskFunctionT], TaskFunct
 
 def trigger_task(function: TaskFunction) -> None:
     """Ask a worker to run a periodic task now. Without Redis it waits for its next interval."""
-    celery: Celery = current_app.extensions["celery"]
-    try:
-        celery.send_task(function.__name__)
-    except OperationalError:
-        logger.warning("broker_unavailable", task=function.__name__)
+    sender: TaskSender = current_app.extensions["task_sender"]
+    sender.enqueue_task(function.__name__)
 
 
 def create_celery(app: Flask, settings: Settings) -> Celery:
@@ -45,9 +71,11 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
-            # A request must not wait for an unreachable broker.
+            # The next scheduled run makes up for a trigger that fails.
             "max_retries": 0,
             "socket_connect_timeout": 1,
+            # Longer than the worker's blocking read, which takes 1 second.
+            "socket_timeout": 2,
         },
         task_publish_retry=False,
         broker_connection_max_retries=None,

@@ -66,6 +66,8 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        # One for each thread of gunicorn_config.py. The pool closes any further ones after use.
+        pool_size=16,
         # Parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
     )
