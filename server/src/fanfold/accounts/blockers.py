@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from fanfold.accounts.schemas import DeletionBlocker, DeletionBlockerCode
 from fanfold.catalog.models import Product, Variant
-from fanfold.fulfillment.models import InboundShipment, InboundShipmentStatus
+from fanfold.fulfillment.warehouse_stock import USES_WAREHOUSE
 from fanfold.ledger.balances import select_totals
 from fanfold.order_returns.models import IS_RETURN_REQUESTED, OrderReturn
 from fanfold.orders.models import Order, OrderStatus
@@ -68,11 +68,7 @@ def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
     total_minor = select_totals(shop_id).c.total_minor
     pending_payouts = select(Payout.id).filter_by(shop_id=shop_id, status=PayoutStatus.PENDING)
     has_warehouse_stock = exists().where(
-        Variant.product_id == Product.id, Product.shop_id == shop_id, Variant.fulfillment_stock > 0
-    )
-    has_open_shipment = exists().where(
-        InboundShipment.shop_id == shop_id,
-        InboundShipment.status != InboundShipmentStatus.RECEIVED,
+        Variant.product_id == Product.id, Product.shop_id == shop_id, USES_WAREHOUSE
     )
     return {
         DeletionBlockerCode.OPEN_SALE: exists().where(is_sale, IS_ORDER_IN_PROGRESS),
@@ -80,5 +76,5 @@ def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
         DeletionBlockerCode.BALANCE: exists().where(total_minor > 0),
         DeletionBlockerCode.NEGATIVE_BALANCE: exists().where(total_minor < 0),
         DeletionBlockerCode.PENDING_PAYOUT: pending_payouts.exists(),
-        DeletionBlockerCode.WAREHOUSE_STOCK: has_warehouse_stock | has_open_shipment,
+        DeletionBlockerCode.WAREHOUSE_STOCK: has_warehouse_stock,
     }

@@ -1,11 +1,14 @@
 import secrets
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from fanfold.auth.models import Role, User
 from fanfold.core.database import select_for_update
 from fanfold.core.errors import UnauthorizedError
+
+LOCKED_USER = select_for_update(User).where(User.id == bindparam("user_id"))
 
 
 def register_user(session: Session, email: str, requested_role: Role | None) -> User:
@@ -24,7 +27,7 @@ def register_user(session: Session, email: str, requested_role: Role | None) -> 
 
 def lock_user(session: Session, user_id: UUID) -> User:
     """Serialize the user's writes. Raise UnauthorizedError if a deletion held the lock first."""
-    user = session.scalars(select_for_update(User).where(User.id == user_id)).one()
+    user = session.scalars(LOCKED_USER, {"user_id": user_id}).one()
     if user.deleted_at is not None:
         raise UnauthorizedError
     return user

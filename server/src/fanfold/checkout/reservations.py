@@ -6,10 +6,10 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
-from fanfold.auth.models import User
+from fanfold.auth.users import lock_user
 from fanfold.catalog.models import Variant
 from fanfold.catalog.stock import InsufficientStockError, reserve_stock
 from fanfold.checkout import failure_reasons
@@ -24,7 +24,6 @@ from fanfold.checkout.sepa import add_sepa_payment, calculate_sepa_timeout, find
 from fanfold.checkout.settlement import release_locked_payment
 from fanfold.core.clock import get_current_time
 from fanfold.core.database import select_for_update
-from fanfold.core.errors import UnauthorizedError
 from fanfold.discounts.models import DiscountCode
 from fanfold.discounts.service import claim_discount_use
 from fanfold.orders.locks import lock_payment_orders
@@ -37,9 +36,6 @@ from fanfold.shops.models import Shop
 
 RESERVATION_DURATION = timedelta(minutes=30)
 
-LOCKED_BUYER_DELETION_TIME = (
-    select(User.deleted_at).where(User.id == bindparam("buyer_id")).with_for_update(key_share=True)
-)
 LOCKED_EARLIER_PAYMENTS = (
     select_for_update(Payment)
     .where(Payment.buyer_id == bindparam("buyer_id"))
@@ -62,7 +58,8 @@ def reserve_checkout(session: Session, checkout: Checkout) -> Sequence[Order]:
 
     They have the relationships that `load_payment_orders` loads.
     """
-    _lock_buyer(session, checkout.buyer_id)
+    # Serializes the buyer's checkouts, so that each counts the earlier ones against the limits.
+    lock_user(session, checkout.buyer_id)
     parameters = {"buyer_id": checkout.buyer_id, "idempotency_key": checkout.idempotency_key}
     earlier_payments = session.scalars(LOCKED_EARLIER_PAYMENTS, parameters).all()
     if repeated_payment := _find_repeated_payment(session, earlier_payments, checkout):
@@ -86,12 +83,6 @@ def reserve_checkout(session: Session, checkout: Checkout) -> Sequence[Order]:
     _reserve_order_stock(session, checkout, orders)
     session.add_all(orders)
     return orders
-
-
-def _lock_buyer(session: Session, buyer_id: UUID) -> None:
-    """Serialize the buyer's checkouts, so that each counts the earlier ones against the limits."""
-    if session.scalars(LOCKED_BUYER_DELETION_TIME, {"buyer_id": buyer_id}).one() is not None:
-        raise UnauthorizedError
 
 
 def _find_repeated_payment(
