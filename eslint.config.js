@@ -124,6 +124,18 @@ module.exports = defineConfig(
           message:
             'On a phone this component ignores aria-* props. Use accessibility* props.',
         },
+        {
+          selector:
+            'JSXExpressionContainer LogicalExpression[operator="&&"] > .left:matches([name=/(Count|Minor|[qQ]uantity)$/], [property.name=/(length|Count|Minor|[qQ]uantity)$/])',
+          message:
+            'A value of 0 would render outside Text. Compare it explicitly.',
+        },
+        {
+          // Components are exempt, and so are hooks, whose types TanStack Query infers.
+          selector:
+            'ExportNamedDeclaration > FunctionDeclaration[id.name=/^(?!use[A-Z])[a-z]/]:not([returnType])',
+          message: 'Declare the return type of an exported function.',
+        },
       ],
       'no-restricted-properties': [
         'error',

@@ -10,6 +10,7 @@ import type {
   Tier,
 } from '../data/api/generated/types';
 import { formatMoney } from './money';
+import type { StatusBadge } from './orderStatus';
 import { getCountryName } from './regions';
 import { joinDetails } from './text';
 
@@ -47,7 +48,10 @@ export function getProductStatusBadge({
   status,
   releaseAt,
   takedownReason,
-}: Pick<CreatorProductSummary, 'status' | 'releaseAt' | 'takedownReason'>) {
+}: Pick<
+  CreatorProductSummary,
+  'status' | 'releaseAt' | 'takedownReason'
+>): StatusBadge {
   if (takedownReason !== null) {
     return STATUS_BADGES.takenDown;
   }

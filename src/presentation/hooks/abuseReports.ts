@@ -54,11 +54,19 @@ export function useAbuseReport(reportId: string) {
   });
 }
 
+interface ModerationDecisions {
+  dismissReport(): Promise<void>;
+  takeDownProduct(request: ModerationRequest): Promise<void>;
+  revertTakedown(): Promise<void>;
+  suspendShop(request: ModerationRequest): Promise<void>;
+  revertSuspension(): Promise<void>;
+}
+
 export function useModerationDecisions({
   id,
   targetId,
   shopId,
-}: StaffAbuseReport) {
+}: StaffAbuseReport): ModerationDecisions {
   const { api, queryClient } = useRuntime();
   // Also runs after a failure, which may mean that another staff member decided first.
   const refetchReports = () =>

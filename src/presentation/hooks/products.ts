@@ -5,6 +5,7 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -31,6 +32,7 @@ import {
   POLLED_QUERY_OPTIONS,
 } from '../../data/cache/queryOptions';
 import {
+  type EditableProduct,
   type ProductFilter,
   QUERY_BY_PRODUCT_FILTER,
 } from '../../domain/products';
@@ -67,7 +69,9 @@ export function useOwnProduct(productId: string) {
 }
 
 /** Returns the query of useOwnProduct, with the cached list's row as its data while offline. */
-export function useEditableProduct(productId: string) {
+export function useEditableProduct(
+  productId: string,
+): Pick<UseQueryResult<EditableProduct>, 'data' | 'error' | 'refetch'> {
   const queryClient = useQueryClient();
   const query = useOwnProduct(productId);
   const isOffline = useIsOffline();

@@ -9,7 +9,6 @@ interface SelectFieldProps<
   Value extends string,
 > extends ControlledFieldProps<Values, Output, string | null> {
   options: readonly Option<Value>[];
-  placeholder?: string;
   onSelect?(value: Value): void;
 }
 
@@ -23,7 +22,6 @@ export function SelectField<
   label,
   hint,
   options,
-  placeholder,
   onSelect,
 }: SelectFieldProps<Values, Output, Value>) {
   const {
@@ -41,7 +39,7 @@ export function SelectField<
       <Select<Value>
         label={label}
         options={options}
-        placeholder={placeholder}
+
         value={value}
         hasError={error !== undefined}
         onSelect={selectedValue => {
