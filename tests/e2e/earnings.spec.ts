@@ -1,25 +1,16 @@
-import { signInAccount } from '../support/accounts';
+import { signInSeededAccount } from '../support/accounts';
 import { pressButton } from '../support/browser/actions';
 import {
   CARD_NUMBERS,
-  checkOutProduct,
-  enterShippingAddress,
+  openCheckout,
   submitCard,
 } from '../support/browser/checkout';
 import { expect, test } from '../support/browser/fixtures';
-import { createCreator, createProduct } from '../support/testData';
 
 test('a sale leads to an invoice that the fan opens from My Orders', async ({
   openApp,
 }) => {
-  const creator = await createCreator();
-  const product = await createProduct(creator);
-  const page = await openApp({
-    account: await signInAccount('fan'),
-    path: `/s/${creator.shop.slug}/p/${product.id}`,
-  });
-  await checkOutProduct(page);
-  await enterShippingAddress(page);
+  const page = await openCheckout(openApp);
   await pressButton(page, /^Buy now/);
   await submitCard(page, CARD_NUMBERS.approved);
 
@@ -34,7 +25,7 @@ test('a sale leads to an invoice that the fan opens from My Orders', async ({
 test("a creator's available balance becomes a paid payout", async ({
   openApp,
 }) => {
-  const creator = await signInAccount('creator', 'creator@example.com');
+  const creator = await signInSeededAccount('creator');
   const page = await openApp({ account: creator });
   await pressButton(page, 'Payouts');
   const amount = await page

@@ -1,28 +1,13 @@
-import { signInAccount } from '../support/accounts';
 import { expectText, pressButton, pressTab } from '../support/browser/actions';
 import {
   CARD_NUMBERS,
-  checkOutProduct,
   choosePaymentMethod,
-  enterShippingAddress,
+  openCheckout,
   pressWebViewButton,
   submitCard,
   submitSepaMandate,
 } from '../support/browser/checkout';
-import { type OpenApp, test } from '../support/browser/fixtures';
-import { createCreator, createProduct } from '../support/testData';
-
-async function openCheckout(openApp: OpenApp) {
-  const creator = await createCreator();
-  const product = await createProduct(creator);
-  const page = await openApp({
-    account: await signInAccount('fan'),
-    path: `/s/${creator.shop.slug}/p/${product.id}`,
-  });
-  await checkOutProduct(page);
-  await enterShippingAddress(page);
-  return page;
-}
+import { test } from '../support/browser/fixtures';
 
 test('a fan pays by card with 3-D Secure, and Back skips the finished checkout', async ({
   openApp,

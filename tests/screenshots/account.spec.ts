@@ -1,5 +1,9 @@
 import { setThreadBlocked } from '../../src/data/api/blocks';
-import { generateEmail, signInAccount } from '../support/accounts';
+import {
+  generateEmail,
+  signInAccount,
+  signInSeededAccount,
+} from '../support/accounts';
 import {
   expectText,
   fillField,
@@ -28,7 +32,7 @@ test('welcome', async ({ openApp }) => {
 
 test('account', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('creator', 'creator@example.com'),
+    account: await signInSeededAccount('creator'),
   });
   await pressTab(page, 'Account');
   await captureScreen(page, 'account');

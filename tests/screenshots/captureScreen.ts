@@ -14,7 +14,7 @@ const VARIANTS = [
 ] as const;
 
 /** Waits until the screen has loaded, and saves it in light and dark at both widths. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string): Promise<void> {
   await expect(
     page.getByRole('progressbar', { name: 'Loading', exact: true }),
   ).toHaveCount(0);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { signInAccount } from '../support/accounts';
+import { signInAccount, signInSeededAccount } from '../support/accounts';
 import { expectText, pressButton, pressTab } from '../support/browser/actions';
 import { test } from '../support/browser/fixtures';
 import { createCreator, createProduct } from '../support/testData';
@@ -10,10 +10,6 @@ const LONG_SHOP_NAME = 'The Midnight Harbor Lights Orchestra 🌙🎻';
 const LONG_TITLE =
   'Hand-numbered tour poster on recycled cotton paper, signed by the band 🎸';
 
-function signInSeededCreator() {
-  return signInAccount('creator', 'creator@example.com');
-}
-
 function scrollToHeading(page: Page, name: string) {
   return page
     .getByRole('heading', { name })
@@ -21,7 +17,7 @@ function scrollToHeading(page: Page, name: string) {
 }
 
 test('dashboard', async ({ openApp }) => {
-  const page = await openApp({ account: await signInSeededCreator() });
+  const page = await openApp({ account: await signInSeededAccount('creator') });
   await expectText(page, '● Live');
   await captureScreen(page, 'dashboard');
 
@@ -35,7 +31,7 @@ test('dashboard', async ({ openApp }) => {
 });
 
 test('analytics', async ({ openApp }) => {
-  const page = await openApp({ account: await signInSeededCreator() });
+  const page = await openApp({ account: await signInSeededAccount('creator') });
   await pressButton(page, 'Analytics');
   await captureScreen(page, 'analytics');
 

@@ -1,4 +1,4 @@
-import { signInAccount } from '../support/accounts';
+import { signInSeededAccount } from '../support/accounts';
 import {
   chooseOption,
   expectText,
@@ -21,7 +21,7 @@ const LONG_TITLE_PRODUCT = {
 
 test("the creator's fulfillment", async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('creator', 'creator@example.com'),
+    account: await signInSeededAccount('creator'),
   });
   await pressButton(page, 'Fulfillment');
   await captureScreen(page, 'fulfillment');

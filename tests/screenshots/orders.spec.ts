@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { signInAccount } from '../support/accounts';
+import { signInAccount, signInSeededAccount } from '../support/accounts';
 import {
   chooseOption,
   expectText,
@@ -46,7 +46,7 @@ async function captureDocument(
 
 test('creator orders', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('creator', 'creator@example.com'),
+    account: await signInSeededAccount('creator'),
   });
   await pressTab(page, 'Orders');
   await pressButton(page, /^Delivered$/);
@@ -129,7 +129,7 @@ test('personalized edition with a long title', async ({ openApp }) => {
 
 test('my orders', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('fan', 'fan@example.com'),
+    account: await signInSeededAccount('fan'),
   });
   await pressTab(page, 'My Orders');
   await captureScreen(page, 'my-orders');
@@ -199,7 +199,7 @@ test('return by the fan', async ({ openApp }) => {
 
 test('staff orders', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('staff', 'staff@example.com'),
+    account: await signInSeededAccount('staff'),
   });
   await pressTab(page, 'Orders');
   await captureScreen(page, 'staff-orders');

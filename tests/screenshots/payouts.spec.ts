@@ -1,4 +1,4 @@
-import { signInAccount } from '../support/accounts';
+import { signInSeededAccount } from '../support/accounts';
 import {
   chooseOption,
   expectText,
@@ -17,7 +17,7 @@ import { captureScreen } from './captureScreen';
 
 test('payouts', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('creator', 'creator@example.com'),
+    account: await signInSeededAccount('creator'),
     path: '/open/payouts',
   });
   await expectText(page, 'Payout history');
@@ -74,7 +74,7 @@ test('payouts of a new shop', async ({ openApp }) => {
 test('payout failures', async ({ openApp }) => {
   const { apiUrl } = getServerUrls();
   const page = await openApp({
-    account: await signInAccount('creator', 'creator@example.com'),
+    account: await signInSeededAccount('creator'),
   });
   const items = [
     buildPayout(),

@@ -1,4 +1,4 @@
-import { signInAccount } from '../support/accounts';
+import { signInSeededAccount } from '../support/accounts';
 import {
   chooseOption,
   expectText,
@@ -13,7 +13,7 @@ import { captureScreen } from './captureScreen';
 
 test('seeded products', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('creator', 'creator@example.com'),
+    account: await signInSeededAccount('creator'),
   });
   await pressTab(page, 'Products');
   await captureScreen(page, 'products');

@@ -1,4 +1,4 @@
-import { signInAccount } from '../support/accounts';
+import { signInAccount, signInSeededAccount } from '../support/accounts';
 import {
   chooseOption,
   expectText,
@@ -41,7 +41,7 @@ test('new shop', async ({ openApp }) => {
 
 test('shop settings', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('creator', 'creator@example.com'),
+    account: await signInSeededAccount('creator'),
   });
   await pressTab(page, 'Account');
   await pressButton(page, /^Shop settings/);

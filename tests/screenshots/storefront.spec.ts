@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 
-import { signInAccount } from '../support/accounts';
+import { signInAccount, signInSeededAccount } from '../support/accounts';
 import {
   chooseOption,
   expectText,
@@ -18,7 +18,7 @@ import { captureScreen } from './captureScreen';
 
 test('discover', async ({ openApp }) => {
   const page = await openApp({
-    account: await signInAccount('fan', 'fan@example.com'),
+    account: await signInSeededAccount('fan'),
   });
   await expectText(page, 'Coming up');
   await captureScreen(page, 'discover');

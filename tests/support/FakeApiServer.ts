@@ -9,6 +9,8 @@ import {
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
+import type { ErrorResponse } from '../../src/data/api/generated/types';
+
 interface RecordedRequest {
   route: string;
   query: Record<string, string>;
@@ -85,14 +87,19 @@ export class FakeApiServer {
   }
 }
 
-export async function startFakeApiServer(handlers: Handlers = {}) {
+export async function startFakeApiServer(
+  handlers: Handlers = {},
+): Promise<FakeApiServer> {
   const server = new FakeApiServer(handlers);
   runningServers.push(server);
   await server.start();
   return server;
 }
 
-export function buildErrorResponse(status: number, overrides = {}) {
+export function buildErrorResponse(
+  status: number,
+  overrides = {},
+): { status: number; body: ErrorResponse } {
   return {
     status,
     body: {

@@ -5,19 +5,36 @@ import axios from 'axios';
 
 import { blobFileSystem } from '../../dev/fakes/blobFileSystem';
 import { ApiClient } from '../../src/data/api/ApiClient';
-import type { Role, SignInResponse } from '../../src/data/api/generated/types';
+import type {
+  Account,
+  Role,
+  SignInResponse,
+  TokenPair,
+} from '../../src/data/api/generated/types';
 import { createMemoryTokenStore } from './memoryStorage';
 import { getServerUrls } from './testServer';
 import { waitUntil } from './waitUntil';
 
-export type TestAccount = Awaited<ReturnType<typeof signInAccount>>;
+export interface TestAccount extends Account {
+  role: Role;
+  tokens: TokenPair;
+  api: ApiClient;
+}
 
-export function generateEmail() {
+interface ReceivedEmail {
+  subject: string;
+  text: string;
+}
+
+export function generateEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Signs in without a code, creating the account if needed. `api` acts as that account. */
-export async function signInAccount(role: Role, email = generateEmail()) {
+export async function signInAccount(
+  role: Role,
+  email = generateEmail(),
+): Promise<TestAccount> {
   const { apiUrl, inboxUrl } = getServerUrls();
   const { data } = await axios.post<SignInResponse>(`${inboxUrl}/sign-ins`, {
     email,
@@ -34,10 +51,17 @@ export async function signInAccount(role: Role, email = generateEmail()) {
   return { ...data.account, role, tokens: data.tokens, api };
 }
 
+export function signInSeededAccount(role: Role): Promise<TestAccount> {
+  return signInAccount(role, `${role}@example.com`);
+}
+
 /** Waits for the newest email to `recipient` whose subject matches. */
-export function waitForEmail(recipient: string, subjectPattern: RegExp) {
+export function waitForEmail(
+  recipient: string,
+  subjectPattern: RegExp,
+): Promise<ReceivedEmail> {
   return waitUntil(async () => {
-    const { data } = await axios.get<{ subject: string; text: string }[]>(
+    const { data } = await axios.get<ReceivedEmail[]>(
       `${getServerUrls().inboxUrl}/emails`,
       { params: { recipient } },
     );
@@ -45,7 +69,7 @@ export function waitForEmail(recipient: string, subjectPattern: RegExp) {
   });
 }
 
-export async function readEmailedCode(recipient: string) {
+export async function readEmailedCode(recipient: string): Promise<string> {
   const email = await waitForEmail(recipient, /^\d{6} /);
   return email.subject.slice(0, 6);
 }

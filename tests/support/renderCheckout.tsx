@@ -97,7 +97,10 @@ export async function renderCheckout(handlers: Handlers = {}) {
 }
 
 /** Acts as the page in the WebView. Returns whether the app lets `url` load. */
-export async function navigateWebView(device: FakeDeviceServices, url: string) {
+export async function navigateWebView(
+  device: FakeDeviceServices,
+  url: string,
+): Promise<boolean> {
   await screen.findByLabelText('Web page');
   return act(async () => device.WebView.mock.lastCall![0].shouldLoadUrl(url));
 }

@@ -11,7 +11,7 @@ export async function storeSession(
   device: Pick<DeviceServices, 'tokenStore' | 'keyValueStorage'>,
   tokens: AuthTokens,
   role: Role,
-) {
+): Promise<void> {
   await device.tokenStore.saveTokens(tokens);
   const store = await loadStore(device.keyValueStorage);
   store.dispatch(startSession(role));

@@ -8,6 +8,7 @@ import type {
   Address,
   CreateOrderRequest,
   CreatorProduct,
+  CreatorShop,
   PaymentState,
   SaveProductRequest,
   SaveShopRequest,
@@ -15,6 +16,9 @@ import type {
 import { signInAccount, type TestAccount } from './accounts';
 import { SAMPLE_IMAGE } from './sampleImage';
 import { getServerUrls } from './testServer';
+
+export type TestCreator = TestAccount & { shop: CreatorShop };
+export type TestOrder = PaymentState['orders'][number];
 
 export const BERLIN_ADDRESS: Address = {
   name: 'Erika Mustermann',
@@ -40,7 +44,7 @@ export const TRACKING = {
 /** Returns a new creator who has a shop. */
 export async function createCreator(
   shopOverrides: Partial<SaveShopRequest> = {},
-) {
+): Promise<TestCreator> {
   const creator = await signInAccount('creator');
   const shop = await creator.api.request('put', '/shops/{slug}', {
     path: { slug: `shop-${randomUUID().slice(0, 8)}` },
@@ -68,7 +72,7 @@ export async function createProduct(
     stock = 10,
     ...overrides
   }: Partial<SaveProductRequest> & { stock?: number } = {},
-) {
+): Promise<CreatorProduct> {
   const image = await api.request('post', '/media', {
     body: await blobFileSystem.createFormData('file', SAMPLE_IMAGE),
   });
@@ -94,7 +98,7 @@ export async function createProduct(
 export async function createStockedPremiumProduct(
   creator: TestAccount,
   quantity = 10,
-) {
+): Promise<CreatorProduct> {
   const product = await createProduct(creator, { tier: 'premium', stock: 0 });
   const variantId = product.variants[0]!.id;
   const shipment = await creator.api.request('post', '/inbound', {
@@ -118,7 +122,7 @@ export async function createPendingPayment(
   { api }: TestAccount,
   product: CreatorProduct,
   overrides: Partial<CreateOrderRequest> = {},
-) {
+): Promise<PaymentState> {
   const request = {
     lines: [{ variantId: product.variants[0]!.id, quantity: 1 }],
     currency: 'EUR' as const,
@@ -146,7 +150,7 @@ export async function createPendingPayment(
 export async function approvePayment(
   payment: PaymentState,
   outcome: 'approved' | 'declined' | 'slow' | 'pending' = 'approved',
-) {
+): Promise<void> {
   await axios.post(
     `${getServerUrls().paypalUrl}/controls/orders/${payment.paypalOrderId}/approve?outcome=${outcome}`,
   );
@@ -156,7 +160,7 @@ export async function createPaidOrder(
   fan: TestAccount,
   product: CreatorProduct,
   overrides: Partial<CreateOrderRequest> = {},
-) {
+): Promise<TestOrder> {
   const payment = await createPendingPayment(fan, product, overrides);
   await approvePayment(payment);
   const { orders } = await fan.api.request(

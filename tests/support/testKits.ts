@@ -1,14 +1,28 @@
 /** Inbound shipments of a new shop on the real test server, at each stage. */
-import type { SaveProductRequest } from '../../src/data/api/generated/types';
-import { signInAccount } from './accounts';
-import { createCreator, createProduct, TRACKING } from './testData';
+import type {
+  CreatorInboundShipment,
+  CreatorProduct,
+  SaveProductRequest,
+} from '../../src/data/api/generated/types';
+import { signInAccount, type TestAccount } from './accounts';
+import {
+  createCreator,
+  createProduct,
+  type TestCreator,
+  TRACKING,
+} from './testData';
 
-export type TestKit = Awaited<ReturnType<typeof createRequestedKit>>;
+export interface TestKit {
+  creator: TestCreator;
+  product: CreatorProduct;
+  shipment: CreatorInboundShipment;
+  staff: TestAccount;
+}
 
 /** Requests a kit for 10 units of each variant of a new Premium product. */
 export async function createRequestedKit(
   productOverrides: Partial<SaveProductRequest> = {},
-) {
+): Promise<TestKit> {
   const creator = await createCreator();
   const product = await createProduct(creator, {
     tier: 'premium',
@@ -28,7 +42,7 @@ export async function createRequestedKit(
 
 export async function createSentKit(
   productOverrides: Partial<SaveProductRequest> = {},
-) {
+): Promise<TestKit> {
   const kit = await createRequestedKit(productOverrides);
   await kit.staff.api.request('post', '/staff/inbound/{shipment_id}/send-kit', {
     path: { shipment_id: kit.shipment.id },

@@ -1,17 +1,25 @@
 /** Orders of a new shop and a new fan on the real test server, at each stage. */
-import { signInAccount } from './accounts';
+import { signInAccount, type TestAccount } from './accounts';
 import {
   createCreator,
   createPaidOrder,
   createProduct,
   createStockedPremiumProduct,
+  type TestCreator,
+  type TestOrder,
   TRACKING,
 } from './testData';
+
+interface TestSale {
+  creator: TestCreator;
+  fan: TestAccount;
+  order: TestOrder;
+}
 
 export async function createSale({
   tier = 'basic',
   quantity = 1,
-}: { tier?: 'basic' | 'premium'; quantity?: number } = {}) {
+}: { tier?: 'basic' | 'premium'; quantity?: number } = {}): Promise<TestSale> {
   const creator = await createCreator();
   const fan = await signInAccount('fan');
   const product =
@@ -24,7 +32,9 @@ export async function createSale({
   return { creator, fan, order };
 }
 
-export async function createShippedSale({ quantity = 1 } = {}) {
+export async function createShippedSale({
+  quantity = 1,
+} = {}): Promise<TestSale> {
   const sale = await createSale({ quantity });
   await sale.creator.api.request('patch', '/orders/{order_id}/ship', {
     path: { order_id: sale.order.id },
@@ -33,7 +43,7 @@ export async function createShippedSale({ quantity = 1 } = {}) {
   return sale;
 }
 
-export async function createSaleWithOpenReturn() {
+export async function createSaleWithOpenReturn(): Promise<TestSale> {
   const sale = await createShippedSale();
   const path = { order_id: sale.order.id };
   const { items } = await sale.fan.api.request('get', '/orders/{order_id}', {

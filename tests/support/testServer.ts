@@ -18,7 +18,9 @@ export function getServerUrls(): {
 }
 
 /** Starts a server, unless TEST_SERVER_URLS names one that is already running. */
-export async function startTestServer(serverOptions: string[] = []) {
+export async function startTestServer(
+  serverOptions: string[] = [],
+): Promise<void> {
   if (process.env.TEST_SERVER_URLS) {
     return;
   }
@@ -44,7 +46,7 @@ export async function startTestServer(serverOptions: string[] = []) {
   }, STARTUP_TIMEOUT_MS);
 }
 
-export function stopTestServer() {
+export function stopTestServer(): void {
   if (process.env.TEST_SERVER_PID) {
     process.kill(Number(process.env.TEST_SERVER_PID));
   }

@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 100;
 export async function waitUntil<Value>(
   getValue: () => Value | Promise<Value>,
   timeoutMs = 30_000,
-) {
+): Promise<NonNullable<Value>> {
   const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const value = await getValue();

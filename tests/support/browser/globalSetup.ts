@@ -1,6 +1,6 @@
 import { startTestServer, stopTestServer } from '../testServer';
 
-export default async function setUpServer() {
+export default async function setUpServer(): Promise<() => void> {
   await startTestServer();
   return stopTestServer;
 }

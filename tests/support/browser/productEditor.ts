@@ -18,14 +18,14 @@ function getPhoto() {
       };
 }
 
-export async function addPhoto(page: Page, photo = getPhoto()) {
+export async function addPhoto(page: Page, photo = getPhoto()): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Add photos');
   await (await fileChooser).setFiles(photo);
 }
 
 /** Fills in all that publishing requires, for 5 units at 20.00 before VAT. */
-export async function fillProduct(page: Page, title: string) {
+export async function fillProduct(page: Page, title: string): Promise<void> {
   await addPhoto(page);
   await fillField(page, 'Title', title);
   await fillField(page, 'Price', '20,00');
