@@ -126,7 +126,7 @@ module.exports = defineConfig(
         },
         {
           selector:
-            'JSXExpressionContainer LogicalExpression[operator="&&"] > .left:matches([name=/(Count|Minor|[qQ]uantity)$/], [property.name=/(length|Count|Minor|[qQ]uantity)$/])',
+            'JSXExpressionContainer LogicalExpression[operator="&&"] > .left:matches([name=/(Count|Minor)$/], [property.name=/(length|Count|Minor)$/])',
           message:
             'A value of 0 would render outside Text. Compare it explicitly.',
         },

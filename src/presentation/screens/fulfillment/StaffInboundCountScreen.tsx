@@ -24,7 +24,7 @@ export function StaffInboundCountScreen({
   const form = useSchemaForm(inboundCountFormSchema, {
     quantityByVariantId: {},
   });
-  const [unconfirmedCount, setUnconfirmedCount] =
+  const [unconfirmedRequest, setUnconfirmedRequest] =
     useState<ReceiveInboundRequest | null>(null);
   const lines = shipmentQuery.data?.contents.lines ?? [];
 
@@ -44,7 +44,7 @@ export function StaffInboundCountScreen({
         <Button
           label="Review count"
           onPress={() =>
-            submitForm(form, request => setUnconfirmedCount(request))
+            submitForm(form, request => setUnconfirmedRequest(request))
           }
           requiresConnection
         />
@@ -53,11 +53,11 @@ export function StaffInboundCountScreen({
       <QueryView query={shipmentQuery}>
         {() => <CountFields form={form} lines={lines} />}
       </QueryView>
-      {unconfirmedCount && (
+      {unconfirmedRequest && (
         <CountConfirmationSheet
-          countedLines={applyCounts(lines, unconfirmedCount.lines)}
+          countedLines={applyCounts(lines, unconfirmedRequest.lines)}
           onConfirm={handleConfirm}
-          onClose={() => setUnconfirmedCount(null)}
+          onClose={() => setUnconfirmedRequest(null)}
         />
       )}
     </FormScreen>
