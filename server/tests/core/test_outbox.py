@@ -122,12 +122,14 @@ def test_retry_delay_doubles_up_to_an_hour(session, previous_attempt_count, expe
     assert due_at - get_current_time() == timedelta(seconds=expected_seconds)
 
 
-def test_retries_stop_after_30_attempts(session, time_machine):
-    received_indexes = subscribe_handler(ConnectionError())
+@pytest.mark.parametrize("error_type", [ConnectionError, WorkerKilled])
+def test_retries_stop_after_30_attempts(session, time_machine, error_type):
+    received_indexes = subscribe_handler(error_type())
     publish_events(session)
 
     for _ in range(32):
-        run_worker()
+        with suppress(WorkerKilled):
+            run_worker()
         time_machine.shift(timedelta(hours=1))
 
     assert len(received_indexes) == 30

@@ -117,6 +117,9 @@ def _claim_message(session: Session) -> OutboxMessage | None:
 
 def _process_message(session: Session, message: OutboxMessage) -> None:
     try:
+        # A handler that kills its worker never reaches `_record_failure`.
+        if message.attempt_count > MAX_ATTEMPT_COUNT:
+            raise TimeoutError(f"the last lease of message {message.id} expired")
         SUBSCRIPTION_BY_HANDLER_NAME[message.handler_name].handle_payload(session, message.payload)
         deleted_id = session.scalar(
             delete(OutboxMessage).where(OutboxMessage.id == message.id).returning(OutboxMessage.id)
