@@ -211,6 +211,17 @@ def test_correction_list_runs_three_queries(staff_client, creator_client, stocke
     assert len(statements) == 3
 
 
+def test_variant_correction_list_runs_two_queries(staff_client, stocked_variant):
+    path = f"/staff/warehouse-stock/{stocked_variant.id}/corrections"
+    for _ in range(3):
+        correct_stock(staff_client, stocked_variant.id, quantity=1)
+
+    with record_queries() as statements:
+        staff_client.get(path)
+
+    assert len(statements) == 2
+
+
 def test_correction_emails_note(session, staff_client, stocked_variant, inbox):
     correct_stock(staff_client, stocked_variant.id, note="Water damage")
 

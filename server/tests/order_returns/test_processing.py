@@ -230,6 +230,18 @@ def test_forwarding_emails_the_creator(session, inbox, shop, staff_client, order
     assert "Tracking number: 910003264713" in email.text
 
 
+def test_creator_return_list_runs_six_queries(session, shop, creator_client):
+    order = create_delivered_order(session, create_variant(session, shop), quantity=3)
+    path = f"/me/shop/orders/{order.id}/returns"
+    for _ in range(3):
+        create_order_return(session, order)
+
+    with record_queries() as statements:
+        creator_client.get(path)
+
+    assert len(statements) == 6
+
+
 def test_another_creator_cannot_list_the_returns(session, order):
     client = create_client(session, create_shop(session).owner_id)
 

@@ -160,3 +160,19 @@ def test_upcoming_releases_omit_unfollowed_shop(session, shop, fan_client):
     create_product(session, shop, release_at=datetime(2099, 1, 1, tzinfo=UTC))
 
     assert get_release_titles(fan_client) == []
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_count"),
+    [("/me/followed-shops", 2), ("/me/upcoming-releases", 2), ("/shops?search=run", 2)],
+)
+def test_list_runs_a_constant_number_of_queries(session, fan, fan_client, path, expected_count):
+    for _ in range(3):
+        shop = create_shop(session, display_name="Run With Me")
+        create_product(session, shop, release_at=datetime(2099, 1, 1, tzinfo=UTC))
+        create_follow(session, shop, fan)
+
+    with record_queries() as statements:
+        items = fan_client.get(path).json["items"]
+
+    assert (len(items), len(statements)) == (3, expected_count)
