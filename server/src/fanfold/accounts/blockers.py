@@ -30,7 +30,6 @@ MESSAGE_BY_CODE = {
 IS_ORDER_IN_PROGRESS = Order.status.in_(
     [OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.SHIPPED]
 )
-HAS_RETURN = exists().where(OrderReturn.order_id == Order.id)
 
 ConditionByCode = dict[DeletionBlockerCode, ColumnElement[bool]]
 
@@ -50,7 +49,9 @@ def find_deletion_blockers(session: Session, user_id: UUID) -> list[DeletionBloc
 
 def _build_buyer_conditions(user_id: UUID) -> ConditionByCode:
     is_purchase = Order.buyer_id == user_id
-    has_open_return = HAS_RETURN.where(is_purchase, IS_RETURN_REQUESTED)
+    has_open_return = exists().where(
+        OrderReturn.order_id == Order.id, is_purchase, IS_RETURN_REQUESTED
+    )
     has_unpaid_refund = exists().where(
         Refund.payment_id == Payment.id,
         Payment.buyer_id == user_id,
@@ -65,6 +66,8 @@ def _build_buyer_conditions(user_id: UUID) -> ConditionByCode:
 def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
     is_sale = Order.shop_id == shop_id
     is_return_open = IS_RETURN_REQUESTED | OrderReturn.is_awaiting_forwarding
+    # As a join, PostgreSQL may look for a return for each of the shop's orders.
+    return_shop_id = select(Order.shop_id).where(Order.id == OrderReturn.order_id).scalar_subquery()
     total_minor = select_totals(shop_id).c.total_minor
     pending_payouts = select(Payout.id).filter_by(shop_id=shop_id, status=PayoutStatus.PENDING)
     has_warehouse_stock = exists().where(
@@ -72,7 +75,7 @@ def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
     )
     return {
         DeletionBlockerCode.OPEN_SALE: exists().where(is_sale, IS_ORDER_IN_PROGRESS),
-        DeletionBlockerCode.OPEN_RETURN: HAS_RETURN.where(is_sale, is_return_open),
+        DeletionBlockerCode.OPEN_RETURN: exists().where(is_return_open, return_shop_id == shop_id),
         DeletionBlockerCode.BALANCE: exists().where(total_minor > 0),
         DeletionBlockerCode.NEGATIVE_BALANCE: exists().where(total_minor < 0),
         DeletionBlockerCode.PENDING_PAYOUT: pending_payouts.exists(),

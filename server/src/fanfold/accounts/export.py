@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, case, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload, undefer
 
 from fanfold.accounts.export_schemas import AccountExport, ExportedShop
@@ -13,16 +13,12 @@ from fanfold.core.clock import get_current_time
 from fanfold.followers.models import Follow, RestockAlert
 from fanfold.media.models import Image
 from fanfold.media.urls import ImageSize, build_image_url
-from fanfold.messaging.models import Block, Thread, ThreadParticipant, ThreadRole
+from fanfold.moderation.blocks import select_blocks
 from fanfold.moderation.models import AbuseReport
 from fanfold.payments.models import Payment, SepaMandate
 from fanfold.payouts.models import Payout, PayoutAccount
 from fanfold.shops.models import Shop
 from fanfold.shops.service import build_creator_shop
-
-COUNTERPART_NAME = case(
-    (ThreadParticipant.role == ThreadRole.FAN, Shop.display_name), else_=User.display_name
-)
 
 
 def build_account_export(session: Session, user_id: UUID) -> AccountExport:
@@ -39,20 +35,9 @@ def build_account_export(session: Session, user_id: UUID) -> AccountExport:
             "image_urls": [build_image_url(image_id, ImageSize.FULL) for image_id in image_ids],
             "shop": _build_shop_export(session, shop) if shop else None,
             "sepa_mandates": _fetch_mandates(session, user_id),
-            "blocks": _fetch_blocks(session, user_id),
+            "blocks": session.execute(select_blocks(user_id)).all(),
             **_fetch_subscription_sections(session, user_id),
         }
-    )
-
-
-def select_user_threads(user_id: UUID) -> Select[()]:
-    """Return the joins that COUNTERPART_NAME needs, without columns."""
-    return (
-        select()
-        .join_from(ThreadParticipant, Thread)
-        .join(Shop, Shop.id == Thread.shop_id)
-        .join(User, User.id == Thread.fan_id)
-        .where(ThreadParticipant.user_id == user_id)
     )
 
 
@@ -77,15 +62,6 @@ def _fetch_subscription_sections(session: Session, user_id: UUID) -> dict[str, o
         "followed_shops": session.execute(follows.where(Follow.user_id == user_id)).all(),
         "restock_alerts": session.execute(alerts.where(RestockAlert.user_id == user_id)).all(),
     }
-
-
-def _fetch_blocks(session: Session, user_id: UUID) -> Sequence[object]:
-    return session.execute(
-        select_user_threads(user_id)
-        .add_columns(COUNTERPART_NAME.label("name"), Block.created_at)
-        .join(Block, (Block.shop_id == Thread.shop_id) & (Block.fan_id == Thread.fan_id))
-        .where(Block.blocker_id == user_id)
-    ).all()
 
 
 def _build_shop_export(session: Session, shop: Shop) -> ExportedShop:

@@ -4,23 +4,36 @@ from collections.abc import Iterable, Iterator, Sequence
 from typing import TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import Row, Select, case, select
 from sqlalchemy.orm import selectinload, undefer
 
-from fanfold.accounts.export import COUNTERPART_NAME, select_user_threads
 from fanfold.accounts.export_schemas import AccountExport, ExportedMessage, ExportedOrder
+from fanfold.auth.models import User
 from fanfold.core.database import create_session
 from fanfold.core.pagination import MAX_PAGE_SIZE, Keyset, PageQuery
 from fanfold.core.schemas import Schema
-from fanfold.messaging.models import Message, ThreadParticipant
+from fanfold.messaging.models import Message, Thread, ThreadParticipant, ThreadRole
 from fanfold.orders.models import Order
 from fanfold.orders.views import OLDEST_FIRST
+from fanfold.shops.models import Shop
 
 Ts = TypeVarTuple("Ts")
 
 BATCH_SIZE = MAX_PAGE_SIZE
 THREAD_KEYSET = Keyset(ThreadParticipant.thread_id, is_descending=False)
 MESSAGE_KEYSET = Keyset(Message.thread_id, Message.sequence_number, is_descending=False)
+COUNTERPART_NAME = case(
+    (ThreadParticipant.role == ThreadRole.FAN, Shop.display_name), else_=User.display_name
+)
+THREADS = (
+    select(ThreadParticipant.thread_id, COUNTERPART_NAME.label("name"))
+    .join_from(ThreadParticipant, Thread)
+    .join(Shop, Shop.id == Thread.shop_id)
+    .join(User, User.id == Thread.fan_id)
+)
+MESSAGES = select(
+    Message.thread_id, Message.sequence_number, Message.sender_id, Message.text, Message.sent_at
+)
 
 
 def stream_account_export(export: AccountExport, user_id: UUID) -> Iterator[str]:
@@ -51,18 +64,10 @@ def _iterate_orders(user_id: UUID) -> Iterator[list[ExportedOrder]]:
 
 
 def _iterate_messages(user_id: UUID) -> Iterator[list[ExportedMessage]]:
-    threads = select_user_threads(user_id).add_columns(
-        ThreadParticipant.thread_id, COUNTERPART_NAME.label("name")
-    )
+    threads = THREADS.where(ThreadParticipant.user_id == user_id)
     for thread_rows in _iterate_batches(THREAD_KEYSET, threads):
         name_by_thread_id = {row.thread_id: row.name for row in thread_rows}
-        messages = select(
-            Message.thread_id,
-            Message.sequence_number,
-            Message.sender_id,
-            Message.text,
-            Message.sent_at,
-        ).where(Message.thread_id.in_(name_by_thread_id.keys()))
+        messages = MESSAGES.where(Message.thread_id.in_(name_by_thread_id.keys()))
         for rows in _iterate_batches(MESSAGE_KEYSET, messages):
             yield [
                 ExportedMessage(

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fanfold.auth.notifications import send_user_email
@@ -14,6 +14,7 @@ from fanfold.catalog.visibility import IS_PUBLIC, IS_RELEASED
 from fanfold.core.background import run_periodically
 from fanfold.core.database import select_for_update
 from fanfold.core.outbox import Event, publish_event, subscribe_to
+from fanfold.core.subqueries import build_id_lookup
 from fanfold.core.variant_names import format_variant_name
 from fanfold.followers.batches import EMAIL_BATCH_SIZE
 from fanfold.followers.models import RestockAlert
@@ -48,9 +49,8 @@ def announce_restock(session: Session, event: VariantRestocked) -> None:
 @run_periodically(timedelta(minutes=1))
 def announce_delayed_restocks(session: Session) -> None:
     """Cover variants that were restocked while unpublished, unreleased or suspended."""
-    # With an array, PostgreSQL looks up each awaited variant. With a join, it scans the catalog.
-    awaited_ids = func.array(select(RestockAlert.variant_id).distinct().scalar_subquery())
-    variant_ids = session.scalars(BUYABLE_VARIANT_IDS.where(Variant.id == any_(awaited_ids)))
+    is_awaited = build_id_lookup(Variant.id, select(RestockAlert.variant_id).distinct())
+    variant_ids = session.scalars(BUYABLE_VARIANT_IDS.where(is_awaited))
     for variant_id in variant_ids:
         publish_event(session, RestockBatchDue(variant_id=variant_id))
 

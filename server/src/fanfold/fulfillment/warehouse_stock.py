@@ -3,13 +3,14 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from fanfold.catalog.models import COVER_IMAGE_ID, Product, ProductStatus, Tier, Variant
 from fanfold.catalog.stock import IS_LOW_STOCK
 from fanfold.core.live_updates import STAFF_ROOM, get_shop_room, invalidate_resources
 from fanfold.core.pagination import Keyset, Page, PageQuery
+from fanfold.core.subqueries import build_id_lookup
 from fanfold.fulfillment.models import InboundShipmentLine
 from fanfold.fulfillment.warehouse_schemas import (
     CreatorWarehouseProduct,
@@ -94,10 +95,8 @@ def build_text_match(column: InstrumentedAttribute[str], text: str) -> ColumnEle
 
 
 def _build_product_match(word: str) -> ColumnElement[bool]:
-    shop_ids = select(Shop.id).where(build_text_match(Shop.search_name, word)).correlate(None)
-    # With an array, both alternatives are conditions on products, which its indexes can serve.
-    matches_shop = Product.shop_id == any_(func.array(shop_ids.scalar_subquery()))
-    return build_text_match(Product.search_title, word) | matches_shop
+    shop_ids = select(Shop.id).where(build_text_match(Shop.search_name, word))
+    return build_text_match(Product.search_title, word) | build_id_lookup(Product.shop_id, shop_ids)
 
 
 def _fetch_variants(

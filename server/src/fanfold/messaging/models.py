@@ -24,7 +24,7 @@ class Thread(Base):
 
     id: Mapped[UuidPrimaryKey]
     shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
-    fan_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    fan_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # That of the newest message, or 0 before the first.
     last_sequence_number: Mapped[int] = mapped_column(default=0)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import case, delete, select
+from sqlalchemy import Select, case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -43,22 +43,28 @@ def remove_block(session: Session, blocker: ThreadParticipant) -> None:
     _invalidate_thread(session, thread)
 
 
-def fetch_block_page(session: Session, user_id: UUID, query: PageQuery) -> Page[BlockedThread]:
-    statement = (
+def select_blocks(blocker_id: UUID) -> Select[*tuple[object, ...]]:
+    # As a join, PostgreSQL may read all of the shop's threads for each block.
+    thread_id = select(Thread.id).where(
+        Thread.shop_id == Block.shop_id, Thread.fan_id == Block.fan_id
+    )
+    return (
         select(
             Block.id,
             Block.created_at,
             Block.blocker_role,
-            Thread.id.label("thread_id"),
+            thread_id.label("thread_id"),
             case((IS_BLOCK_BY_FAN, Shop.display_name), else_=User.display_name).label("name"),
             case((IS_BLOCK_BY_FAN, Shop.avatar_image_id)).label("avatar_image_id"),
         )
         .join_from(Block, Shop)
         .join(User, User.id == Block.fan_id)
-        .join(Thread, (Thread.shop_id == Block.shop_id) & (Thread.fan_id == Block.fan_id))
-        .where(Block.blocker_id == user_id)
+        .where(Block.blocker_id == blocker_id)
     )
-    rows, next_cursor = NEWEST_BLOCK_FIRST.fetch_rows(session, statement, query)
+
+
+def fetch_block_page(session: Session, user_id: UUID, query: PageQuery) -> Page[BlockedThread]:
+    rows, next_cursor = NEWEST_BLOCK_FIRST.fetch_rows(session, select_blocks(user_id), query)
     items = [
         BlockedThread(
             thread_id=row.thread_id,

@@ -992,6 +992,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
         sa.UniqueConstraint("shop_id", "fan_id", name=op.f("uq_threads_shop_id_fan_id")),
     )
+    op.create_index(op.f("ix_threads_fan_id"), "threads", ["fan_id"], unique=False)
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1987,6 +1988,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_buyer_id_shop_id_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_buyer_id_number"), table_name="orders")
     op.drop_table("orders")
+    op.drop_index(op.f("ix_threads_fan_id"), table_name="threads")
     op.drop_table("threads")
     op.drop_index(op.f("ix_shop_slugs_shop_id"), table_name="shop_slugs")
     op.drop_table("shop_slugs")
