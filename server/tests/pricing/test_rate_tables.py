@@ -57,7 +57,14 @@ def test_bundled_shipping_price_and_estimate_mark(bundled_rates, origin, destina
 
 @pytest.mark.parametrize(
     ("origin", "destination", "expected_minor"),
-    [("DE", "US", 330), ("DE", "GB", 940), ("DE", "AU", 0), ("US", "DE", 500), ("DE", "KE", 1325)],
+    [
+        ("DE", "US", 330),
+        ("DE", "GB", 940),
+        ("DE", "AU", 0),
+        ("DE", "HK", 0),
+        ("US", "DE", 500),
+        ("DE", "KE", 1325),
+    ],
 )
 def test_bundled_duties_of_a_20_eur_t_shirt(
     session, bundled_rates, origin, destination, expected_minor
