@@ -41,6 +41,13 @@ def test_vat_follows_the_postal_code(guest_client, variant, postal_code, expecte
     assert quote["totals"]["vatRate"] == expected_vat_rate
 
 
+def test_line_has_no_vat_in_the_canary_islands(guest_client, variant):
+    quote = fetch_quote(guest_client, build_line(variant), country="ES", postalCode="35001")
+
+    assert quote["lines"][0]["product"]["priceMinor"] == 2000
+    assert quote["pricesIncludeVat"] is False
+
+
 def test_each_tier_is_a_parcel(session, guest_client, shop, variant):
     premium_variant = create_variant(session, shop, tier=Tier.PREMIUM, fulfillment_stock=1)
 

@@ -27,7 +27,8 @@ from fanfold.settings import get_settings
 
 def build_quote(session: Session, buyer_id: UUID | None, cart: PricedCart) -> Quote:
     lines = [_build_line(cart, line) for line in cart.lines]
-    tax_area = get_pricing_config().rates.get_tax_area(cart.destination.country)
+    destination = cart.destination
+    tax_area = get_pricing_config().rates.get_tax_area(destination.country, destination.postal_code)
     discount = cart.discount
     return Quote(
         currency=cart.currency,
@@ -64,6 +65,7 @@ def _build_product(cart: PricedCart, offer: Offer, quantity: int) -> QuotedProdu
         product.price_minor,
         product.currency,
         country=cart.destination.country,
+        postal_code=cart.destination.postal_code,
         currency=cart.currency,
     )
     return QuotedProduct(

@@ -1,4 +1,4 @@
-"""The prices that a fan sees while browsing, when only the ship-to country is known."""
+"""The prices that a fan sees on products and cart lines, which include VAT where it is due."""
 
 from dataclasses import dataclass
 
@@ -28,11 +28,12 @@ def calculate_catalog_price(
     *,
     country: str,
     currency: Currency,
+    postal_code: str = "",
 ) -> CatalogPrice:
-    """Return the unit price in `currency` for a fan in `country`."""
+    """Return the unit price in `currency`, with the VAT of `postal_code` or else of `country`."""
     fx_rate = config.rates.get_exchange_rate(listing_currency, currency)
     net_minor = convert_amount(price_minor, listing_currency, currency, fx_rate)
-    return _add_vat(net_minor, config.rates.get_tax_area(country), currency)
+    return _add_vat(net_minor, config.rates.get_tax_area(country, postal_code), currency)
 
 
 def calculate_minimum_shipping(
