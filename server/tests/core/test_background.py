@@ -1,9 +1,13 @@
 import queue
+import socket
 import threading
 
 import pytest
+from kombu.exceptions import OperationalError
 
-from fanfold.core.background import TaskSender
+from dev.local_servers import LOOPBACK_HOST
+from fanfold.core.background import TaskSender, create_celery
+from fanfold.settings import get_settings
 
 TIMEOUT_SECONDS = 10
 
@@ -51,3 +55,12 @@ def test_pending_triggers_of_one_task_are_sent_once(celery, busy_sender):
     celery.can_finish.set()
 
     assert celery.wait_for_tasks(2) == ["process_outbox", "expire_payments"]
+
+
+def test_send_fails_when_redis_does_not_answer(app, session):
+    with socket.create_server((LOOPBACK_HOST, 0)) as redis_server:
+        redis_url = f"redis://{LOOPBACK_HOST}:{redis_server.getsockname()[1]}"
+        celery = create_celery(app, get_settings().model_copy(update={"redis_url": redis_url}))
+
+        with pytest.raises(OperationalError, match="Timeout"):
+            celery.send_task("process_outbox")
