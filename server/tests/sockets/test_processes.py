@@ -7,7 +7,7 @@ import pytest
 
 from dev.environment import LocalEnvironment
 from dev.local_servers import LOOPBACK_HOST, find_free_port
-from dev.processes import run_python_module
+from dev.processes import run_python_module, wait_until_ready
 from fanfold.app import create_app
 from fanfold.core.background import trigger_task
 from fanfold.core.outbox import process_outbox
@@ -16,7 +16,6 @@ from fanfold.settings import get_settings
 from tests.factories.catalog import create_variant
 from tests.factories.orders import create_paid_order
 from tests.support.sockets import TIMEOUT_SECONDS, open_user_socket
-from tests.support.waiting import is_listening, wait_until
 
 
 @pytest.fixture
@@ -35,11 +34,11 @@ def process_variables(session, override_settings, inbox, tmp_path):
 
 @pytest.fixture
 def gunicorn_url(process_variables):
-    port = find_free_port()
+    address = f"{LOOPBACK_HOST}:{find_free_port()}"
     command = "gunicorn --worker-class gevent --no-control-socket fanfold.socket_wsgi:app"
-    with run_python_module([*command.split(), f"--bind={LOOPBACK_HOST}:{port}"], process_variables):
-        wait_until(lambda: is_listening(port))
-        yield f"http://{LOOPBACK_HOST}:{port}"
+    with run_python_module([*command.split(), f"--bind={address}"], process_variables) as process:
+        wait_until_ready(f"http://{address}", process)
+        yield f"http://{address}"
 
 
 @pytest.fixture
