@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from fanfold.accounts.schemas import DeletionBlocker, DeletionBlockerCode
@@ -27,9 +27,9 @@ MESSAGE_BY_CODE = {
         "You have stock at our warehouse or on its way there. Sell it first, or contact support."
     ),
 }
-IS_ORDER_IN_PROGRESS = Order.status.in_(
-    [OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.SHIPPED]
-)
+IN_PROGRESS_STATUSES = [OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.SHIPPED]
+# Literals tell a prepared statement's generic plan that few of a shop's orders match.
+IS_ORDER_IN_PROGRESS = Order.status.in_(bindparam(None, IN_PROGRESS_STATUSES, literal_execute=True))
 
 ConditionByCode = dict[DeletionBlockerCode, ColumnElement[bool]]
 
