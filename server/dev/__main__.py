@@ -37,8 +37,8 @@ from fanfold.integrations.services import create_services
 @click.option("--port", envvar="DEV_PORT", default=8000, help="First of four consecutive ports.")
 @click.option("--reset", "should_reset", is_flag=True, help="Drop the database first.")
 @click.option("--temporary", "is_temporary", is_flag=True, help="Use a new database, free ports.")
-@click.option("--history/--no-history", "has_history", default=True, help="Seed past orders.")
-def main(host: str, port: int, should_reset: bool, is_temporary: bool, has_history: bool) -> None:
+@click.option("--seed/--no-seed", "should_seed", default=True, help="Seed an empty database.")
+def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_seed: bool) -> None:
     check_prerequisites()
     for signal_number in (signal.SIGINT, signal.SIGTERM, signal.SIGHUP):
         signal.signal(signal_number, exit_once)
@@ -64,8 +64,9 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, has_histo
         app = create_app(settings, create_services(settings))
         tools_app = create_tools_app(app, inbox)
         tools_url = stack.enter_context(serve_in_thread(tools_app, port=tools_port))
-        with app.app_context(), create_session() as session:
-            seed_empty_database(session, partial(seed_history, inbox) if has_history else None)
+        if should_seed:
+            with app.app_context(), create_session() as session:
+                seed_empty_database(session, partial(seed_history, inbox))
         if settings.sepa:
             stack.enter_context(run_fake_bank(app, settings.sepa, data_directory / "bank"))
 

@@ -1,5 +1,5 @@
 import { startTestServer } from '../support/testServer';
 
 export default function setUpServer(): Promise<void> {
-  return startTestServer(['--no-history']);
+  return startTestServer(['--no-seed']);
 }

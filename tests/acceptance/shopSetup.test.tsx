@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { checkOwnShopExists, fetchOwnShop } from '../../src/data/api/shops';
@@ -20,19 +18,13 @@ async function submitShopSetup(slug: string) {
   return { user, creator };
 }
 
-// A slug is never released, and the iOS and Android runs share one server.
-function generateSlug() {
-  return `run-with-me-${randomUUID().slice(0, 8)}`;
-}
-
+// A slug is never released, so each platform's run starts its own unseeded server.
 it('acceptance 1: a new shop gets the empty Dashboard and a link with its slug', async () => {
-  const slug = generateSlug();
-
-  const { user } = await submitShopSetup(slug);
+  const { user } = await submitShopSetup('run-with-me');
 
   expect(await screen.findByText('List your first product')).toBeOnTheScreen();
   await user.pressButton('Share');
-  expect(await screen.findByText(new RegExp(`/s/${slug}$`))).toBeOnTheScreen();
+  expect(await screen.findByText(/\/s\/run-with-me$/)).toBeOnTheScreen();
 });
 
 it('acceptance 2: a taken slug shows an error and saves nothing', async () => {
@@ -46,7 +38,7 @@ it('acceptance 2: a taken slug shows an error and saves nothing', async () => {
 
 it('renames a shop without keeping its previous link', async () => {
   const creator = await createCreator();
-  const slug = generateSlug();
+  const slug = `${creator.shop.slug}-renamed`;
   const { user } = await renderApp({ account: creator });
   await user.pressTab('Account');
   await user.pressButton(/^Shop settings/);

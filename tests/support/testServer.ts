@@ -1,4 +1,4 @@
-/** Runs the real server on a temporary, seeded database for the duration of a test run. */
+/** Runs the real server on a temporary database for the duration of a test run. */
 import { spawn } from 'node:child_process';
 import { mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
