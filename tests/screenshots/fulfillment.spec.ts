@@ -89,7 +89,7 @@ test('a requested kit', async ({ openApp }) => {
   await pressButton(page, 'Yes, cancel it');
   await expectText(page, 'Kit request cancelled');
   await page.goto(path);
-  await expectText(page, "This didn't load");
+  await expectText(page, "This isn't available");
   await captureScreen(page, 'fulfillment-kit-error');
 });
 

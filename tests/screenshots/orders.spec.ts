@@ -22,6 +22,9 @@ import {
 } from '../support/testSales';
 import { captureScreen } from './captureScreen';
 
+// Chromium's PDF viewer emits no event when it has rendered a page.
+const PDF_RENDER_DELAY_MS = 3000;
+
 function openFirstOrder(page: Page, badgeLabel: string) {
   return page
     .getByRole('button', { name: ` · ${badgeLabel} · ` })
@@ -40,7 +43,9 @@ async function captureDocument(
   name: string,
 ) {
   await pressButton(page, buttonName);
-  await captureScreenAtText(page, 'Print or share', name);
+  await expectText(page, 'Print or share');
+  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
+  await captureScreen(page, name);
   await pressButton(page, 'Back');
 }
 
@@ -147,7 +152,7 @@ test('fan without orders', async ({ openApp }) => {
     account: await signInAccount('fan'),
     path: '/open/orders/00000000-0000-4000-8000-000000000000',
   });
-  await captureScreenAtText(page, 'Retry', 'my-order-error');
+  await captureScreenAtText(page, "This isn't available", 'my-order-error');
 
   await pressButton(page, 'Back');
   await pressTab(page, 'My Orders');

@@ -10,6 +10,7 @@ import { Card, MenuRow, Section } from '../common';
 export function ShopMenu() {
   const navigation = useNavigation();
   const shop = useOwnShop().data;
+  const isSuspended = shop !== undefined && shop.suspensionReason !== null;
 
   return (
     <Section title="Your shop">
@@ -22,7 +23,8 @@ export function ShopMenu() {
         <MenuRow
           icon={Eye}
           title="View your shop"
-          disabled={!shop}
+          subtitle={isSuspended ? 'Hidden while it is suspended' : null}
+          disabled={!shop || isSuspended}
           onPress={() =>
             shop && navigation.navigate('Shop', { slug: shop.slug })
           }

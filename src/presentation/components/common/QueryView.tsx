@@ -1,8 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { describeError } from '../../../data/api/ApiError';
+import { describeError, hasErrorStatus } from '../../../data/api/ApiError';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Skeleton } from './Skeleton';
 import { StatusView } from './StatusView';
@@ -42,6 +43,16 @@ export function QueryFallback({ query, skeletonHeights }: QueryFallbackProps) {
         tone="neutral"
         title="No connection"
         message="This will load as soon as you're back online."
+      />
+    );
+  }
+  if (hasErrorStatus(query.error, 403) || hasErrorStatus(query.error, 404)) {
+    return (
+      <StatusView
+        icon={SearchX}
+        tone="neutral"
+        title="This isn't available"
+        message="It may have been removed, or belong to another account. If you came from an email, sign in with the address that it was sent to."
       />
     );
   }
