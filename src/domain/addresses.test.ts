@@ -28,5 +28,26 @@ it('puts the postal code after a region', () => {
     country: 'US',
   });
 
-  expect(lines).toContain('Chicago IL 60601');
+  expect(lines).toContain('Chicago, IL 60601');
+});
+
+it("replaces a region's code with its name", () => {
+  const choices = [{ code: 'GC', name: 'Las Palmas' }];
+
+  const lines = formatAddressLines(
+    {
+      ...ADDRESS,
+      city: 'Telde',
+      region: 'GC',
+      postalCode: '35200',
+      country: 'ES',
+    },
+    {
+      city: null,
+      postalCode: null,
+      region: { label: 'Province', isRequired: true, choices },
+    },
+  );
+
+  expect(lines).toContain('Telde, Las Palmas 35200');
 });

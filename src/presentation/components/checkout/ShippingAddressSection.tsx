@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
 import type { Address } from '../../../data/api/generated/types';
-import { formatAddressLines } from '../../../domain/addresses';
+import { useAddressLines } from '../../hooks/addresses';
 import { Card, IconCircle, MenuRow, Section } from '../common';
 
 export function ShippingAddressSection({
@@ -11,7 +11,7 @@ export function ShippingAddressSection({
   address: Address | null;
 }) {
   const navigation = useNavigation();
-  const [, street, ...otherLines] = address ? formatAddressLines(address) : [];
+  const [, street, ...otherLines] = useAddressLines(address);
   return (
     <Section title="Ship to">
       <Card variant="rows">
