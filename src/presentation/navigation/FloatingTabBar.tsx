@@ -6,7 +6,13 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, Touchable, Typography } from '../components/common';
-import { MAX_COMPACT_FONT_SCALE, radii, spacing, useTheme } from '../theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '../theme';
 import type { TabDefinition } from './tabs';
 
 export function FloatingTabBar({
@@ -27,12 +33,22 @@ export function FloatingTabBar({
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
+      <View
+        style={[
+          styles.scrim,
+          {
+            backgroundColor: colors.background,
+            boxShadow: `0 0 24px 24px ${colors.background}`,
+          },
+        ]}
+      />
       <Row
         role="tablist"
         style={[
           styles.capsule,
           {
             backgroundColor: colors.card,
+            borderColor: colors.inputBorder,
             boxShadow: `0 6px 24px ${colors.shadow}`,
           },
         ]}
@@ -80,6 +96,8 @@ function TabButton({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        align="center"
+        style={styles.label}
       >
         {label}
       </Typography>
@@ -94,7 +112,7 @@ function TabButton({
 
 const styles = StyleSheet.create({
   badge: { left: '56%', position: 'absolute', top: 2 },
-  capsule: { borderRadius: radii.pill, padding: 6 },
+  capsule: { borderRadius: radii.pill, borderWidth: 1, padding: 5 },
   container: {
     bottom: 0,
     left: 0,
@@ -103,6 +121,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
   },
+  // Tabs are as wide as their labels, so that five fit. A short label still needs a touch target.
+  label: { minWidth: sizes.touchTarget },
+  // Hides the content that scrolls between the capsule and the bottom edge.
+  scrim: { bottom: 0, left: 0, position: 'absolute', right: 0, top: '40%' },
   tab: {
     alignItems: 'center',
     borderRadius: radii.pill,

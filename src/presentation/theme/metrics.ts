@@ -13,6 +13,7 @@ export const sizes = {
   touchTarget: 44,
   input: 52,
   button: 54,
+  header: 56,
   icon: 22,
   smallIcon: 18,
 };

@@ -152,7 +152,7 @@ export function OfflineBanner() {
           tone="warning"
           icon={WifiOff}
           title="Offline"
-          message="You can make changes again once you're connected."
+          message="Reconnect to make changes."
         />
       </View>
     )
@@ -171,7 +171,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
   },
   screen: { flex: 1 },
-  stackHeader: { minHeight: 56, paddingHorizontal: spacing.sm },
+  stackHeader: { minHeight: sizes.header, paddingHorizontal: spacing.sm },
   tabHeader: {
     minHeight: 64,
     paddingHorizontal: sizes.screenMargin,

@@ -20,7 +20,7 @@ export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 
-/** Shows a message at the top, where neither the keyboard nor a sheet covers it. */
+/** Shows a message below the header, where neither the keyboard nor a sheet covers it. */
 export function ToastProvider({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -42,7 +42,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
         <View
           style={[
             styles.toast,
-            { top: insets.top + spacing.sm, backgroundColor: colors.text },
+            { top: insets.top + sizes.header, backgroundColor: colors.text },
           ]}
         >
           <Typography variant="label" color="background" align="center">
