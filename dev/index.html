@@ -43,6 +43,14 @@
     textarea {
       field-sizing: content;
     }
+    /* Text shrinks below its longest word, as on a phone. */
+    [dir='auto'] {
+      overflow-wrap: anywhere !important;
+    }
+    /* react-native-web ignores thumbColor while a switch is on. */
+    div:has(+ [role='switch']) {
+      background-color: #fff !important;
+    }
     * {
       scrollbar-width: none;
     }
