@@ -16,7 +16,7 @@ import {
 } from '../support/testData';
 import { captureScreen } from './captureScreen';
 
-test('discover', async ({ openApp }) => {
+test('discover', { tag: '@seed-only' }, async ({ openApp }) => {
   const page = await openApp({
     account: await signInSeededAccount('fan'),
   });
