@@ -63,7 +63,7 @@ function roundToPermille(rate: number): number {
 }
 
 function formatRate(rate: number | null): string {
-  return rate === null ? 'n/a' : `${(roundToPermille(rate) / 10).toFixed(1)}%`;
+  return rate === null ? '–' : `${(roundToPermille(rate) / 10).toFixed(1)}%`;
 }
 
 function compareTotals(current: number, previous: number): MetricChange | null {

@@ -66,7 +66,7 @@ export function formatStockSummary({
   variants,
 }: Pick<CreatorProductSummary, 'availableStock' | 'variants'>): string {
   if (availableStock === 0) {
-    return 'Out of stock';
+    return 'Sold out';
   }
   const lowVariants =
     variants.length > 1 ? variants.filter(variant => variant.isLowStock) : [];

@@ -19,12 +19,18 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Skips words such as "&" and emoji. A name in a script without case gives its first character. */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map(word => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
+  const firstCharacters = name
+    .trim()
+    .split(/\s+/)
+    .flatMap(word => Array.from(word).slice(0, 1));
+  const letters = firstCharacters.filter(
+    character => character.toLowerCase() !== character.toUpperCase(),
+  );
+  const initials =
+    letters.length > 0 ? letters.slice(0, 2) : firstCharacters.slice(0, 1);
+  return initials.join('').toUpperCase();
 }
 
 /** Returns whether `text` contains `searchText`, ignoring case and accents. */

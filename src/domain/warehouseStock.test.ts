@@ -36,7 +36,7 @@ describe('describeVariantStock', () => {
 
 describe('findLowStockBadge', () => {
   it.each([
-    [0, 'Out of stock'],
+    [0, 'Sold out'],
     [3, 'Low stock'],
   ])('labels a low stock of %d as "%s"', (fulfillmentStock, expected) => {
     expect(

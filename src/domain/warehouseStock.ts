@@ -46,7 +46,7 @@ export function findLowStockBadge({
     return null;
   }
   return fulfillmentStock === 0
-    ? { label: 'Out of stock', tone: 'error' }
+    ? { label: 'Sold out', tone: 'error' }
     : { label: 'Low stock', tone: 'warning' };
 }
 

@@ -7,6 +7,7 @@ import {
 import { StatusBar, useColorScheme } from 'react-native';
 
 import {
+  calculateContrast,
   ensureTextContrast,
   mixColors,
   selectTextColor,
@@ -17,6 +18,9 @@ interface Theme {
   colors: Colors;
   isDark: boolean;
 }
+
+// Below this contrast with the background, a faint tint of an accent is invisible or gray.
+const MIN_TINTABLE_CONTRAST = 1.6;
 
 const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
 const DARK_THEME: Theme = { colors: darkColors, isDark: true };
@@ -52,12 +56,11 @@ export function AccentThemeProvider({
 
 function applyAccent({ colors, isDark }: Theme, accentColor: string): Theme {
   const legibleOnSurface = ensureTextContrast(accentColor, colors.surface);
-  // A tint of the accent itself is invisible if the accent is close to the background.
-  const primaryContainer = mixColors(
-    colors.background,
-    legibleOnSurface,
-    isDark ? 0.26 : 0.12,
-  );
+  const isCloseToBackground =
+    calculateContrast(accentColor, colors.background) < MIN_TINTABLE_CONTRAST;
+  const primaryContainer = isCloseToBackground
+    ? mixColors(colors.surface, accentColor, 0.35)
+    : mixColors(colors.background, legibleOnSurface, isDark ? 0.26 : 0.12);
   return {
     isDark,
     colors: {

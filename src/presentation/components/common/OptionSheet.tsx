@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -61,7 +62,13 @@ export function OptionSheet<Value extends string>({
           titleColor={isSelected ? 'primaryText' : 'text'}
           subtitle={option.description}
           leading={option.icon && <IconCircle icon={option.icon} />}
-          trailing={isSelected && <Icon icon={Check} color="primaryText" />}
+          trailing={
+            isSelected ? (
+              <Icon icon={CircleCheck} color="primaryText" />
+            ) : (
+              <Icon icon={Circle} color="textSecondary" />
+            )
+          }
         />
       </Touchable>
     );

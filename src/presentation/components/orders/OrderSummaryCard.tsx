@@ -70,12 +70,8 @@ export function OrderSummaryCard({
             ) : null}
           </Row>
           <Typography numberOfLines={2}>{itemSummary}</Typography>
-          <Row wrap style={styles.statusRow}>
-            <Typography
-              variant="caption"
-              color="textSecondary"
-              style={styles.caption}
-            >
+          <Row wrap justify="space-between" gap="xs">
+            <Typography variant="caption" color="textSecondary">
               {caption}
             </Typography>
             <Badge {...badge} />
@@ -98,8 +94,5 @@ export function OrderSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  // The badge moves to its own line only when a large font leaves the caption less than flexBasis.
-  caption: { flexBasis: 56, flexGrow: 1 },
   card: { padding: spacing.md },
-  statusRow: { columnGap: spacing.xs },
 });

@@ -49,11 +49,15 @@ export function ProductTitleCard({
       <Typography variant="headline" role="heading">
         {product.title}
       </Typography>
-      <Row wrap hitSlop={SHOP_LINK_HIT_SLOP}>
+      <Row
+        wrap
+        justify="space-between"
+        hitSlop={SHOP_LINK_HIT_SLOP}
+        style={styles.captionRow}
+      >
         {hasPrice && (
           <Typography variant="caption" color="textSecondary">
             {product.includesVat ? 'Incl. VAT, plus shipping' : 'Plus shipping'}
-            {' · '}
           </Typography>
         )}
         <Touchable
@@ -72,6 +76,7 @@ export function ProductTitleCard({
 }
 
 const styles = StyleSheet.create({
+  captionRow: { columnGap: spacing.sm },
   card: {
     borderWidth: 0,
     gap: spacing.xs,

@@ -41,6 +41,7 @@ export function QrCodeCard({ name, url, svgRef }: QrCodeCardProps) {
         </Typography>
         <Typography
           selectable
+          numberOfLines={2}
           variant="footnote"
           color="onGradient"
           align="center"
