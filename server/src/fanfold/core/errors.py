@@ -40,7 +40,7 @@ class UnauthorizedError(ApiError):
 class ForbiddenError(ApiError):
     status = HTTPStatus.FORBIDDEN
     code = "forbidden"
-    message = "Your account can't do this."
+    message = "Your account can't do this. Check that you signed in with the right email."
 
 
 class NotFoundError(ApiError):
@@ -48,7 +48,7 @@ class NotFoundError(ApiError):
 
     status = HTTPStatus.NOT_FOUND
     code = "not_found"
-    message = "We couldn't find that."
+    message = "We couldn't find that. It may have been removed, or belong to another account."
 
 
 class ConflictError(ApiError):

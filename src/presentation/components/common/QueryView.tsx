@@ -52,7 +52,7 @@ export function QueryFallback({ query, skeletonHeights }: QueryFallbackProps) {
         icon={SearchX}
         tone="neutral"
         title="This isn't available"
-        message="It may have been removed, or belong to another account. If you came from an email, sign in with the address that it was sent to."
+        message={describeError(query.error)}
       />
     );
   }
