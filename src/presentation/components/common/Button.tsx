@@ -11,7 +11,14 @@ import {
   type PressActionProps,
   usePressAction,
 } from '../../hooks/usePressAction';
-import { type ColorName, radii, sizes, spacing, useTheme } from '../../theme';
+import {
+  type ColorName,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { CountBadge } from './Badge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -111,6 +118,7 @@ export function Button({
         variant={isSmall ? 'labelStrong' : 'button'}
         color={COLORS_BY_VARIANT[variant].foreground}
         align="center"
+        maxFontSizeMultiplier={fill ? MAX_COMPACT_FONT_SCALE : undefined}
       >
         {label}
       </Typography>

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { sizes, spacing, useTheme } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing, useTheme } from '../../theme';
 import { IconButton } from './Button';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { Column, Row } from './Layout';
@@ -121,6 +121,7 @@ function StackHeader({ title, headerAction }: ScreenHeaderProps) {
           role="heading"
           align="center"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {title}
         </Typography>

@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { type Option, OptionSheet } from './OptionSheet';
@@ -32,7 +33,7 @@ export function PickerButton({
       onPress={onPress}
       style={useInputBoxStyle({ hasError })}
     >
-      <Column fill>
+      <Column fill style={styles.value}>
         <Typography
           color={valueText === undefined ? 'textSecondary' : 'text'}
           numberOfLines={1}
@@ -80,3 +81,8 @@ export function Select<Value extends string>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Equals a TextBox's padding, so that both grow alike with the font scale.
+  value: { paddingVertical: spacing.md },
+});

@@ -65,6 +65,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: spacing.lg,
   },
-  secondaryTile: { alignItems: 'flex-end', paddingBottom: spacing.xs },
+  secondaryTile: {
+    alignItems: 'flex-end',
+    marginLeft: 'auto',
+    paddingBottom: spacing.xs,
+  },
   tile: { flexShrink: 1, gap: 2, justifyContent: 'space-between' },
 });

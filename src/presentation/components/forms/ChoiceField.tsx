@@ -1,9 +1,12 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { radii, spacing, useTheme } from '../../theme';
 import { Icon, type Option, Row, Touchable, Typography } from '../common';
 import { type ControlledFieldProps, Field } from './Field';
+
+// Multiplied by the font scale, so that the cards wrap when their text is large.
+const MIN_CARD_WIDTH = 88;
 
 interface ChoiceFieldProps<
   Values extends FieldValues,
@@ -34,7 +37,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
       hint={hint}
       errorMessage={error?.message}
     >
-      <Row role="radiogroup" aria-label={label} align="stretch" gap="md">
+      <Row role="radiogroup" aria-label={label} wrap align="stretch" gap="md">
         {options.map(option => (
           <ChoiceCard
             key={option.value}
@@ -56,6 +59,7 @@ interface ChoiceCardProps {
 
 function ChoiceCard({ option, isSelected, onPress }: ChoiceCardProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const colorStyle = isSelected
     ? {
         backgroundColor: colors.primaryContainer,
@@ -68,7 +72,11 @@ function ChoiceCard({ option, isSelected, onPress }: ChoiceCardProps) {
       aria-checked={isSelected}
       disabled={option.disabled}
       onPress={onPress}
-      style={[styles.card, colorStyle]}
+      style={[
+        styles.card,
+        colorStyle,
+        { flexBasis: MIN_CARD_WIDTH * fontScale },
+      ]}
     >
       {option.icon && (
         <Icon
@@ -90,7 +98,7 @@ const styles = StyleSheet.create({
   card: {
     borderRadius: radii.card,
     borderWidth: 1,
-    flex: 1,
+    flexGrow: 1,
     gap: 2,
     padding: spacing.md,
   },
