@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
+from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.orm import Session
 
 from fanfold.accounts.schemas import DeletionBlocker, DeletionBlockerCode
@@ -28,8 +28,6 @@ MESSAGE_BY_CODE = {
     ),
 }
 IN_PROGRESS_STATUSES = [OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.SHIPPED]
-# Literals tell a prepared statement's generic plan that few of a shop's orders match.
-IS_ORDER_IN_PROGRESS = Order.status.in_(bindparam(None, IN_PROGRESS_STATUSES, literal_execute=True))
 
 ConditionByCode = dict[DeletionBlockerCode, ColumnElement[bool]]
 
@@ -49,6 +47,7 @@ def find_deletion_blockers(session: Session, user_id: UUID) -> list[DeletionBloc
 
 def _build_buyer_conditions(user_id: UUID) -> ConditionByCode:
     is_purchase = Order.buyer_id == user_id
+    has_open_purchase = exists().where(is_purchase, Order.status.in_(IN_PROGRESS_STATUSES))
     has_open_return = exists().where(
         OrderReturn.order_id == Order.id, is_purchase, IS_RETURN_REQUESTED
     )
@@ -58,13 +57,17 @@ def _build_buyer_conditions(user_id: UUID) -> ConditionByCode:
         Refund.status != RefundStatus.COMPLETED,
     )
     return {
-        DeletionBlockerCode.OPEN_PURCHASE: exists().where(is_purchase, IS_ORDER_IN_PROGRESS),
+        DeletionBlockerCode.OPEN_PURCHASE: has_open_purchase,
         DeletionBlockerCode.PENDING_REFUND: has_open_return | has_unpaid_refund,
     }
 
 
 def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
-    is_sale = Order.shop_id == shop_id
+    has_sale = exists().where(Order.shop_id == shop_id)
+    # One index lookup for each status. With IN, PostgreSQL may filter all of the shop's orders.
+    has_open_sale = or_(
+        *(has_sale.where(Order.status == status) for status in IN_PROGRESS_STATUSES)
+    )
     is_return_open = IS_RETURN_REQUESTED | OrderReturn.is_awaiting_forwarding
     # As a join, PostgreSQL may look for a return for each of the shop's orders.
     return_shop_id = select(Order.shop_id).where(Order.id == OrderReturn.order_id).scalar_subquery()
@@ -74,7 +77,7 @@ def _build_shop_conditions(shop_id: UUID) -> ConditionByCode:
         Variant.product_id == Product.id, Product.shop_id == shop_id, USES_WAREHOUSE
     )
     return {
-        DeletionBlockerCode.OPEN_SALE: exists().where(is_sale, IS_ORDER_IN_PROGRESS),
+        DeletionBlockerCode.OPEN_SALE: has_open_sale,
         DeletionBlockerCode.OPEN_RETURN: exists().where(is_return_open, return_shop_id == shop_id),
         DeletionBlockerCode.BALANCE: exists().where(total_minor > 0),
         DeletionBlockerCode.NEGATIVE_BALANCE: exists().where(total_minor < 0),
