@@ -32,17 +32,19 @@ IS_LEADING_DAY = (
 IS_LATER_WEEK = (SegmentStat.granularity == Granularity.WEEK) & (
     SegmentStat.day >= bindparam("first_monday")
 )
+# Grouping may sort the rows, which is fastest when the first key compares as bytes.
+SEGMENT = SegmentStat.segment.collate("C")
 SEGMENT_SALES = (
     select(
         SegmentStat.dimension,
-        SegmentStat.segment,
+        SEGMENT,
         SegmentStat.currency,
         func.sum(SegmentStat.revenue_minor),
         func.sum(SegmentStat.order_count),
         func.sum(SegmentStat.unit_count),
     )
     .where(SegmentStat.shop_id == bindparam("shop_id"), IS_LEADING_DAY | IS_LATER_WEEK)
-    .group_by(SegmentStat.dimension, SegmentStat.segment, SegmentStat.currency)
+    .group_by(SEGMENT, SegmentStat.dimension, SegmentStat.currency)
 )
 
 
