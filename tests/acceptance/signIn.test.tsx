@@ -6,6 +6,7 @@ import {
   signInAccount,
 } from '../support/accounts';
 import { renderApp } from '../support/renderApp';
+import { createCreator } from '../support/testData';
 
 async function requestFanCode() {
   const email = generateEmail();
@@ -64,4 +65,18 @@ it('returns to Welcome when the session has been revoked', async () => {
   await renderApp({ account });
 
   expect(await screen.findByText('Create your account')).toBeOnTheScreen();
+});
+
+it('opens the Products tab of a link after the creator signs in', async () => {
+  const { email } = await createCreator();
+  const { user } = await renderApp({ linkPath: 'open/products' });
+
+  await user.pressButton('Sign in or sign up');
+  await user.fillField('Email', email);
+  await user.pressButton('Email me a code');
+  await user.fillField('6-digit code', await readEmailedCode(email));
+
+  expect(
+    await screen.findByRole('tab', { name: 'Products', selected: true }),
+  ).toBeOnTheScreen();
 });

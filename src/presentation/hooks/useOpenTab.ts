@@ -1,10 +1,15 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import type { Role } from '../../data/api/generated/types';
 import type { TabParamList } from '../navigation/routeParams';
 import {
+  selectActiveRole,
   selectIsSignedIn,
   startGuestSession,
   switchRole,
@@ -18,8 +23,15 @@ export function useOpenTab(
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isSignedIn = useSelector(selectIsSignedIn);
+  const isRoleActive = useSelector(selectActiveRole) === role;
   return useCallback(() => {
     dispatch(isSignedIn ? switchRole(role) : startGuestSession());
-    navigation.dispatch(StackActions.popTo('Home', { screen: tabName }));
-  }, [dispatch, navigation, isSignedIn, role, tabName]);
+    const params = { screen: tabName };
+    // Another role needs a new route: the old tabs clear their route's state when they unmount.
+    navigation.dispatch(
+      isRoleActive
+        ? StackActions.popTo('Home', params)
+        : CommonActions.reset({ routes: [{ name: 'Home', params }] }),
+    );
+  }, [dispatch, navigation, isSignedIn, isRoleActive, role, tabName]);
 }
