@@ -36,17 +36,25 @@ it('names the low variants in the stock summary', () => {
     buildVariant('L', 0, true),
   ];
 
-  expect(formatStockSummary({ availableStock: 11, variants })).toBe(
-    '11 in stock · M: 2 left · L: sold out',
-  );
+  expect(
+    formatStockSummary({ availableStock: 11, variants, tier: 'basic' }),
+  ).toBe('11 in stock · M: 2 left · L: sold out');
 });
 
 it('does not repeat the stock of a single variant', () => {
   const variants = [buildVariant('', 2, true)];
 
-  expect(formatStockSummary({ availableStock: 2, variants })).toBe(
-    '2 in stock',
-  );
+  expect(
+    formatStockSummary({ availableStock: 2, variants, tier: 'basic' }),
+  ).toBe('2 in stock');
+});
+
+it('names the warehouse if a Premium product has no stock', () => {
+  const variants = [buildVariant('', 0, true)];
+
+  expect(
+    formatStockSummary({ availableStock: 0, variants, tier: 'premium' }),
+  ).toBe('None in our warehouse');
 });
 
 it('previews the earnings of the selected tier', () => {

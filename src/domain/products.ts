@@ -64,9 +64,13 @@ export function getProductStatusBadge({
 export function formatStockSummary({
   availableStock,
   variants,
-}: Pick<CreatorProductSummary, 'availableStock' | 'variants'>): string {
+  tier,
+}: Pick<
+  CreatorProductSummary,
+  'availableStock' | 'variants' | 'tier'
+>): string {
   if (availableStock === 0) {
-    return 'Sold out';
+    return tier === 'premium' ? 'None in our warehouse' : 'Sold out';
   }
   const lowVariants =
     variants.length > 1 ? variants.filter(variant => variant.isLowStock) : [];

@@ -9,6 +9,7 @@ import type {
   AbuseTargetType,
   StatsDayCount,
   ThreadRole,
+  Tier,
 } from '../../data/api/generated/types';
 import type { PdfDocument } from '../../domain/orderDocuments';
 import type { ProductFilter } from '../../domain/products';
@@ -36,7 +37,8 @@ export type RootStackParamList = {
 
   ShopSetup: undefined;
   ProductsTabRedirect: undefined;
-  ProductEditor: { productId: string } | undefined;
+  /** `tier` is preselected for a new product. */
+  ProductEditor: { productId?: string; tier?: Tier } | undefined;
   CreatorOrder: { orderId: string };
   Analytics: { dayCount: StatsDayCount } | undefined;
   Share: { productId: string } | undefined;

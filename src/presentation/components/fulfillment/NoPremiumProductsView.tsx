@@ -14,7 +14,8 @@ export function NoPremiumProductsView() {
         label: 'Add a product',
         variant: 'tonal',
         requiresConnection: true,
-        onPress: () => navigation.navigate('ProductEditor'),
+        onPress: () =>
+          navigation.navigate('ProductEditor', { tier: 'premium' }),
       }}
     />
   );

@@ -4,6 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
 
 import type { CreatorProductSummary } from '../../../data/api/generated/types';
@@ -70,6 +71,11 @@ function ActionMenu({
     navigation.navigate(name, { productId: product.id });
   }
 
+  function openKitRequest() {
+    onClose();
+    navigation.navigate('KitRequest');
+  }
+
   return (
     <Sheet title={product.title} onClose={onClose}>
       <Column>
@@ -83,6 +89,15 @@ function ActionMenu({
             icon={Share}
             title="Share"
             onPress={() => openScreen('Share')}
+          />
+        )}
+        {product.tier === 'premium' && product.status !== 'archived' && (
+          <MenuRow
+            icon={Warehouse}
+            title="Request a kit"
+            subtitle="To send stock to our warehouse"
+            requiresConnection
+            onPress={openKitRequest}
           />
         )}
         {product.status === 'archived' ? (

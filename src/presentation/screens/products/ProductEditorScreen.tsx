@@ -1,3 +1,4 @@
+import type { Tier } from '../../../data/api/generated/types';
 import {
   createBlankProductValues,
   createProductValues,
@@ -12,7 +13,7 @@ export function ProductEditorScreen({
   route,
   navigation,
 }: StackScreenProps<'ProductEditor'>) {
-  const productId = route.params?.productId;
+  const { productId, tier = 'basic' } = route.params ?? {};
 
   function showProducts() {
     // An edit keeps the list's filter. A new product resets it, because it could hide the product.
@@ -23,7 +24,7 @@ export function ProductEditorScreen({
   }
 
   return productId === undefined ? (
-    <NewProductEditor onSaved={showProducts} />
+    <NewProductEditor tier={tier} onSaved={showProducts} />
   ) : (
     <ExistingProductEditor
       key={productId}
@@ -33,7 +34,7 @@ export function ProductEditorScreen({
   );
 }
 
-function NewProductEditor({ onSaved }: { onSaved(): void }) {
+function NewProductEditor({ tier, onSaved }: { tier: Tier; onSaved(): void }) {
   const title = 'New product';
   const shopQuery = useOwnShop();
   return (
@@ -41,7 +42,10 @@ function NewProductEditor({ onSaved }: { onSaved(): void }) {
       {shop => (
         <ProductForm
           title={title}
-          defaultValues={createBlankProductValues(shop.defaultCurrency)}
+          defaultValues={{
+            ...createBlankProductValues(shop.defaultCurrency),
+            tier,
+          }}
           onSaved={onSaved}
         />
       )}
