@@ -24,14 +24,14 @@ from fanfold.settings import Settings, load_settings
 MAX_BODY_BYTES = 256 * 1024
 
 
-def load_app() -> Flask:
+def load_app(*, has_commands: bool = True) -> Flask:
     """Create the application of a process from its environment variables."""
     configure_logging()
     settings = load_settings()
-    return create_app(settings, create_services(settings))
+    return create_app(settings, create_services(settings), has_commands=has_commands)
 
 
-def create_app(settings: Settings, services: Services) -> Flask:
+def create_app(settings: Settings, services: Services, *, has_commands: bool = True) -> Flask:
     app = Flask("fanfold")
     app.config.update(
         JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
@@ -48,6 +48,8 @@ def create_app(settings: Settings, services: Services) -> Flask:
     app.before_request(reject_nul_in_path)
     app.after_request(add_security_headers)
     _register_packages(app)
+    if has_commands:
+        _register_commands(app)
     _register_extensions(app, settings, services)
     return app
 
@@ -64,6 +66,9 @@ def _register_packages(app: Flask) -> None:
         import_modules(name_suffix)
     for module in import_modules("routes"):
         app.register_blueprint(module.blueprint)
+
+
+def _register_commands(app: Flask) -> None:
     for module in import_modules("commands"):
         app.cli.add_command(module.commands)
 
