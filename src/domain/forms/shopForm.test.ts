@@ -16,8 +16,12 @@ it.each([
   expect(suggestSlug(displayName)).toBe(expectedSlug);
 });
 
-it('trims and lowercases a slug', () => {
-  expect(slugSchema.parse(' Run-With-Me ')).toBe('run-with-me');
+it('trims a slug', () => {
+  expect(slugSchema.parse(' run-with-me ')).toBe('run-with-me');
+});
+
+it('lowercases a slug', () => {
+  expect(slugSchema.parse('Run-With-Me')).toBe('run-with-me');
 });
 
 it.each([

@@ -27,8 +27,8 @@ export function MessageBody({
       onPress={onPress}
       onLongPress={onPress}
       style={[
-        styles.bubble,
-        isOwn ? styles.ownBubble : styles.receivedBubble,
+        styles.body,
+        isOwn ? styles.own : styles.received,
         { backgroundColor },
       ]}
     >
@@ -41,14 +41,14 @@ export function MessageBody({
 }
 
 const styles = StyleSheet.create({
-  bubble: {
+  body: {
     borderRadius: radii.card,
     maxWidth: '82%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  ownBubble: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
-  receivedBubble: {
+  own: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
+  received: {
     alignSelf: 'flex-start',
     borderBottomLeftRadius: spacing.xs,
   },

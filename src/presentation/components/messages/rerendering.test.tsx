@@ -11,7 +11,7 @@ import { invalidateResources } from '../../../data/cache/queryClient';
 import { CreatorThreadsScreen } from '../../screens/messages/CreatorThreadsScreen';
 import { Conversation } from './Conversation';
 import * as avatarModule from './CounterpartAvatar';
-import * as bubbleModule from './MessageBody';
+import * as bodyModule from './MessageBody';
 import * as composerModule from './MessageComposer';
 import * as menuModule from './ThreadMenu';
 
@@ -31,7 +31,7 @@ function wrapInProfiler<Props extends object>(
 }
 
 beforeAll(() => {
-  const Bubble = wrapInProfiler(bubbleModule.MessageBody, ({ text }) => text);
+  const Body = wrapInProfiler(bodyModule.MessageBody, ({ text }) => text);
   const Composer = wrapInProfiler(
     composerModule.MessageComposer,
     () => 'composer',
@@ -42,7 +42,7 @@ beforeAll(() => {
     avatarModule.CounterpartAvatar,
     ({ counterpart }) => counterpart.displayName,
   );
-  jest.spyOn(bubbleModule, 'MessageBody').mockImplementation(Bubble);
+  jest.spyOn(bodyModule, 'MessageBody').mockImplementation(Body);
   jest.spyOn(composerModule, 'MessageComposer').mockImplementation(Composer);
   jest.spyOn(menuModule, 'ThreadMenu').mockImplementation(Menu);
   jest.spyOn(avatarModule, 'CounterpartAvatar').mockImplementation(Avatar);
@@ -70,7 +70,7 @@ function buildThreadSummary(fanName: string, text: string): ThreadSummary {
   };
 }
 
-it('renders only the new bubble when a message arrives', async () => {
+it('renders only the new message when one arrives', async () => {
   const { runtime, messages } = await renderConversation();
 
   messages.unshift(buildMessage(4));

@@ -165,10 +165,16 @@ describe("a release that has passed only on the device's clock", () => {
     releaseAt: '2020-01-03T16:30:00Z',
   };
 
-  it('counts down and is not for sale', async () => {
+  it('counts down', async () => {
     await renderProduct(release);
 
     expect(await screen.findByText('2 d 4 h')).toBeOnTheScreen();
+  });
+
+  it('is not for sale', async () => {
+    await renderProduct(release);
+    await screen.findByText('On sale in');
+
     expect(screen.queryByText('Add to cart')).toBeNull();
   });
 
