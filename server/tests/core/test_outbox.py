@@ -2,7 +2,7 @@ from contextlib import suppress
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select, text, update
 from structlog.testing import capture_logs
 
 from fanfold.auth.models import User
@@ -96,6 +96,18 @@ def test_failure_does_not_block_later_messages(session):
     run_worker()
 
     assert received_indexes == [0, 1]
+
+
+def test_undecryptable_message_does_not_block_later_messages(session):
+    received_indexes = subscribe_handler()
+    publish_events(session)
+    session.execute(text("UPDATE outbox_messages SET payload = 'encrypted with a removed key'"))
+    publish_event(session, SampleEvent(index=7))
+    session.commit()
+
+    run_worker()
+
+    assert received_indexes == [7]
 
 
 def test_failure_stores_the_error_type_without_its_text(session):

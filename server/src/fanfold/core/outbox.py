@@ -45,7 +45,8 @@ class OutboxMessage(Base):
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     handler_name: Mapped[str]
-    payload: Mapped[str] = mapped_column(Encrypted(str))
+    # Deferred, so that a decryption error fails this message and not the query that claims it.
+    payload: Mapped[str] = mapped_column(Encrypted(str), deferred=True)
     due_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
     last_error: Mapped[str | None]
@@ -120,7 +121,8 @@ def _process_message(session: Session, message: OutboxMessage) -> None:
         # A handler that kills its worker never reaches `_record_failure`.
         if message.attempt_count > MAX_ATTEMPT_COUNT:
             raise TimeoutError(f"the last lease of message {message.id} expired")
-        SUBSCRIPTION_BY_HANDLER_NAME[message.handler_name].handle_payload(session, message.payload)
+        payload = _read_payload(session, message)
+        SUBSCRIPTION_BY_HANDLER_NAME[message.handler_name].handle_payload(session, payload)
         deleted_id = session.scalar(
             delete(OutboxMessage).where(OutboxMessage.id == message.id).returning(OutboxMessage.id)
         )
@@ -133,6 +135,12 @@ def _process_message(session: Session, message: OutboxMessage) -> None:
         session.rollback()
         logger.exception("handler_failed", handler=message.handler_name, message_id=message.id)
         _record_failure(session, message, error)
+
+
+def _read_payload(session: Session, message: OutboxMessage) -> str:
+    with session.begin():
+        statement = select(OutboxMessage.payload).where(OutboxMessage.id == message.id)
+        return session.scalars(statement).one()
 
 
 def _record_failure(session: Session, message: OutboxMessage, error: Exception) -> None:
