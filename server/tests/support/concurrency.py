@@ -38,6 +38,8 @@ def run_concurrently(session, functions):
             return list(executor.map(run_function, functions))
     finally:
         event.remove(get_engine(), "before_cursor_execute", _delay_write)
+        # Parallel test processes share PostgreSQL's default limit of 100 connections.
+        get_engine().dispose()
 
 
 @contextmanager
