@@ -41,6 +41,15 @@ def test_script_in_product_field_is_text(session, shop, guest_client, field_name
     assert "<script>" not in page
 
 
+@pytest.mark.parametrize(("name", "expected"), [("zoë & émile", "ZÉ"), ("山田 太郎", "山")])
+def test_shop_without_avatar_shows_initials(shop, guest_client, name, expected):
+    shop.display_name = name
+
+    page = guest_client.get("/s/run-with-me").text
+
+    assert expected in page.split()
+
+
 def test_policy_allows_only_script_with_nonce(shop, guest_client):
     response = guest_client.get("/s/run-with-me")
 

@@ -15,7 +15,8 @@
       {% if shop.avatar_url %}
         <img src="{{ shop.avatar_url }}" alt="">
       {% else %}
-        {{ shop.display_name.split()[:2] | map("first") | join | upper }}
+        {% set letters = shop.display_name.upper().split() | map("first") | select("upper") | join %}
+        {{ letters[:2] or shop.display_name[0] }}
       {% endif %}
     </div>
     <h1 dir="auto">{{ shop.display_name }}</h1>
