@@ -33,13 +33,11 @@ export function BuyerOrderMenu({
           })
         }
       />
-      {order.status === 'failed' && (
-        <MenuRow
-          icon={Store}
-          title="Back to the shop"
-          onPress={() => navigation.navigate('Shop', { slug: order.shopSlug })}
-        />
-      )}
+      <MenuRow
+        icon={Store}
+        title="View shop"
+        onPress={() => navigation.navigate('Shop', { slug: order.shopSlug })}
+      />
       {invoices.map(invoice => (
         <InvoiceRow key={invoice.id} invoice={invoice} />
       ))}
