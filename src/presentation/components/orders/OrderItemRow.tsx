@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { OrderItemEdition } from '../../../data/api/generated/types';
 import { formatEdition } from '../../../domain/orderItems';
 import { joinDetails } from '../../../domain/text';
 import { spacing } from '../../theme';
 import { Column, Row, Thumbnail, Typography } from '../common';
+
+// Multiplied by the font scale, so that `trailing` moves below large text.
+const MIN_TEXT_WIDTH = 84;
 
 interface OrderItemRowProps {
   title: string;
@@ -31,22 +34,27 @@ export function OrderItemRow({
   edition,
   trailing,
 }: OrderItemRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="sm" style={styles.row}>
       <Row gap="md">
         <Thumbnail url={imageUrl} />
-        <Column fill>
-          <Typography variant="bodyStrong">{title}</Typography>
-          <Typography variant="caption" color="textSecondary">
-            {joinDetails(variantLabel, `Quantity ${quantity}`, note)}
-          </Typography>
-          {edition && (
-            <Typography variant="captionStrong" color="primaryText">
-              {formatEdition(edition)}
+        <Row fill wrap gap="sm">
+          <Column
+            style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          >
+            <Typography variant="bodyStrong">{title}</Typography>
+            <Typography variant="caption" color="textSecondary">
+              {joinDetails(variantLabel, `Quantity ${quantity}`, note)}
             </Typography>
-          )}
-        </Column>
-        {trailing}
+            {edition && (
+              <Typography variant="captionStrong" color="primaryText">
+                {formatEdition(edition)}
+              </Typography>
+            )}
+          </Column>
+          {trailing}
+        </Row>
       </Row>
       {personalizationText ? (
         <Column>
@@ -62,4 +70,5 @@ export function OrderItemRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
