@@ -38,10 +38,12 @@ export function createFakeDeviceServices() {
     keyValueStorage: createMemoryStorage(storedItems),
     connectivity: new FakeConnectivity(),
     imagePicker: {
-      pickImages: jest.fn(async (): Promise<ImagePickerResult> => ({
-        status: 'picked',
-        images: [SAMPLE_IMAGE],
-      })),
+      pickImages: jest.fn(
+        async (_maxImageCount: number): Promise<ImagePickerResult> => ({
+          status: 'picked',
+          images: [SAMPLE_IMAGE],
+        }),
+      ),
       openPermissionSettings: jest.fn().mockResolvedValue(undefined),
     },
     fileSystem: {

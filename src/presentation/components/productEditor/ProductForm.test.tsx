@@ -114,15 +114,15 @@ describe('images', () => {
 
   it('stops at 8 images', async () => {
     const { user, device } = await renderProductForm();
-    device.imagePicker.pickImages.mockResolvedValue({
+    device.imagePicker.pickImages.mockImplementation(async maxImageCount => ({
       status: 'picked',
-      images: Array(7).fill(SAMPLE_IMAGE),
-    });
+      images: Array(maxImageCount).fill(SAMPLE_IMAGE),
+    }));
 
     await user.pressButton('Add photos');
     await screen.findByLabelText('Photo 8');
 
-    expect(screen.getAllByLabelText(/^Photo \d$/)).toHaveLength(8);
+    expect(screen.getAllByLabelText(/^Photo \d/)).toHaveLength(8);
     expect(screen.queryByLabelText('Add photos')).toBeNull();
   });
 
