@@ -12,7 +12,7 @@ from typing import TypeVar
 
 import structlog
 from pydantic import BaseModel
-from sqlalchemy import BigInteger, Identity, Index, delete, text, update
+from sqlalchemy import BigInteger, Identity, Index, delete, select, text, update
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from fanfold.core.background import run_periodically, trigger_task
