@@ -35,3 +35,17 @@ it('starts when the storage refuses writes', async () => {
 
   await expect(runtime).resolves.toBeInstanceOf(AppRuntime);
 });
+
+it('starts when the keychain cannot be reset', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const device = createFakeDeviceServices();
+  jest
+    .spyOn(device.tokenStore, 'clearTokens')
+    .mockRejectedValue(new Error('keystore is unavailable'));
+
+  const runtime = AppRuntime.load(device, {
+    apiUrl: 'https://fanfold.invalid',
+  });
+
+  await expect(runtime).resolves.toBeInstanceOf(AppRuntime);
+});

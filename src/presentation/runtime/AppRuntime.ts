@@ -129,7 +129,7 @@ export class AppRuntime {
   private async restoreSession(): Promise<void> {
     if (!selectIsSignedIn(this.store.getState())) {
       // The iOS keychain outlives an uninstall, and a sign-out may have been interrupted.
-      await this.api.tokenManager.clearTokens();
+      await this.api.tokenManager.clearTokens().catch(console.error);
       await this.persistOptions.persister.removeClient();
       return;
     }
