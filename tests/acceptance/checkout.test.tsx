@@ -43,7 +43,7 @@ async function payBySepa({ user }: Checkout, iban: string) {
   await user.pressButton('Continue to bank details');
   await user.fillField('IBAN', iban);
   await fireEventAsync(
-    screen.getByRole('switch', { name: 'I accept this mandate' }),
+    screen.getByLabelText('I accept this mandate'),
     'valueChange',
     true,
   );
