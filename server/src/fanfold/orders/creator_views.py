@@ -129,7 +129,7 @@ def _fetch_earnings(session: Session, order: Order) -> CreatorOrderEarnings:
     return CreatorOrderEarnings(
         currency=order.listing_currency,
         revenue_minor=order.revenue_minor,
-        shipping_and_duties_minor=order.earnings_minor - order.revenue_minor + order.fee_minor,
+        shipping_and_duties_minor=order.earned_shipping_and_duties_minor,
         fee_minor=order.fee_minor,
         refunded_minor=order.earnings_minor - net_minor,
         net_minor=net_minor,

@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fanfold.catalog.models import Tier
@@ -110,6 +111,11 @@ class Order(Base):
     payment: Mapped[Payment] = relationship(lazy="raise")
     items: Mapped[list["OrderItem"]] = relationship(lazy="raise", order_by="OrderItem.position")
     events: Mapped[list["OrderEvent"]] = relationship(lazy="raise", viewonly=True)
+
+    @hybrid_property
+    def earned_shipping_and_duties_minor(self) -> int:
+        """In the listing currency, unlike `shipping_minor` and `duties_minor`."""
+        return self.earnings_minor - self.revenue_minor + self.fee_minor
 
     @property
     def quantity_by_item_id(self) -> dict[UUID, int]:

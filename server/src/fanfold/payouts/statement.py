@@ -12,8 +12,7 @@ from fanfold.orders.models import Order, OrderItem
 from fanfold.payouts.schemas import EarningsEntry, EarningsOrder
 
 ENTRY_KEYSET = Keyset(LedgerEntry.id)
-# An order stores shipping and duties only in the buyer's currency.
-SHIPPING_AND_DUTIES_COLUMN = (Order.earnings_minor - Order.revenue_minor + Order.fee_minor).label(
+SHIPPING_AND_DUTIES_COLUMN = Order.earned_shipping_and_duties_minor.label(
     "shipping_and_duties_minor"
 )
 OrderEntry = aliased(LedgerEntry)
