@@ -41,7 +41,7 @@ from fanfold.integrations.services import create_services
 def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_seed: bool) -> None:
     check_prerequisites()
     for signal_number in (signal.SIGINT, signal.SIGTERM, signal.SIGHUP):
-        signal.signal(signal_number, exit_once)
+        signal.signal(signal_number, handle_exit_signal)
     ports = [find_free_port() if is_temporary else port + index for index in range(4)]
     api_port, paypal_port, tools_port, smtp_port = ports
     api_url = f"http://{host}:{api_port}"
@@ -80,7 +80,7 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_se
         sys.exit("A server process exited.")
 
 
-def exit_once(_signal_number: int, _frame: object) -> None:
+def handle_exit_signal(_signal_number: int, _frame: object) -> None:
     """Exit, and ignore the further signals that would interrupt the cleanup."""
     for signal_number in (signal.SIGINT, signal.SIGTERM, signal.SIGHUP):
         signal.signal(signal_number, signal.SIG_IGN)

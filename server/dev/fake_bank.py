@@ -1,4 +1,4 @@
-"""A stand-in for the bank, and for the operator who carries files to and from it."""
+"""A stand-in for the bank, and for the operator who uploads and downloads its files."""
 
 import threading
 from collections.abc import Iterator, Sequence
@@ -70,7 +70,7 @@ def render_statement(account_iban: str, entries: Sequence[StatementEntry]) -> by
 
 
 def exchange_files(sepa: SepaSettings, directory: Path) -> None:
-    """Answer the previous call's files, then export. The delay lets the app show "pending"."""
+    """Book the previous call's files, then export. The delay lets the app show "pending"."""
     for path in sorted(directory.glob("*.xml")):
         statement = render_statement(sepa.iban, _settle_entries(read_payment_file(path)))
         import_transactions(parse_statement(statement), sepa.iban)

@@ -16,7 +16,7 @@ REPORT_URL_SCRIPT_HASH = base64.b64encode(hashlib.sha256(REPORT_URL_SCRIPT).dige
 
 @app.after_request
 def allow_preview_frame(response: Response) -> Response:
-    """Let the preview's stand-in for a WebView frame a page and learn its URL."""
+    """Let the preview's stand-in for a WebView frame a page and read its URL."""
     if response.mimetype == "text/html" and response.data:
         policy = response.content_security_policy
         policy.frame_ancestors = "http://localhost:* http://127.0.0.1:*"

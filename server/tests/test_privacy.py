@@ -78,7 +78,7 @@ def premium_variant(session, shop):
 
 @pytest.fixture
 def run_sale(session, fake_paypal, fan_client, creator_client, staff_client):
-    def sell_and_refund(variant, shipper_client):
+    def run_refunded_sale(variant, shipper_client):
         payment = complete_payment(
             fan_client, fake_paypal, build_line(variant), address=BUYER_ADDRESS
         )
@@ -95,15 +95,15 @@ def run_sale(session, fake_paypal, fan_client, creator_client, staff_client):
         responses.append(staff_client.post(f"/staff/returns/{order_return.id}/refund"))
         assert [response.json for response in responses if response.status_code >= 400] == []
 
-        # Some routes answer only for an open order or a pending card payment.
+        # Some routes succeed only for an open order or a pending card payment.
         complete_payment(fan_client, fake_paypal, build_line(variant), address=BUYER_ADDRESS)
         start_payment(fan_client, build_line(variant), address=BUYER_ADDRESS, paymentMethod="card")
         run_outbox(session)
 
-    return sell_and_refund
+    return run_refunded_sale
 
 
-def find_details(details, responses, emails, paypal_calls=()):
+def find_visible_details(details, responses, emails, paypal_calls=()):
     texts = [
         *map(extract_response_text, responses),
         *map(extract_email_text, emails),
@@ -136,7 +136,9 @@ def test_fan_sees_no_creator_details(
     responses += [basic_documents, premium_documents]
 
     emails = inbox.get_emails(BUYER_EMAIL)
-    details = find_details(CREATOR_DETAILS + BUYER_DETAILS, responses, emails, fake_paypal.calls)
+    details = find_visible_details(
+        CREATOR_DETAILS + BUYER_DETAILS, responses, emails, fake_paypal.calls
+    )
     assert details == BUYER_DETAILS
 
 
@@ -149,4 +151,6 @@ def test_creator_sees_no_premium_buyer_details(
     request_every_get_route(session, creator_client, "creator")
 
     emails = inbox.get_emails(CREATOR_EMAIL)
-    assert find_details(CREATOR_DETAILS + BUYER_DETAILS, responses, emails) == CREATOR_DETAILS
+    assert (
+        find_visible_details(CREATOR_DETAILS + BUYER_DETAILS, responses, emails) == CREATOR_DETAILS
+    )

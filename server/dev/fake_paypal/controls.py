@@ -1,4 +1,4 @@
-"""HTTP endpoints with which other processes play the buyer and cause failures."""
+"""HTTP endpoints with which other processes act as the buyer and inject faults."""
 
 from flask import Blueprint, request
 

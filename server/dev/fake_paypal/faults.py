@@ -15,11 +15,11 @@ MAX_HANG_SECONDS = 12
 class Fault(StrEnum):
     # The request takes effect after MAX_HANG_SECONDS, or after `resume_requests`.
     HANG = auto()
-    # The request has no effect, and the answer is 500.
+    # The request has no effect, and the response status is 500.
     SERVER_ERROR = auto()
-    # The request has no effect, and the answer is 422.
+    # The request has no effect, and the response status is 422.
     REFUSAL = auto()
-    # The request takes effect, and the answer is a gateway's empty 504.
+    # The request takes effect, and the response is a gateway's empty 504.
     LOST_RESPONSE = auto()
 
 

@@ -41,7 +41,7 @@ def generate_id() -> str:
 
 
 class FakePayPalError(Exception):
-    """Raised by a view to answer with PayPal's error body."""
+    """Raised by a view to respond with PayPal's error body."""
 
     def __init__(self, issue: str, status: HTTPStatus = HTTPStatus.UNPROCESSABLE_ENTITY) -> None:
         super().__init__(issue)

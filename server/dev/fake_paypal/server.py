@@ -55,7 +55,7 @@ class FakePayPalServer:
         )
 
     def reset_state(self) -> None:
-        """Forget everything that earlier requests created."""
+        """Clear the state that earlier requests created."""
         self.calls.clear()
         for component in self._components:
             component.reset_state()

@@ -37,7 +37,7 @@ class FakeWebhooks:
     def reset_state(self) -> None:
         self._webhook_by_signature.clear()
 
-    def get_latest(self, event_type: str) -> Webhook:
+    def get_latest_webhook(self, event_type: str) -> Webhook:
         webhooks = list(self._webhook_by_signature.values())
         return [webhook for webhook in webhooks if webhook.event_type == event_type][-1]
 

@@ -6,7 +6,7 @@ WEB_CONCURRENCY sets the number of processes, which should equal the number of c
 import gc
 
 wsgi_app = "fanfold.wsgi:app"
-# Threads keep a process answering while some of its requests wait for PayPal.
+# Threads keep a process responsive while some of its requests wait for PayPal.
 worker_class = "gthread"
 threads = 16
 control_socket_disable = True

@@ -24,7 +24,7 @@ from tests.factories.orders import create_delivered_order
 from tests.factories.payouts import build_paypal_destination, create_pending_payout
 from tests.factories.shops import create_shop
 from tests.factories.users import create_user
-from tests.support.abuse_reports import file_report
+from tests.support.abuse_reports import post_abuse_report
 from tests.support.api_client import create_client
 from tests.support.background import run_outbox
 from tests.support.email_codes import read_emailed_code
@@ -59,7 +59,7 @@ def test_deletion_leaves_no_personal_data_of_fan(session, shop):
         tracking_number=MARKER,
     )
     create_message(session, create_thread(session, shop, fan), text=MARKER)
-    file_report(client, "shop", shop.id, details=MARKER)
+    post_abuse_report(client, "shop", shop.id, details=MARKER)
     client.post("/auth/login", json={"email": fan.email})
 
     client.delete("/me")

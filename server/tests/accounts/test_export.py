@@ -12,7 +12,7 @@ from tests.factories.messaging import create_block, create_message, create_threa
 from tests.factories.orders import create_paid_order
 from tests.factories.payouts import create_pending_payout
 from tests.factories.users import create_user
-from tests.support.abuse_reports import file_report
+from tests.support.abuse_reports import post_abuse_report
 from tests.support.database import save_entity
 
 
@@ -35,7 +35,7 @@ def fan_activity(session, shop, fan, fan_client):
     create_block(session, thread, ThreadRole.FAN)
     create_follow(session, shop, fan)
     create_restock_alert(session, variant, fan)
-    file_report(fan_client, "shop", shop.id)
+    post_abuse_report(fan_client, "shop", shop.id)
 
 
 def get_section_lengths(client):

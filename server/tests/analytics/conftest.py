@@ -18,8 +18,8 @@ def variant(session, shop):
 
 @pytest.fixture
 def fetch_stats(session, creator_client):
-    def run_handlers_and_fetch(days=7):
+    def fetch_current_stats(days=7):
         run_outbox(session)
         return creator_client.get(f"/stats?days={days}").json
 
-    return run_handlers_and_fetch
+    return fetch_current_stats

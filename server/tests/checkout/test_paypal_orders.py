@@ -1,4 +1,4 @@
-"""What PayPal is told about a checkout."""
+"""The order request that a checkout sends to PayPal."""
 
 import json
 

@@ -20,7 +20,7 @@ from tests.support.checkout import confirm_payment, deliver_webhook, fetch_payme
 
 @pytest.fixture
 def approval_webhook(fake_paypal, approved_payment):
-    return fake_paypal.webhooks.get_latest("CHECKOUT.ORDER.APPROVED")
+    return fake_paypal.webhooks.get_latest_webhook("CHECKOUT.ORDER.APPROVED")
 
 
 @pytest.fixture

@@ -138,7 +138,7 @@ def test_last_discount_use_goes_to_one_of_two_buyers(session, variant, single_us
 def test_confirm_and_webhook_together_capture_once(
     session, fan_client, fake_paypal, approved_payment
 ):
-    post_webhook(fan_client, fake_paypal.webhooks.get_latest("CHECKOUT.ORDER.APPROVED"))
+    post_webhook(fan_client, fake_paypal.webhooks.get_latest_webhook("CHECKOUT.ORDER.APPROVED"))
     confirm = partial(confirm_payment, fan_client, approved_payment)
 
     run_concurrently(session, [confirm, partial(run_in_transaction, process_outbox)])

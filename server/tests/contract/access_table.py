@@ -1,4 +1,4 @@
-"""The answer that each caller gets from each operation. Every operation needs a row."""
+"""The expected outcome of each operation for each caller. Every operation needs a row."""
 
 from typing import NamedTuple
 
@@ -27,8 +27,8 @@ class Row(NamedTuple):
 OK = "2xx"
 OMITTED = "2xx without private_text"
 
-EVERYONE = Callers(OK, OK, OK, OK, OK, OK)
-NOBODY = Callers(404, 404, 404, 404, 404, 404)
+PUBLIC = Callers(OK, OK, OK, OK, OK, OK)
+NOT_FOUND = Callers(404, 404, 404, 404, 404, 404)
 SIGNED_REQUEST = Callers(401, 401, 401, 401, 401, 401)
 ANY_USER = Callers(401, OK, OK, OK, OK, OK)
 ANY_CREATOR = Callers(401, 403, 403, OK, OK, 403)
@@ -43,19 +43,19 @@ CREATOR_DATA = Callers(401, 403, 403, OK, OMITTED, 403)
 
 ACCESS_TABLE = [
     # Reference data and health
-    Row("GET /health", EVERYONE),
-    Row("GET /ready", EVERYONE),
-    Row("GET /links", EVERYONE),
-    Row("GET /carriers", EVERYONE),
-    Row("GET /tariff-presets", EVERYONE),
-    Row("GET /countries/{country}/address-format", EVERYONE),
+    Row("GET /health", PUBLIC),
+    Row("GET /ready", PUBLIC),
+    Row("GET /links", PUBLIC),
+    Row("GET /carriers", PUBLIC),
+    Row("GET /tariff-presets", PUBLIC),
+    Row("GET /countries/{country}/address-format", PUBLIC),
     Row("POST /webhooks/carrier", SIGNED_REQUEST),
     # Accounts
-    Row("POST /auth/signup", EVERYONE),
-    Row("POST /auth/login", EVERYONE),
-    Row("POST /auth/verify", EVERYONE),
-    Row("POST /auth/refresh", EVERYONE),
-    Row("POST /auth/logout", EVERYONE),
+    Row("POST /auth/signup", PUBLIC),
+    Row("POST /auth/login", PUBLIC),
+    Row("POST /auth/verify", PUBLIC),
+    Row("POST /auth/refresh", PUBLIC),
+    Row("POST /auth/logout", PUBLIC),
     Row("GET /me", FAN_DATA, "{fan.email}"),
     Row("PATCH /me", ANY_USER),
     Row("DELETE /me", ANY_USER),
@@ -64,13 +64,13 @@ ACCESS_TABLE = [
     Row("GET /me/export", FAN_DATA, "{paid_order.shipping_address.line1}"),
     Row("GET /me/deletion-blockers", ANY_USER),
     # Storefront
-    Row("GET /shops", EVERYONE),
-    Row("GET /shops/{shop.slug}", EVERYONE),
-    Row("GET /shops/{shop.slug}/products", EVERYONE),
-    Row("GET /shops/{shop.slug}/products/{product.id}", EVERYONE),
-    Row("GET /shops/{shop.slug}/products/{archived_product.id}", NOBODY),
-    Row("POST /shops/{shop.slug}/views", EVERYONE),
-    Row("GET /media/{image_id}/{image_size}.jpg", EVERYONE),
+    Row("GET /shops", PUBLIC),
+    Row("GET /shops/{shop.slug}", PUBLIC),
+    Row("GET /shops/{shop.slug}/products", PUBLIC),
+    Row("GET /shops/{shop.slug}/products/{product.id}", PUBLIC),
+    Row("GET /shops/{shop.slug}/products/{archived_product.id}", NOT_FOUND),
+    Row("POST /shops/{shop.slug}/views", PUBLIC),
+    Row("GET /media/{image_id}/{image_size}.jpg", PUBLIC),
     Row("PUT /shops/{shop.slug}/follow", ANY_USER._replace(creator=409)),
     Row("DELETE /shops/{shop.slug}/follow", ANY_USER),
     Row("PUT /variants/{sold_out_variant.id}/restock-alert", ANY_USER),
@@ -78,7 +78,7 @@ ACCESS_TABLE = [
     Row("GET /me/followed-shops", FAN_DATA, "{followed_shop.slug}"),
     Row("GET /me/upcoming-releases", FAN_DATA, "{upcoming_product.id}"),
     # Checkout and purchases
-    Row("POST /quotes", EVERYONE),
+    Row("POST /quotes", PUBLIC),
     Row("GET /checkout/address", FAN_DATA, "{paid_order.shipping_address.line1}"),
     Row("POST /checkout/address/normalize", ANY_USER),
     Row("POST /orders", ANY_USER),

@@ -25,7 +25,7 @@ from tests.factories.messaging import create_block, create_message, create_threa
 from tests.factories.order_returns import create_order_return
 from tests.factories.orders import create_paid_order, create_pending_order, create_shipped_order
 from tests.factories.payouts import create_cleared_order, create_pending_payout, set_payout_account
-from tests.support.abuse_reports import file_report
+from tests.support.abuse_reports import post_abuse_report
 from tests.support.background import run_outbox
 from tests.support.email_codes import read_emailed_code
 from tests.support.images import build_image_file
@@ -163,7 +163,7 @@ class Resources:
 
     @cached_property
     def abuse_report(self):
-        file_report(self.clients.fan, "product", self.product.id)
+        post_abuse_report(self.clients.fan, "product", self.product.id)
         return self.session.scalars(select(AbuseReport).filter_by(target_id=self.product.id)).one()
 
     @cached_property

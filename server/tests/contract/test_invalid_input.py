@@ -12,12 +12,12 @@ from tests.contract.operations import (
     get_operation,
 )
 
-HUGE_INTEGER = 10**30
+OUT_OF_RANGE_INTEGER = 10**30
 INVALID_VALUE_BY_NAME = {
     "NUL": "a\0b",
     "lone surrogate": "a\ud800b",
-    "huge integer": HUGE_INTEGER,
-    "huge negative integer": -HUGE_INTEGER,
+    "integer above the range": OUT_OF_RANGE_INTEGER,
+    "integer below the range": -OUT_OF_RANGE_INTEGER,
     "deep nesting": json.loads("[" * 200 + "]" * 200),
 }
 

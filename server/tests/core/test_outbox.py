@@ -167,7 +167,7 @@ def test_writes_of_a_failed_handler_are_rolled_back(session):
     user = create_user(session, display_name="Ada")
 
     @subscribe_to(SampleEvent)
-    def write_and_fail(handler_session, _event):
+    def raise_error_after_write(handler_session, _event):
         append_to_display_names(handler_session)
         raise ConnectionError
 

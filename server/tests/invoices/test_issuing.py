@@ -27,7 +27,7 @@ def get_total_by_number(session):
     return dict(session.execute(select(Invoice.number, Invoice.total_minor)).all())
 
 
-def issue_in_transaction(order_id, *, should_commit=True):
+def issue_invoice_in_transaction(order_id, *, should_commit=True):
     with create_session() as session:
         issue_invoice(session, lock_order_for_invoicing(session, order_id))
         if should_commit:
@@ -61,14 +61,15 @@ def test_repeated_event_issues_one_invoice(session, variant):
 def test_concurrent_handlers_issue_one_invoice(session, variant):
     order = create_paid_order(session, variant)
 
-    run_concurrently(session, [partial(issue_in_transaction, order.id)] * 2)
+    run_concurrently(session, [partial(issue_invoice_in_transaction, order.id)] * 2)
 
     assert list(get_total_by_number(session)) == ["INV-2027-000001"]
 
 
 def test_20_concurrent_invoices_with_one_rollback_leave_no_gap(session, variant):
     functions = [
-        partial(issue_in_transaction, create_paid_order(session, variant).id) for _ in range(20)
+        partial(issue_invoice_in_transaction, create_paid_order(session, variant).id)
+        for _ in range(20)
     ]
     functions[7] = partial(functions[7], should_commit=False)
 
@@ -81,16 +82,16 @@ def test_20_concurrent_invoices_with_one_rollback_leave_no_gap(session, variant)
 
 
 def test_numbers_restart_at_new_year_in_company_time_zone(session, variant, time_machine):
-    for moment in ("2027-12-31T22:30Z", "2027-12-31T23:30Z"):
-        time_machine.move_to(moment)
-        issue_in_transaction(create_paid_order(session, variant).id)
+    for timestamp in ("2027-12-31T22:30Z", "2027-12-31T23:30Z"):
+        time_machine.move_to(timestamp)
+        issue_invoice_in_transaction(create_paid_order(session, variant).id)
 
     assert sorted(get_total_by_number(session)) == ["INV-2027-000001", "INV-2028-000001"]
 
 
 @pytest.mark.parametrize("statement", [update(Invoice).values(number="X"), delete(Invoice)])
 def test_database_refuses_to_change_invoice(session, variant, statement):
-    issue_in_transaction(create_paid_order(session, variant).id)
+    issue_invoice_in_transaction(create_paid_order(session, variant).id)
 
     with pytest.raises(DBAPIError, match="table invoices is append-only"):
         session.execute(statement)

@@ -12,7 +12,7 @@ from fanfold.media.service import build_image_key, require_own_images, store_ima
 from fanfold.media.urls import ImageSize
 from tests.factories.catalog import create_image, create_product, create_variant
 from tests.factories.orders import create_pending_order
-from tests.support.abuse_reports import file_report
+from tests.support.abuse_reports import post_abuse_report
 from tests.support.background import run_outbox, run_task
 from tests.support.images import build_image_file
 
@@ -103,7 +103,7 @@ def test_detached_image_of_an_order_is_kept_for_180_days(
 def test_detached_image_of_an_open_report_is_kept(
     erase_images_after, session, fan_client, shop, product, image_id
 ):
-    file_report(fan_client, "product", product.id)
+    post_abuse_report(fan_client, "product", product.id)
     replace_product_images(session, shop)
 
     erase_images_after(days=2)

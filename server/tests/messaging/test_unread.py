@@ -26,7 +26,7 @@ def advance_minutes(session, time_machine):
     return advance_clock
 
 
-def mark_read(client, thread_id, sequence_number):
+def mark_thread_read(client, thread_id, sequence_number):
     return client.post(f"/threads/{thread_id}/read", json={"sequenceNumber": sequence_number})
 
 
@@ -46,7 +46,7 @@ def test_later_message_stays_unread(session, thread, creator_client):
     for _ in range(3):
         create_message(session, thread)
 
-    mark_read(creator_client, thread.id, 2)
+    mark_thread_read(creator_client, thread.id, 2)
 
     assert get_unread_counts(creator_client)["creator"] == 1
 
@@ -55,8 +55,8 @@ def test_delayed_request_makes_nothing_unread_again(session, thread, creator_cli
     create_message(session, thread)
     create_message(session, thread)
 
-    mark_read(creator_client, thread.id, 2)
-    mark_read(creator_client, thread.id, 1)
+    mark_thread_read(creator_client, thread.id, 2)
+    mark_thread_read(creator_client, thread.id, 1)
 
     assert get_unread_counts(creator_client)["creator"] == 0
 
@@ -66,7 +66,8 @@ def test_concurrent_read_requests_keep_the_highest_number(session, thread, creat
         create_message(session, thread)
 
     run_concurrently(
-        session, [partial(mark_read, creator_client, thread.id, number) for number in range(1, 9)]
+        session,
+        [partial(mark_thread_read, creator_client, thread.id, number) for number in range(1, 9)],
     )
 
     assert get_unread_counts(creator_client)["creator"] == 0
@@ -101,7 +102,7 @@ def test_consecutive_unread_messages_cause_one_email(session, shop, thread, inbo
 
 def test_read_message_causes_no_email(session, thread, creator_client, inbox, advance_minutes):
     create_message(session, thread)
-    mark_read(creator_client, thread.id, 1)
+    mark_thread_read(creator_client, thread.id, 1)
 
     advance_minutes(15)
 
@@ -113,7 +114,7 @@ def test_message_after_reading_causes_another_email(
 ):
     create_message(session, thread)
     advance_minutes(15)
-    mark_read(creator_client, thread.id, 1)
+    mark_thread_read(creator_client, thread.id, 1)
 
     create_message(session, thread)
     advance_minutes(15)

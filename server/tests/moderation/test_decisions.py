@@ -5,7 +5,7 @@ import pytest
 
 from fanfold.catalog.models import ProductStatus
 from tests.factories.catalog import create_product
-from tests.support.abuse_reports import file_report, get_reports
+from tests.support.abuse_reports import get_reports, post_abuse_report
 from tests.support.background import run_outbox
 from tests.support.concurrency import run_concurrently
 from tests.support.messages import send_message
@@ -57,7 +57,7 @@ def test_concurrent_decisions_send_one_email(session, inbox, staff_client, decis
 
 
 def test_decision_resolves_open_report(product, fan_client, staff_client, decision_path):
-    file_report(fan_client, "product", product.id)
+    post_abuse_report(fan_client, "product", product.id)
 
     staff_client.put(decision_path, json=REASON)
 
@@ -78,7 +78,7 @@ def test_reverting_without_decision_sends_no_email(session, inbox, staff_client,
 
 
 def test_dismissal_does_not_overwrite_action(product, fan_client, staff_client, takedown_path):
-    file_report(fan_client, "product", product.id)
+    post_abuse_report(fan_client, "product", product.id)
     [report] = get_reports(staff_client)
     staff_client.put(takedown_path, json=REASON)
 
@@ -90,7 +90,7 @@ def test_dismissal_does_not_overwrite_action(product, fan_client, staff_client, 
 def test_suspension_leaves_report_about_fan_open(
     fan_client, creator_client, staff_client, thread, suspension_path
 ):
-    file_report(creator_client, "message", send_message(fan_client, thread.id).json["id"])
+    post_abuse_report(creator_client, "message", send_message(fan_client, thread.id).json["id"])
 
     staff_client.put(suspension_path, json=REASON)
 
@@ -100,7 +100,7 @@ def test_suspension_leaves_report_about_fan_open(
 def test_actioned_report_allows_reverting(
     product, fan_client, staff_client, takedown_path, suspension_path
 ):
-    file_report(fan_client, "product", product.id)
+    post_abuse_report(fan_client, "product", product.id)
     staff_client.put(takedown_path, json=REASON)
     staff_client.put(suspension_path, json=REASON)
 

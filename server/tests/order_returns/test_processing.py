@@ -46,7 +46,7 @@ def forward_return(client, order_return):
     return client.post(f"/staff/returns/{order_return.id}/forward", json=TRACKING)
 
 
-def get_detail(client, order_return):
+def fetch_staff_return(client, order_return):
     return client.get(f"/staff/returns/{order_return.id}").json
 
 
@@ -88,7 +88,7 @@ def test_list_runs_five_queries(session, staff_client, variant):
 
 
 def test_detail_previews_the_refund_without_saving_it(session, staff_client, order_return):
-    assert get_detail(staff_client, order_return)["refundMinor"] == 2380
+    assert fetch_staff_return(staff_client, order_return)["refundMinor"] == 2380
     assert session.scalars(select(Refund)).all() == []
 
 
@@ -189,13 +189,16 @@ def test_rejection_releases_the_earnings(session, shop, staff_client, order_retu
 
 
 def test_open_return_hides_the_creator_address(staff_client, order_return):
-    assert get_detail(staff_client, order_return)["forwardingAddress"] is None
+    assert fetch_staff_return(staff_client, order_return)["forwardingAddress"] is None
 
 
 def test_refunded_basic_return_shows_the_creator_address(staff_client, order_return):
     refund_return(staff_client, order_return)
 
-    assert "Privatweg 3" in get_detail(staff_client, order_return)["forwardingAddress"]["lines"]
+    assert (
+        "Privatweg 3"
+        in fetch_staff_return(staff_client, order_return)["forwardingAddress"]["lines"]
+    )
 
 
 def test_forwarded_return_hides_the_creator_address(staff_client, order_return):
@@ -203,7 +206,7 @@ def test_forwarded_return_hides_the_creator_address(staff_client, order_return):
 
     forward_return(staff_client, order_return)
 
-    assert get_detail(staff_client, order_return)["forwardingAddress"] is None
+    assert fetch_staff_return(staff_client, order_return)["forwardingAddress"] is None
 
 
 def test_open_return_cannot_be_forwarded(staff_client, order_return):

@@ -18,7 +18,7 @@ from tests.support.database import record_queries
 DELIVERED_AT = datetime(2027, 3, 1, 12, tzinfo=UTC)
 
 
-def get_detail(client, order):
+def fetch_creator_order(client, order):
     return client.get(f"/me/shop/orders/{order.id}").json
 
 
@@ -80,7 +80,7 @@ def test_detail_explains_the_earnings(session, creator_client, variant, time_mac
     time_machine.move_to(DELIVERED_AT, tick=False)
     order = create_delivered_order(session, variant)
 
-    assert get_detail(creator_client, order)["earnings"] == {
+    assert fetch_creator_order(creator_client, order)["earnings"] == {
         "currency": "EUR",
         "revenueMinor": 2000,
         "shippingAndDutiesMinor": 500,
@@ -93,19 +93,21 @@ def test_detail_explains_the_earnings(session, creator_client, variant, time_mac
 
 
 def test_cancelled_order_earns_nothing(session, creator_client, variant):
-    earnings = get_detail(creator_client, create_cancelled_order(session, variant))["earnings"]
+    earnings = fetch_creator_order(creator_client, create_cancelled_order(session, variant))[
+        "earnings"
+    ]
 
     assert (earnings["refundedMinor"], earnings["netMinor"]) == (2500, 0)
 
 
 def test_paid_basic_order_has_the_address(session, creator_client, variant):
-    body = get_detail(creator_client, create_paid_order(session, variant))
+    body = fetch_creator_order(creator_client, create_paid_order(session, variant))
 
     assert body["shippingAddress"]["lines"][:2] == ["Erika Mustermann", "Beispielstraße 12"]
 
 
 def test_paid_basic_order_can_be_shipped_cancelled_and_printed(session, creator_client, variant):
-    body = get_detail(creator_client, create_paid_order(session, variant))
+    body = fetch_creator_order(creator_client, create_paid_order(session, variant))
 
     assert get_allowed_actions(body) == {"canShip", "canCancel", "canPrintDocuments"}
 
@@ -116,7 +118,9 @@ def test_address_is_available_on_day_60(session, creator_client, variant, time_m
 
     time_machine.shift(timedelta(days=60, hours=23))
 
-    assert get_detail(creator_client, order)["shippingAddress"]["fields"]["city"] == "Berlin"
+    assert (
+        fetch_creator_order(creator_client, order)["shippingAddress"]["fields"]["city"] == "Berlin"
+    )
 
 
 def test_address_and_tracking_are_gone_on_day_61(session, creator_client, variant, time_machine):
@@ -125,31 +129,31 @@ def test_address_and_tracking_are_gone_on_day_61(session, creator_client, varian
 
     time_machine.shift(timedelta(days=61))
 
-    body = get_detail(creator_client, order)
+    body = fetch_creator_order(creator_client, order)
     assert (body["shippingAddress"], body["tracking"]) == (None, None)
 
 
 def test_cancelled_order_has_no_address(session, creator_client, variant):
-    body = get_detail(creator_client, create_cancelled_order(session, variant))
+    body = fetch_creator_order(creator_client, create_cancelled_order(session, variant))
 
     assert body["shippingAddress"] is None
 
 
 def test_premium_order_shows_only_the_country(session, creator_client, premium_variant):
-    body = get_detail(creator_client, create_shipped_order(session, premium_variant))
+    body = fetch_creator_order(creator_client, create_shipped_order(session, premium_variant))
 
     assert body["countryName"] == "Germany"
     assert (body["shippingAddress"], body["tracking"]) == (None, None)
 
 
 def test_premium_order_is_read_only(session, creator_client, premium_variant):
-    body = get_detail(creator_client, create_paid_order(session, premium_variant))
+    body = fetch_creator_order(creator_client, create_paid_order(session, premium_variant))
 
     assert body["status"] == "paid"
     assert get_allowed_actions(body) == set()
 
 
 def test_sender_is_the_platform(session, creator_client, premium_variant):
-    body = get_detail(creator_client, create_paid_order(session, premium_variant))
+    body = fetch_creator_order(creator_client, create_paid_order(session, premium_variant))
 
     assert body["senderAddress"]["lines"][:2] == ["Fanfold GmbH", "Lagerweg 8"]

@@ -111,7 +111,9 @@ def test_webhook_pays_payout_whose_response_was_lost(
 ):
     # PayPal refuses a retry of the request, so only the webhook reveals the batch id.
     fake_paypal.payouts.has_funds = False
-    post_webhook(guest_client, fake_paypal.webhooks.get_latest("PAYMENT.PAYOUTS-ITEM.SUCCEEDED"))
+    post_webhook(
+        guest_client, fake_paypal.webhooks.get_latest_webhook("PAYMENT.PAYOUTS-ITEM.SUCCEEDED")
+    )
 
     run_task(session, process_outbox)
 

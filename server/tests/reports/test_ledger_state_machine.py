@@ -110,7 +110,7 @@ class LedgerStateMachine(RuleBasedStateMachine):
     def advance_order(self, index, step_count):
         """Collect, ship and deliver. The collection can also be late or repeated."""
         for _ in range(step_count):
-            order = self.pick_order(index)
+            order = self.get_order_from_end(index)
             if order.status is OrderStatus.PAID:
                 mark_order_shipped(self.session, order, Carrier.DHL, TRACKING_NUMBER)
             elif order.status is OrderStatus.SHIPPED:
@@ -120,16 +120,18 @@ class LedgerStateMachine(RuleBasedStateMachine):
 
     @rule(index=INDEXES)
     def decline_payment(self, index):
-        fail_payment(self.session, self.pick_order(index).payment_id, "Declined")
+        fail_payment(self.session, self.get_order_from_end(index).payment_id, "Declined")
 
     @rule(index=INDEXES)
     def charge_back_payment(self, index):
-        reverse_payment(self.session, self.pick_order(index).payment_id, "Chargeback")
+        reverse_payment(self.session, self.get_order_from_end(index).payment_id, "Chargeback")
 
     @rule(index=INDEXES)
     def cancel_order(self, index):
         with suppress(ConflictError):
-            cancel_and_refund_order(self.session, self.pick_order(index), CancellationSource.BUYER)
+            cancel_and_refund_order(
+                self.session, self.get_order_from_end(index), CancellationSource.BUYER
+            )
 
     @rule(
         index=INDEXES,
@@ -138,10 +140,10 @@ class LedgerStateMachine(RuleBasedStateMachine):
     )
     def request_return(self, index, item_index, resolution):
         """Return one unit or, if `item_index` is None, the whole order."""
-        order = self.pick_order(index)
+        order = self.get_order_from_end(index)
         quantity_by_item_id = order.quantity_by_item_id
         if item_index is not None:
-            quantity_by_item_id = {pick_element(order.items, item_index).id: 1}
+            quantity_by_item_id = {get_element_from_end(order.items, item_index).id: 1}
         # Distinct creation times keep the order of `list_returns` reproducible.
         self.time_machine.shift(timedelta(seconds=1))
         with suppress(ConflictError):
@@ -152,7 +154,9 @@ class LedgerStateMachine(RuleBasedStateMachine):
     @precondition(lambda self: self.list_returns())
     @rule(index=INDEXES, resolution=st.sampled_from(RESOLUTIONS))
     def resolve_return(self, index, resolution):
-        order_return = lock_return(self.session, pick_element(self.list_returns(), index).id)
+        order_return = lock_return(
+            self.session, get_element_from_end(self.list_returns(), index).id
+        )
         with suppress(ConflictError):
             if resolution is OrderReturnStatus.REFUNDED:
                 refund_return(self.session, order_return)
@@ -173,7 +177,9 @@ class LedgerStateMachine(RuleBasedStateMachine):
     @precondition(lambda self: self.list_payouts())
     @rule(index=INDEXES)
     def fail_payout(self, index):
-        mark_payout_failed(self.session, pick_element(self.list_payouts(), index).id, "Returned")
+        mark_payout_failed(
+            self.session, get_element_from_end(self.list_payouts(), index).id, "Returned"
+        )
 
     @invariant()
     def check_ledger(self):
@@ -186,9 +192,9 @@ class LedgerStateMachine(RuleBasedStateMachine):
         self.session.close()
         delete_all_rows(get_engine())
 
-    def pick_order(self, index):
+    def get_order_from_end(self, index):
         order_ids = self.session.scalars(select(Order.id).order_by(Order.number)).all()
-        return lock_order(self.session, pick_element(order_ids, index))
+        return lock_order(self.session, get_element_from_end(order_ids, index))
 
     def list_returns(self):
         return self.session.scalars(select(OrderReturn).order_by(OrderReturn.created_at)).all()
@@ -197,7 +203,7 @@ class LedgerStateMachine(RuleBasedStateMachine):
         return self.session.scalars(select(Payout).order_by(Payout.number)).all()
 
 
-def pick_element(elements, index):
+def get_element_from_end(elements, index):
     """Count from the end, so that index 0 is the newest record."""
     return elements[-1 - index % len(elements)]
 

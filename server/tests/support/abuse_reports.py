@@ -1,4 +1,4 @@
-def file_report(client, target_type, target_id, **overrides):
+def post_abuse_report(client, target_type, target_id, **overrides):
     body = {"targetType": target_type, "targetId": str(target_id), "reason": "scam"}
     return client.post("/abuse-reports", json=body | overrides)
 

@@ -4,7 +4,7 @@ from fanfold.settings import get_settings
 
 
 def settle_bank_instructions(session, directory):
-    """Have the fake bank export what is due and then answer it."""
+    """Have the fake bank export what is due and then import its statement."""
     session.commit()
     for _ in range(2):
         exchange_files(get_settings().sepa, directory)

@@ -80,6 +80,6 @@ def post_webhook(client, webhook):
 
 def deliver_webhook(session, client, fake_paypal, event_type):
     """Post the latest webhook of `event_type`, and run its handlers."""
-    response = post_webhook(client, fake_paypal.webhooks.get_latest(event_type))
+    response = post_webhook(client, fake_paypal.webhooks.get_latest_webhook(event_type))
     assert response.status_code == 204, response.json
     run_outbox(session)

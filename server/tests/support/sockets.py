@@ -12,7 +12,7 @@ from fanfold.core.socket_emitter import get_socket_channel
 from fanfold.settings import get_settings
 from tests.support.waiting import wait_until
 
-# Shorter than the server's ping interval of 25 seconds, since this client answers no ping.
+# Shorter than the server's ping interval of 25 seconds, since this client sends no pong.
 TIMEOUT_SECONDS = 20
 # Prefixes of Socket.IO packets inside Engine.IO messages.
 CONNECT, DISCONNECT, EVENT, CONNECT_ERROR = "40", "41", "42", "44"
@@ -34,7 +34,7 @@ class SocketClient:
 
 @contextmanager
 def open_socket(server_url, auth):
-    """Yield a client whose next packet is the server's answer to `auth`."""
+    """Yield a client whose next packet is the server's response to `auth`."""
     url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
     with closing(websocket.create_connection(url, timeout=TIMEOUT_SECONDS)) as connection:
         connection.recv()  # The Engine.IO handshake.

@@ -49,11 +49,11 @@ def record_responses(client):
     responses = []
     send_request = client.open
 
-    def send_and_record(*args, **kwargs):
+    def send_recorded_request(*args, **kwargs):
         responses.append(send_request(*args, **kwargs))
         return responses[-1]
 
-    client.open = send_and_record
+    client.open = send_recorded_request
     return responses
 
 

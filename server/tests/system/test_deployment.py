@@ -87,8 +87,8 @@ def sale(session, cluster, inbox, fake_paypal):
     cluster.start_worker("second")
     cluster.start_scheduler()
     socket_url = cluster.start_socket_server()
-    creator_client = sign_up_at_new_api(cluster, inbox, "creator")
-    fan_client = sign_up_at_new_api(cluster, inbox, "fan")
+    creator_client = sign_up_user_on_new_process(cluster, inbox, "creator")
+    fan_client = sign_up_user_on_new_process(cluster, inbox, "fan")
     line = {"variantId": publish_product(creator_client)["variants"][0]["id"], "quantity": 1}
 
     with open_client_socket(socket_url, creator_client) as creator_socket:
@@ -102,7 +102,7 @@ def sale(session, cluster, inbox, fake_paypal):
     return Sale(payment["orderId"], fan_client, invalidated_resources)
 
 
-def sign_up_at_new_api(cluster, inbox, role):
+def sign_up_user_on_new_process(cluster, inbox, role):
     api_url, _process = cluster.start_api(process_count=1)
     client = cluster.open_client(api_url)
     email = f"{role}@example.com"

@@ -186,7 +186,7 @@ def test_every_failed_request_is_safe_to_repeat(fault_run):
 
     outcomes = {outcome for result in results for outcome in result.request_outcomes}
 
-    # 409 answers the repetition of a cancellation whose response was lost.
+    # Retrying a cancellation whose response was lost returns 409.
     assert outcomes <= {200, 201, 204, 409, 503, CONNECTION_ERROR}
 
 

@@ -1,4 +1,4 @@
-"""A fixed number of checkouts by concurrent buyers, who repeat a request that has no answer."""
+"""A fixed number of checkouts by concurrent buyers, who retry a request that has no response."""
 
 import time
 from concurrent.futures import ThreadPoolExecutor, as_completed

@@ -35,5 +35,5 @@ class SeedClient:
             client = current_app.test_client()
             response = client.open(path, method=method, json=body, headers=all_headers)
         if response.status_code >= 400:
-            raise RuntimeError(f"{route} answered {response.status_code}: {response.text}")
+            raise RuntimeError(f"{route} returned status {response.status_code}: {response.text}")
         return response.get_json(silent=True) or {}

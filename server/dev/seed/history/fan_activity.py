@@ -9,7 +9,7 @@ from dev.seed.history.purchases import Buyer, Line, buy_product
 from dev.seed.history.sales import BUYERS
 from dev.seed.history.simulation import Scenario
 
-SAM = Buyer("fan@example.com", "Sam Keller", "Beispielstraße 12", "Berlin", "10115", "DE")
+DEFAULT_BUYER = Buyer("fan@example.com", "Sam Keller", "Beispielstraße 12", "Berlin", "10115", "DE")
 REPLY_DELAY_DAYS = 0.02
 
 
@@ -18,12 +18,12 @@ def create_fan_scenarios() -> list[Scenario]:
         _buy_numbered_print(),
         _buy_shirts_with_discount(),
         _cancel_order(),
-        _request_return(SAM, Line("Tempo Hoodie", "S")),
+        _request_return(DEFAULT_BUYER, Line("Tempo Hoodie", "S")),
         _request_return(BUYERS[1], Line("Sunrise Tee", "M")),
         _follow_shops(),
         _report_shop(),
         _exchange_messages(
-            SAM,
+            DEFAULT_BUYER,
             age_days=4.2,
             texts=[
                 "Hi! Does the Sunrise Tee run small? I'm between M and L.",
@@ -41,7 +41,7 @@ def create_fan_scenarios() -> list[Scenario]:
 
 def _buy_numbered_print() -> Scenario:
     yield 12
-    order = buy_product(SAM, Line("Morning Nap Print", personalization_text="Biscuit"))
+    order = buy_product(DEFAULT_BUYER, Line("Morning Nap Print", personalization_text="Biscuit"))
     yield 11
     order.mark_shipped("illustrator@example.com")
     yield 3
@@ -53,14 +53,16 @@ def _buy_shirts_with_discount() -> Scenario:
     discount = {"code": "NEWYEAR", "percent": 15, "maxUseCount": 100}
     SeedClient("creator@example.com").send_request("POST /discount-codes", discount)
     yield 4
-    order = buy_product(SAM, Line("Sunrise Tee", "L", quantity=2), discount_code="NEWYEAR")
+    order = buy_product(
+        DEFAULT_BUYER, Line("Sunrise Tee", "L", quantity=2), discount_code="NEWYEAR"
+    )
     yield 2
     order.mark_shipped()
 
 
 def _cancel_order() -> Scenario:
     yield 21
-    order = buy_product(SAM, Line("Rest Day Mug"))
+    order = buy_product(DEFAULT_BUYER, Line("Rest Day Mug"))
     yield 20.9
     order.buyer.send_request(f"POST /orders/{order.id}/cancel")
 
@@ -80,8 +82,8 @@ def _request_return(buyer: Buyer, line: Line) -> Scenario:
 
 def _follow_shops() -> Scenario:
     yield 30
-    SAM.create_client().send_request("PUT /shops/noctilune/follow")
-    for buyer in [SAM, *BUYERS]:
+    DEFAULT_BUYER.create_client().send_request("PUT /shops/noctilune/follow")
+    for buyer in [DEFAULT_BUYER, *BUYERS]:
         buyer.create_client().send_request("PUT /shops/run-with-me/follow")
 
 

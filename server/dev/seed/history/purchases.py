@@ -69,7 +69,7 @@ def build_tracking(serial_number: int) -> JsonObject:
 def buy_product(
     buyer: Buyer, line: Line, *, ref: str | None = None, discount_code: str | None = None
 ) -> PaidOrder:
-    stock_key = _supply_stock(line)
+    stock_key = _add_stock_for_line(line)
     client = buyer.create_client()
     address = buyer.build_address()
     cart_line = {
@@ -92,7 +92,7 @@ def buy_product(
     return PaidOrder(order["id"], order["number"], stock_key.tier, client)
 
 
-def _supply_stock(line: Line) -> StockKey:
+def _add_stock_for_line(line: Line) -> StockKey:
     """Add the units that the purchase takes, so that today's stock equals that in shop.toml."""
     with create_session() as session, session.begin():
         row = session.execute(

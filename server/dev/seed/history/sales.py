@@ -48,7 +48,7 @@ def create_sales_scenarios() -> Iterator[Scenario]:
     generator = random.Random(7)  # noqa: S311  # Sample data needs no secure randomness.
     yield _record_views(generator)
     for index in range(ORDER_COUNT):
-        # The exponent makes recent days busier than early ones.
+        # The exponent gives recent days more orders than early ones.
         age_days = 0.003 + HISTORY_DAYS * (index / ORDER_COUNT) ** 1.6
         yield _sell_product(generator, age_days, generator.choice(BUYERS), generator.choice(LINES))
     for buyer in BUYERS:

@@ -1,4 +1,4 @@
-"""Erases the images that nothing shows, because a photo can identify its creator."""
+"""Erases unreferenced images, because a photo can identify its creator."""
 
 from datetime import timedelta
 from uuid import UUID

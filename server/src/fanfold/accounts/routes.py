@@ -30,5 +30,5 @@ def list_deletion_blockers(session: Session) -> DeletionBlockerList:
 
 @api_route(blueprint, "DELETE", "/me")
 def delete_account(session: Session) -> None:
-    """Erase the account and close its shop, or answer 409 with what blocks that."""
+    """Erase the account and close its shop, or return 409 with the blocking reason."""
     erase_account(session, require_user(session).id)

@@ -1,4 +1,4 @@
-"""Counters that are updated as things happen, so that no report reads orders.
+"""Counters that are updated on each event, so that no report reads orders.
 
 Each `day` is a date in the shop's time zone.
 """

@@ -1,4 +1,4 @@
-"""Decides how much of each cart line the buyer can have, and why not more."""
+"""Calculates the available quantity of each cart line, and which limit bounds it."""
 
 from collections import Counter
 from collections.abc import Sequence

@@ -1,4 +1,4 @@
-"""Brings a card or PayPal payment in line with PayPal, and captures it once it is approved.
+"""Reconciles a card or PayPal payment with PayPal, and captures it once it is approved.
 
 The app's confirmation, webhooks and a periodic task all run this, possibly at the same time.
 That is safe because a payment's status only moves forward, and because all of its capture

@@ -1,4 +1,4 @@
-"""Tells the buyer what happened to their payment."""
+"""Emails the buyer about the status of their payment."""
 
 from collections.abc import Sequence
 

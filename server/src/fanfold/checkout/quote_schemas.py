@@ -1,4 +1,4 @@
-"""A cart, and what it costs now."""
+"""The request and response bodies of a quote."""
 
 from enum import StrEnum, auto
 from typing import Annotated

@@ -41,7 +41,7 @@ blueprint = Blueprint("checkout", __name__)
 @api_route(blueprint, "POST", "/quotes", authentication="optional")
 def create_quote(session: Session, json: QuoteRequest) -> Quote:
     """Price a cart and report what prevents its checkout. Nothing is reserved."""
-    # Past the limit, a valid code is ignored too. Otherwise the answer would still reveal it.
+    # Past the limit, a valid code is ignored too. Otherwise the response would still reveal it.
     is_code_ignored = bool(json.discount_code) and is_unknown_code_limit_reached()
     if is_code_ignored:
         json.discount_code = None

@@ -1,4 +1,4 @@
-"""What a buyer does with a checkout: start it, confirm it or abandon it."""
+"""Starts, confirms and abandons a buyer's checkout."""
 
 from uuid import UUID
 

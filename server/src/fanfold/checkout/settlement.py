@@ -1,4 +1,4 @@
-"""Applies what happened to a payment's money. Repeating any of these calls changes nothing."""
+"""Records a payment's collection, failure, expiry or reversal. Each function is idempotent."""
 
 from datetime import datetime
 from uuid import UUID
@@ -32,7 +32,7 @@ def record_collection(session: Session, payment_id: UUID) -> None:
 
 
 def fail_payment(session: Session, payment_id: UUID, reason: str) -> None:
-    """Fail a payment that is not settled, and tell the buyer. `reason` is shown to them."""
+    """Fail a payment that is not settled, and notify the buyer. `reason` is shown to them."""
     payment = lock_payment(session, payment_id)
     if payment.status in UNSETTLED_STATUSES:
         release_locked_payment(session, payment, reason)
@@ -87,7 +87,7 @@ def collect_locked_payment(session: Session, payment: Payment) -> None:
 
 
 def release_locked_payment(session: Session, payment: Payment, reason: str) -> None:
-    """Fail an unsettled payment and its orders, and give back their discount use and stock."""
+    """Fail an unsettled payment and its orders, and release their discount use and stock."""
     payment.status = PaymentStatus.FAILED
     payment.failure_reason = reason
     # The orders of a payment share one discount code, which is locked before their variants.

@@ -132,9 +132,9 @@ def _generate_postal_code_candidates(country: str, rules: AddressRules, text: st
         if unicodedata.category(character) in ("Lu", "Nd")
     )
     unprefixed_code = re.sub(r"^[A-Z]{1,2}(?=\d+$)", "", compact_code)
-    usual_separators = re.findall("[ -]", "".join(rules.postal_code_examples))[:1]
-    usual_prefix = country if rules.postal_code_examples[0].startswith(country) else ""
-    for code in (compact_code, unprefixed_code, usual_prefix + compact_code):
-        for separator in (*usual_separators, "", "-", " "):
+    default_separators = re.findall("[ -]", "".join(rules.postal_code_examples))[:1]
+    default_prefix = country if rules.postal_code_examples[0].startswith(country) else ""
+    for code in (compact_code, unprefixed_code, default_prefix + compact_code):
+        for separator in (*default_separators, "", "-", " "):
             for index in range(1, len(code)):
                 yield code[:index] + separator + code[index:]

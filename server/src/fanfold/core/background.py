@@ -71,7 +71,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
-            # The next scheduled run makes up for a trigger that fails.
+            # If a trigger fails, the next scheduled run does its work.
             "max_retries": 0,
             "socket_connect_timeout": 1,
             # Longer than the worker's blocking read, which takes 1 second.

@@ -7,8 +7,8 @@ from babel.dates import format_date
 from fanfold.settings import get_settings
 
 
-def get_company_date(moment: datetime) -> date:
-    return moment.astimezone(get_settings().company.time_zone).date()
+def get_company_date(timestamp: datetime) -> date:
+    return timestamp.astimezone(get_settings().company.time_zone).date()
 
 
 def format_document_date(day: date) -> str:

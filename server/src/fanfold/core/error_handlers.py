@@ -46,7 +46,7 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def reject_nul_in_path() -> None:
-    """Answer 404 before a path parameter that PostgreSQL cannot compare reaches a query."""
+    """Return 404 before a path parameter that PostgreSQL cannot compare reaches a query."""
     if "\0" in request.path:
         raise NotFoundError
 

@@ -20,7 +20,7 @@ from fanfold.core.clock import get_current_time
 from fanfold.core.database import Base, CreatedAt, run_after_commit, select_for_update
 from fanfold.core.encryption import Encrypted
 
-# A message whose worker died is due again after this time.
+# A message whose worker crashed is due again after this time.
 LEASE_DURATION = timedelta(minutes=2)
 INITIAL_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(hours=1)

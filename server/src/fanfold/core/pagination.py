@@ -89,7 +89,7 @@ class Keyset:
 
 
 class PagedStatement(Generic[*Ts]):
-    """For the busiest lists: a module constant that builds its page statements only once."""
+    """For frequently read lists: a module constant that builds its page statements only once."""
 
     def __init__(self, statement: Select[*Ts], keyset: Keyset) -> None:
         self._keyset = keyset

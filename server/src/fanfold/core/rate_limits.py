@@ -1,4 +1,4 @@
-"""Route decorators, placed below `api_route`, that answer 429 past a configured limit."""
+"""Route decorators, placed below `api_route`, that return 429 past a configured limit."""
 
 from collections.abc import Callable
 

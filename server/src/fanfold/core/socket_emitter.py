@@ -9,7 +9,7 @@ from socketio import RedisManager
 from fanfold.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 1
-# Bounds the queue while Redis does not answer. The app's poll covers a dropped event.
+# Bounds the queue while Redis does not respond. The app's poll covers a dropped event.
 MAX_QUEUE_SECONDS = 5
 
 

@@ -57,7 +57,7 @@ def announce_delayed_restocks(session: Session) -> None:
 
 @subscribe_to(RestockBatchDue)
 def queue_restock_emails(session: Session, event: RestockBatchDue) -> None:
-    """Serve the oldest alerts first. If the variant sells out again, the others remain."""
+    """Process the oldest alerts first. If the variant sells out again, the others remain."""
     alerts = session.scalars(
         select_for_update(RestockAlert, skip_locked=True)
         .where(RestockAlert.variant_id == event.variant_id, IS_ALERT_DUE)

@@ -12,7 +12,7 @@ class RestockAlertCount(Schema):
 
 
 class FollowerCounts(Schema):
-    """All that a creator learns about followers."""
+    """The only follower data that a creator receives."""
 
     follower_count: int
     # Highest count first.

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from fanfold.core.api import api_route
 from fanfold.core.pagination import Page, PageQuery
-from fanfold.fulfillment.inbound_queries import describe_for_creator, fetch_creator_shipments
+from fanfold.fulfillment.inbound_queries import fetch_creator_shipment, fetch_creator_shipments
 from fanfold.fulfillment.inbound_schemas import CreatorInboundShipment, KitRequest
 from fanfold.fulfillment.inbound_service import (
     RECEIVABLE_STATUSES,
@@ -32,7 +32,7 @@ blueprint = Blueprint("creator_inbound", __name__)
 def request_kit(session: Session, json: KitRequest) -> CreatorInboundShipment:
     """Request a packaging kit for Premium variants. A repeated `id` replaces an unsent request."""
     shipment = create_shipment(session, require_own_shop(session), json)
-    return describe_for_creator(session, shipment)
+    return fetch_creator_shipment(session, shipment)
 
 
 @api_route(blueprint, "GET", "/inbound")
@@ -45,7 +45,7 @@ def list_inbound_shipments(session: Session, query: PageQuery) -> Page[CreatorIn
 def get_inbound_shipment(session: Session, shipment_id: UUID) -> CreatorInboundShipment:
     """Return a shipment with its timeline and its sent and counted quantities."""
     shipment = get_shipment(session, shipment_id, _filter_by_own_shop(session))
-    return describe_for_creator(session, shipment)
+    return fetch_creator_shipment(session, shipment)
 
 
 @api_route(blueprint, "DELETE", "/inbound/<uuid:shipment_id>")
@@ -61,7 +61,7 @@ def set_inbound_tracking(
     """Enter or correct the tracking of the goods on their way to the warehouse."""
     shipment = lock_shipment(session, shipment_id, _filter_by_own_shop(session))
     mark_shipment_in_transit(session, shipment, json)
-    return describe_for_creator(session, shipment)
+    return fetch_creator_shipment(session, shipment)
 
 
 @api_route(blueprint, "GET", "/inbound/<uuid:shipment_id>/return-label")

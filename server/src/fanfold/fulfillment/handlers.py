@@ -1,4 +1,4 @@
-"""Emails that tell a creator what the warehouse did."""
+"""Emails a creator about sent kits, received stock and stock corrections."""
 
 from sqlalchemy.orm import Session
 

@@ -51,7 +51,7 @@ def fetch_creator_shipments(
     )
 
 
-def describe_for_creator(session: Session, shipment: InboundShipment) -> CreatorInboundShipment:
+def fetch_creator_shipment(session: Session, shipment: InboundShipment) -> CreatorInboundShipment:
     return _build_creator_shipment(shipment, fetch_contents(session, shipment))
 
 
@@ -72,7 +72,7 @@ def fetch_staff_shipments(session: Session, query: StaffInboundQuery) -> StaffIn
     )
 
 
-def describe_for_staff(session: Session, shipment: InboundShipment) -> StaffInboundShipment:
+def fetch_staff_shipment(session: Session, shipment: InboundShipment) -> StaffInboundShipment:
     shop = session.get_one(Shop, shipment.shop_id)
     can_send_kit = shipment.status in UNSENT_STATUSES
     return StaffInboundShipment(

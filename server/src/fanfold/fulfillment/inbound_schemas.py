@@ -77,7 +77,7 @@ class InboundContents(Schema):
 
 
 class InboundTimelineStep(Schema):
-    """`reachedAt` is null for a step that is still ahead."""
+    """`reachedAt` is null for a step that has not been reached."""
 
     status: InboundShipmentStatus
     reached_at: datetime | None

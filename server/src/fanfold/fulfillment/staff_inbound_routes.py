@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from fanfold.auth.access import require_role
 from fanfold.auth.models import Role
 from fanfold.core.api import api_route
-from fanfold.fulfillment.inbound_queries import describe_for_staff, fetch_staff_shipments
+from fanfold.fulfillment.inbound_queries import fetch_staff_shipment, fetch_staff_shipments
 from fanfold.fulfillment.inbound_schemas import (
     ReceiveInboundRequest,
     StaffInboundPage,
@@ -42,7 +42,7 @@ def list_staff_inbound_shipments(session: Session, query: StaffInboundQuery) -> 
 def get_staff_inbound_shipment(session: Session, shipment_id: UUID) -> StaffInboundShipment:
     """Return a shipment, with the creator's address while its kit has not been sent."""
     require_role(session, Role.STAFF)
-    return describe_for_staff(session, get_shipment(session, shipment_id))
+    return fetch_staff_shipment(session, get_shipment(session, shipment_id))
 
 
 @api_route(blueprint, "GET", "/staff/inbound/<uuid:shipment_id>/labels")
@@ -63,7 +63,7 @@ def send_kit(session: Session, shipment_id: UUID, json: TrackingRequest) -> Staf
     require_role(session, Role.STAFF)
     shipment = lock_shipment(session, shipment_id)
     mark_kit_sent(session, shipment, json)
-    return describe_for_staff(session, shipment)
+    return fetch_staff_shipment(session, shipment)
 
 
 @api_route(blueprint, "PUT", "/staff/inbound/<uuid:shipment_id>/kit-tracking")
@@ -74,7 +74,7 @@ def correct_kit_tracking(
     require_role(session, Role.STAFF)
     shipment = lock_shipment(session, shipment_id)
     set_kit_tracking(session, shipment, json)
-    return describe_for_staff(session, shipment)
+    return fetch_staff_shipment(session, shipment)
 
 
 @api_route(blueprint, "POST", "/staff/inbound/<uuid:shipment_id>/receive")
@@ -85,4 +85,4 @@ def receive_inbound_shipment(
     require_role(session, Role.STAFF)
     shipment = lock_shipment(session, shipment_id)
     mark_shipment_received(session, shipment, json.lines)
-    return describe_for_staff(session, shipment)
+    return fetch_staff_shipment(session, shipment)

@@ -17,7 +17,7 @@ def store_image(session: Session, owner_id: UUID, content: bytes) -> UUID:
     jpeg_by_size = encode_image(content)
     image = Image(owner_id=owner_id)
     session.add(image)
-    # The file store may be remote. If a write fails, nobody learns the id of the row.
+    # The file store may be remote. If a write fails, the row's id is never returned.
     session.commit()
     for size, jpeg in jpeg_by_size.items():
         get_services().file_store.write_file(build_image_key(image.id, size), jpeg)

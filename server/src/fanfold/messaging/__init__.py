@@ -1,1 +1,1 @@
-"""Conversations between a fan and a shop."""
+"""Message threads between a fan and a shop."""

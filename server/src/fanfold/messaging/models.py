@@ -17,7 +17,7 @@ class ThreadRole(StrEnum):
 
 
 class Thread(Base):
-    """The only conversation between one fan and one shop."""
+    """The only thread between one fan and one shop."""
 
     __tablename__ = "threads"
     __table_args__ = (UniqueConstraint("shop_id", "fan_id"),)

@@ -22,7 +22,7 @@ class SendRestriction(StrEnum):
 
 
 class OpenThreadRequest(RequestSchema):
-    """Where the conversation starts. Exactly one field is set."""
+    """The origin of the thread. Exactly one field is set."""
 
     shop_slug: Annotated[str, Field(min_length=1, max_length=30)] | None = None
     product_id: UUID | None = None
@@ -49,7 +49,7 @@ class SendMessageRequest(RequestSchema):
 
 
 class MarkThreadReadRequest(RequestSchema):
-    """Names the newest message on screen, so that one still on its way stays unread."""
+    """Names the newest message on screen, so that one not yet fetched stays unread."""
 
     sequence_number: Annotated[int, Field(ge=1, le=MAX_SEQUENCE_NUMBER)]
 

@@ -49,7 +49,7 @@ def rotate_column(encrypted_column: Column[object], batch_size: int) -> Rotation
     result = RotationResult()
     # Holding one row lock at a time cannot deadlock with a request.
     with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        for row in _read_in_batches(connection, raw_table, column_name, batch_size):
+        for row in _iterate_encrypted_rows(connection, raw_table, column_name, batch_size):
             try:
                 ciphertext = get_cipher().rotate(row[column_name])
             except InvalidToken:
@@ -89,7 +89,7 @@ def _read_invoices(batch_size: int) -> Iterator[Invoice]:
             statement = first_batch.where(Invoice.id > invoices[-1].id)
 
 
-def _read_in_batches(
+def _iterate_encrypted_rows(
     connection: Connection, raw_table: TableClause, column_name: str, batch_size: int
 ) -> Iterator[RowMapping]:
     key_columns = [key for key in raw_table.columns if key.name != column_name]

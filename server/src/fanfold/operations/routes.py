@@ -9,10 +9,10 @@ blueprint = Blueprint("operations", __name__)
 
 @api_route(blueprint, "GET", "/health", authentication="none")
 def check_health() -> None:
-    """Answer while the process is running."""
+    """Respond while the process is running."""
 
 
 @api_route(blueprint, "GET", "/ready", authentication="none")
 def check_readiness(session: Session) -> None:
-    """Answer 503 while PostgreSQL is unreachable. The API works without Redis."""
+    """Return 503 while PostgreSQL is unreachable. The API works without Redis."""
     session.execute(select(1))

@@ -8,8 +8,8 @@ import holidays
 TARGET_TIME_ZONE = ZoneInfo("Europe/Berlin")
 
 
-def get_target_date(moment: datetime) -> date:
-    return moment.astimezone(TARGET_TIME_ZONE).date()
+def get_target_date(timestamp: datetime) -> date:
+    return timestamp.astimezone(TARGET_TIME_ZONE).date()
 
 
 def add_business_days(start_date: date, day_count: int) -> date:

@@ -23,7 +23,7 @@ def request_refund(session: Session, payment_id: UUID, amount_minor: int) -> Ref
 
 
 def fail_refund(session: Session, refund: Refund, reason: str) -> None:
-    """Fail a locked refund and tell the operator, unless a reversal has paid the buyer."""
+    """Fail a locked refund and notify the operator, unless a reversal has paid the buyer."""
     if is_payment_reversed(session, refund.payment_id):
         refund.status = RefundStatus.COMPLETED
         return

@@ -1,4 +1,4 @@
-"""Sends payouts through PayPal and follows them to their result."""
+"""Sends payouts through PayPal and records their results."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""Creates payouts and records their results. Recording a result again changes nothing."""
+"""Creates payouts and records their results. Recording a result is idempotent."""
 
 from uuid import UUID
 
@@ -69,7 +69,7 @@ def mark_payout_paid(session: Session, payout_id: UUID) -> None:
 
 
 def mark_payout_failed(session: Session, payout_id: UUID, reason: str) -> None:
-    """Restore the balance and tell the creator `reason`. A paid payout can still be sent back."""
+    """Restore the balance and email `reason` to the creator. A paid payout can be returned too."""
     payout = lock_payout(session, payout_id)
     if payout.status is PayoutStatus.FAILED:
         return

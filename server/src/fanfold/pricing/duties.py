@@ -30,7 +30,7 @@ def estimate_duties(
     goods_minor = sum(line.value_minor for line in lines)
     tariff_codes = {line.tariff_code for line in lines}
 
-    def is_relieved(limit: Decimal) -> bool:
+    def is_eligible_for_relief(limit: Decimal) -> bool:
         return to_major_units(goods_minor, currency) <= limit * fx_rate and not any(
             code.startswith(rules.relief_excluded_tariff_prefixes) for code in tariff_codes
         )
@@ -38,13 +38,15 @@ def estimate_duties(
     def calculate_flat_charge(amount_per_tariff_code: Decimal) -> Decimal:
         return to_minor_units(amount_per_tariff_code * len(tariff_codes) * fx_rate, currency)
 
-    if is_relieved(rules.duty_relief_limit):
+    if is_eligible_for_relief(rules.duty_relief_limit):
         duty_minor = calculate_flat_charge(rules.flat_duty_per_tariff_code)
     else:
         duty_minor = _calculate_percentage_duty(rules, lines, shipping_minor)
     fee_minor = calculate_flat_charge(rules.handling_fee_per_tariff_code)
 
-    is_taxed = destination_area.vat_country is None and not is_relieved(rules.tax_relief_limit)
+    is_taxed = destination_area.vat_country is None and not is_eligible_for_relief(
+        rules.tax_relief_limit
+    )
     taxable_minor = goods_minor + duty_minor + (shipping_minor if rules.is_shipping_taxable else 0)
     tax_minor = taxable_minor * rules.tax_percent / 100 if is_taxed else 0
     return round_amount(duty_minor + fee_minor + tax_minor, currency)

@@ -135,5 +135,5 @@ initializeForm().catch(error => {
   form.hidden = true;
   document.getElementById('load-error').hidden = false;
 });
-// After the reservation expires, the server answers with a notice instead of the form.
+// After the reservation expires, the server responds with a notice instead of the form.
 setTimeout(() => window.location.reload(), config.remainingMs);

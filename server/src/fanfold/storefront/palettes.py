@@ -38,31 +38,33 @@ def calculate_contrast(first_color: str, second_color: str) -> float:
 
 
 def _build_palette(accent: str, background: str) -> Palette:
-    fill = _raise_contrast(accent, background, MIN_FILL_CONTRAST)
+    fill = _increase_contrast(accent, background, MIN_FILL_CONTRAST)
     container = _mix_colors(background, fill, CONTAINER_ACCENT_PERCENT)
     return Palette(
         fill=fill,
         on_fill=_select_foreground(fill),
         # Text has less contrast with the container than with the background.
-        text=_raise_contrast(fill, container, MIN_TEXT_CONTRAST),
+        text=_increase_contrast(fill, container, MIN_TEXT_CONTRAST),
         container=container,
     )
 
 
-def _raise_contrast(color: str, background: str, min_contrast: float) -> str:
+def _increase_contrast(color: str, background: str, min_contrast: float) -> str:
     """Mix as little black or white into `color` as reaches `min_contrast`."""
     foreground = _select_foreground(background)
-    mixtures = (_mix_colors(color, foreground, percent) for percent in range(0, 101, 2))
-    return next(item for item in mixtures if calculate_contrast(item, background) >= min_contrast)
+    candidate_colors = (_mix_colors(color, foreground, percent) for percent in range(0, 101, 2))
+    return next(
+        item for item in candidate_colors if calculate_contrast(item, background) >= min_contrast
+    )
 
 
 def _select_foreground(background: str) -> str:
     return max(WHITE, BLACK, key=lambda color: calculate_contrast(color, background))
 
 
-def _mix_colors(base: str, addition: str, addition_percent: int) -> str:
-    pairs = zip(_parse_channels(base), _parse_channels(addition), strict=True)
-    channels = bytes(round(start + (end - start) * addition_percent / 100) for start, end in pairs)
+def _mix_colors(base: str, target: str, target_percent: int) -> str:
+    pairs = zip(_parse_channels(base), _parse_channels(target), strict=True)
+    channels = bytes(round(start + (end - start) * target_percent / 100) for start, end in pairs)
     return f"#{channels.hex().upper()}"
 
 

@@ -22,7 +22,7 @@ from fanfold.storefront.schemas import (
     UpcomingReleasePage,
 )
 from fanfold.storefront.search import search_shops
-from fanfold.storefront.shops import browse_shops, fetch_shop_profile
+from fanfold.storefront.shops import fetch_newest_shops, fetch_shop_profile
 
 blueprint = Blueprint("storefront", __name__)
 
@@ -31,7 +31,7 @@ blueprint = Blueprint("storefront", __name__)
 def list_shops(session: Session, query: ShopSearchQuery) -> Page[ShopSummary]:
     """List the newest shops that have products, or one page of the best matches of `search`."""
     if not query.search:
-        return browse_shops(session, query)
+        return fetch_newest_shops(session, query)
     shops = search_shops(session, query.search, query.limit)
     return Page[ShopSummary](items=shops, next_cursor=None)
 

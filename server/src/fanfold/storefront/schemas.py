@@ -54,7 +54,7 @@ class PublicProductSummary(Schema):
     thumbnail_url: str
     price_minor: int
     is_sold_out: bool
-    # None unless the release is still to come.
+    # None unless the release time is in the future.
     release_at: datetime | None
 
 

@@ -50,7 +50,7 @@ SHOPS_WITH_PRODUCTS = SHOP_SUMMARIES.add_columns(Shop.created_at).where(
 NEWEST_SHOP_FIRST = Keyset(Shop.created_at, Shop.id)
 
 
-def browse_shops(session: Session, query: PageQuery) -> Page[ShopSummary]:
+def fetch_newest_shops(session: Session, query: PageQuery) -> Page[ShopSummary]:
     rows, next_cursor = NEWEST_SHOP_FIRST.fetch_rows(session, SHOPS_WITH_PRODUCTS, query)
     items = [build_shop_summary(row) for row in rows]
     return Page[ShopSummary](items=items, next_cursor=next_cursor)

@@ -1,4 +1,4 @@
-"""The files from which iOS and Android learn that the app may open this domain's links."""
+"""The files with which iOS and Android verify that the app may open this domain's links."""
 
 from flask import Blueprint, Response, jsonify
 

@@ -21,7 +21,7 @@ blueprint = Blueprint("paypal_webhooks", __name__)
 
 @blueprint.post("/webhooks/paypal")
 def receive_paypal_webhook() -> tuple[str, HTTPStatus]:
-    """Queue the webhook once. PayPal redelivers it until the answer is a success."""
+    """Queue the webhook once. PayPal redelivers it until the response status is 2xx."""
     webhook = _read_verified_webhook()
     event = convert_webhook(webhook)
     if event is not None:

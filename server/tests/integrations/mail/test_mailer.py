@@ -14,14 +14,14 @@ MARKUP = '"><script>Tom & Jerry</script>'
 
 @pytest.fixture
 def send_email(session, inbox):
-    def send_and_receive(security="none", **overrides):
+    def deliver_email(security="none", **overrides):
         settings = get_settings()
         mailer = Mailer(settings.smtp.model_copy(update={"security": security}), settings.company)
         defaults = {"subject": "Subject", "heading": "Heading", "paragraphs": ["Paragraph"]}
         mailer.send_email("ada@example.com", Email(**defaults | overrides))
         return inbox.get_emails("ada@example.com")[0]
 
-    return send_and_receive
+    return deliver_email
 
 
 def build_rcpt_hook(reply):

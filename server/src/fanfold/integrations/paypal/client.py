@@ -100,15 +100,15 @@ class PayPalClient:
             headers["PayPal-Request-Id"] = request_id
         request = self._http.build_request(method, path, content=content, headers=headers)
         try:
-            response = self._send_with_token(request)
+            response = self._send_authorized_request(request)
             if response.status_code == HTTPStatus.UNAUTHORIZED:
                 self._token = None
-                response = self._send_with_token(request)
+                response = self._send_authorized_request(request)
         except httpx.HTTPError as error:
             raise PayPalUnavailableError(f"{method} {path}: {type(error).__name__}") from error
         return _parse_response(response, response_type)
 
-    def _send_with_token(self, request: httpx.Request) -> httpx.Response:
+    def _send_authorized_request(self, request: httpx.Request) -> httpx.Response:
         # No lock: concurrent renewals are harmless, and a lock would queue their timeouts.
         token = self._token
         if token is None or token.renew_at <= get_current_time():
