@@ -1,7 +1,5 @@
 from datetime import timedelta
 
-import pytest
-
 from fanfold.catalog.models import ProductStatus, Tier, Variant
 from fanfold.core.clock import get_current_time
 from tests.factories.catalog import create_product, create_variant
@@ -105,11 +103,6 @@ def test_suspended_shop_sees_the_reason(shop, creator_client):
     shop.suspension_reason = "Counterfeit goods"
 
     assert creator_client.get("/dashboard").json["suspension"]["reason"] == "Counterfeit goods"
-
-
-@pytest.mark.parametrize("path", ["/dashboard", "/stats"])
-def test_fan_cannot_read_statistics(fan_client, path):
-    assert fan_client.get(path).status_code == 403
 
 
 def test_dashboard_uses_a_constant_number_of_queries(session, shop, creator_client):

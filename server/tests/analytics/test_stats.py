@@ -117,13 +117,20 @@ def test_segments_cover_exactly_the_period_on_every_weekday(
     assert order_counts == [1, 2, 3, 4, 5, 6, 7, 7, 7, 7, 7, 7, 7, 7]
 
 
-def test_stats_use_a_constant_number_of_queries_and_read_no_orders(session, shop, creator_client):
+@pytest.fixture
+def stats_statements(session, shop, creator_client):
+    """The SQL of one request for the statistics of a shop with three orders."""
     for _ in range(3):
         create_paid_order(session, create_variant(session, shop, stock=2))
     run_outbox(session)
-
     with record_queries() as statements:
         creator_client.get("/stats?days=90")
+    return statements
 
-    assert len(statements) == 8
-    assert not [statement for statement in statements if "orders" in statement]
+
+def test_stats_use_a_constant_number_of_queries(stats_statements):
+    assert len(stats_statements) == 8
+
+
+def test_stats_do_not_read_the_orders_table(stats_statements):
+    assert [statement for statement in stats_statements if "orders" in statement] == []

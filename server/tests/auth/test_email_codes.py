@@ -46,11 +46,12 @@ def test_sign_up_adds_role_to_existing_account(session, guest_client, request_co
     assert response.json["account"]["roles"] == ["creator", "fan"]
 
 
-def test_login_answers_alike_for_known_and_unknown_email(guest_client, fan):
-    known = guest_client.post("/auth/login", json={"email": fan.email})
-    unknown = guest_client.post("/auth/login", json={"email": EMAIL})
+def test_login_response_is_identical_for_known_and_unknown_email(guest_client, fan):
+    known_email_response = guest_client.post("/auth/login", json={"email": fan.email})
+    unknown_email_response = guest_client.post("/auth/login", json={"email": EMAIL})
 
-    assert (known.status_code, known.data) == (unknown.status_code, unknown.data) == (204, b"")
+    assert (known_email_response.status_code, known_email_response.data) == (204, b"")
+    assert (unknown_email_response.status_code, unknown_email_response.data) == (204, b"")
 
 
 def test_email_ignores_case_and_surrounding_whitespace(guest_client, request_code):

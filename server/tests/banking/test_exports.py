@@ -141,13 +141,19 @@ def test_account_change_does_not_redirect_pending_payout(session, shop, export_e
     assert export_entries()[0].counterparty_iban == "NL91ABNA0417164300"
 
 
-def test_next_export_writes_file_that_failed_to_write(session, order, export_entries, tmp_path):
+@pytest.fixture
+def failed_export(session, order, tmp_path):
+    """The result of an export whose output directory cannot be created."""
     (tmp_path / "file").touch()
+    return run_command(session, "bank", "export", "--output-directory", tmp_path / "file/bank")
 
-    result = run_command(session, "bank", "export", "--output-directory", tmp_path / "file/bank")
 
-    assert result.exit_code == 1
-    assert "Not a directory" in result.output
+def test_export_reports_write_error(failed_export):
+    assert failed_export.exit_code == 1
+    assert "Not a directory" in failed_export.output
+
+
+def test_next_export_writes_file_that_failed_to_write(failed_export, export_entries):
     assert len(export_entries()) == 1
 
 

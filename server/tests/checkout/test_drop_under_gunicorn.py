@@ -52,7 +52,9 @@ def buy_item(client, fake_paypal, body, access_token):
     return confirmation.raise_for_status().json()["status"]
 
 
-def test_300_buyers_for_an_edition_of_200(session, shop, fake_paypal, gunicorn_client):
+def test_edition_of_200_sells_exactly_200_units_to_300_buyers(
+    session, shop, fake_paypal, gunicorn_client
+):
     variant = create_variant(session, shop, stock=200, edition_size=200, purchase_limit=1)
     body = build_order_body(gunicorn_client, build_line(variant))
     access_tokens = [

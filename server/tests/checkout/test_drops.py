@@ -103,7 +103,7 @@ def test_two_parcels_claim_one_discount_use(session, fan_client, shop, variant, 
     assert single_use_code.use_count == 1
 
 
-def test_failed_payment_gives_its_discount_use_back(
+def test_failed_payment_releases_its_discount_use(
     fan_client, fake_paypal, variant, single_use_code
 ):
     payment = start_payment(fan_client, build_line(variant), discountCode="DROP10")

@@ -50,7 +50,7 @@ def test_sepa_prenotification_identifies_the_debit(session, inbox, fan, sepa_pay
     assert "DE98ZZZ09999999999" in email.text
 
 
-def test_buyer_is_told_that_late_money_is_refunded(session, inbox, fan, sepa_payment):
+def test_buyer_is_emailed_about_the_refund_of_a_late_collection(session, inbox, fan, sepa_payment):
     payment_id = session.scalar(select(Payment.id))
     fail_payment(session, payment_id, "Timed out")
 

@@ -28,7 +28,9 @@ def test_card_page_may_connect_only_to_paypal(guest_client, card_payment):
     assert expected_directive in response.headers["Content-Security-Policy"].split("; ")
 
 
-def test_card_page_closes_with_its_payment(fan_client, guest_client, card_payment):
+def test_card_page_is_unavailable_once_its_payment_has_ended(
+    fan_client, guest_client, card_payment
+):
     fan_client.post(f"/orders/{card_payment['orderId']}/abandon")
 
     page = fetch_page(guest_client, card_payment["approvalUrl"])

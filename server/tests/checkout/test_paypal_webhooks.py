@@ -60,7 +60,7 @@ def test_altered_webhook_is_refused(session, guest_client, approval_webhook):
     assert (response.status_code, count_outbox_messages(session)) == (401, 0)
 
 
-def test_unsigned_webhook_is_refused_without_asking_paypal(
+def test_unsigned_webhook_is_refused_without_calling_paypal(
     guest_client, fake_paypal, approval_webhook
 ):
     response = post_webhook(guest_client, replace(approval_webhook, headers={}))

@@ -79,10 +79,12 @@ def test_buyable_line_names_its_bound(
     assert (line["limitMessage"], line["problem"]) == (expected_message, None)
 
 
-def test_quote_states_the_seller_and_the_return_window(guest_client, variant):
-    quote = fetch_quote(guest_client, build_line(variant))
+def test_quote_states_the_seller(guest_client, variant):
+    assert fetch_quote(guest_client, build_line(variant))["sellerName"] == "Fanfold GmbH"
 
-    assert (quote["sellerName"], quote["returnWindowDays"]) == ("Fanfold GmbH", 14)
+
+def test_quote_states_the_return_window(guest_client, variant):
+    assert fetch_quote(guest_client, build_line(variant))["returnWindowDays"] == 14
 
 
 def test_lines_of_one_variant_share_its_stock(guest_client, variant):

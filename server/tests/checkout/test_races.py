@@ -103,7 +103,7 @@ def test_concurrent_requests_with_one_idempotency_key_give_one_order(session, fa
     assert variant.stock == 9
 
 
-def test_two_devices_cannot_pass_the_purchase_limit(session, fan, fake_paypal, shop):
+def test_two_devices_cannot_exceed_the_purchase_limit(session, fan, fake_paypal, shop):
     variant = create_variant(session, shop, purchase_limit=1)
     clients = [create_client(session, fan.id) for _ in range(2)]
     body = build_order_body(clients[0], build_line(variant))
@@ -116,7 +116,7 @@ def test_two_devices_cannot_pass_the_purchase_limit(session, fan, fake_paypal, s
     assert sorted(session.scalars(select(Order.status))) == ["failed", "paid"]
 
 
-def test_concurrent_checkouts_cannot_pass_the_sepa_limit(session, fan, shop):
+def test_concurrent_checkouts_cannot_exceed_the_sepa_limit(session, fan, shop):
     requests = []
     for _ in range(5):
         client = create_client(session, fan.id)
@@ -200,7 +200,7 @@ def test_checkout_that_waits_for_an_edit_gets_the_new_edition_size(
     assert session.scalar(select(OrderItem.edition_size)) == 10
 
 
-def test_concurrent_reconciliation_tasks_ask_paypal_once(
+def test_concurrent_reconciliation_tasks_call_paypal_once(
     session, fake_paypal, payment, time_machine
 ):
     time_machine.move_to(get_current_time() + timedelta(minutes=2))
@@ -226,7 +226,7 @@ def test_concurrent_expiry_tasks_release_the_stock_once(session, variant, paymen
     assert variant.stock == 10
 
 
-def test_concurrent_reports_of_late_money_refund_once(session, payment):
+def test_concurrent_reports_of_a_late_collection_refund_once(session, payment):
     payment_id = session.scalar(select(Payment.id))
     fail_payment(session, payment_id, "Timed out")
 

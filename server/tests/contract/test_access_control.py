@@ -17,7 +17,7 @@ def test_table_has_a_row_for_every_operation():
 
 
 @pytest.mark.parametrize("row", ACCESS_TABLE, ids=lambda row: row.route)
-def test_each_caller_gets_the_expected_answer(clients, create_resources, row):
+def test_each_caller_gets_the_expected_outcome(clients, create_resources, row):
     resources = create_resources()
     outcomes = []
 

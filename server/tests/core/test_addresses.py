@@ -108,7 +108,7 @@ def test_empty_postal_code_stays_empty_in_every_country():
         ("EG", "١٢٤١١", "12411"),
     ],
 )
-def test_normalize_postal_code(country, text, expected):
+def test_normalize_postal_code_returns_the_national_notation(country, text, expected):
     assert normalize_postal_code(country, text) == expected
 
 

@@ -57,7 +57,7 @@ def test_pending_triggers_of_one_task_are_sent_once(celery, busy_sender):
     assert celery.wait_for_tasks(2) == ["process_outbox", "expire_payments"]
 
 
-def test_send_fails_when_redis_does_not_answer(app, session):
+def test_send_fails_when_redis_does_not_respond(app, session):
     with socket.create_server((LOOPBACK_HOST, 0)) as redis_server:
         redis_url = f"redis://{LOOPBACK_HOST}:{redis_server.getsockname()[1]}"
         celery = create_celery(app, get_settings().model_copy(update={"redis_url": redis_url}))

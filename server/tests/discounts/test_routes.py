@@ -64,10 +64,6 @@ def test_create_flags_an_invalid_field(creator_client, field, value):
     assert list(response.json["fieldErrors"]) == [field]
 
 
-def test_fan_cannot_create_a_code(fan_client):
-    assert post_code(fan_client).status_code == 403
-
-
 def test_end_expires_the_code(session, shop, creator_client):
     discount_code = create_discount_code(session, shop)
 

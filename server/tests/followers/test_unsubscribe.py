@@ -41,10 +41,13 @@ def test_one_click_post_unfollows_without_sign_in(session, guest_client, release
     assert get_follower_ids(session) == []
 
 
-def test_get_shows_form_and_keeps_follow(session, fan, guest_client, release_url):
-    response = guest_client.get(release_url)
+def test_get_shows_form(guest_client, release_url):
+    assert '<form method="post">' in guest_client.get(release_url).text
 
-    assert '<form method="post">' in response.text
+
+def test_get_keeps_follow(session, fan, guest_client, release_url):
+    guest_client.get(release_url)
+
     assert get_follower_ids(session) == [fan.id]
 
 

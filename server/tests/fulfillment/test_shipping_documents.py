@@ -178,13 +178,6 @@ def test_staff_get_404_for_basic_order(session, staff_client, basic_variant):
     assert staff_client.get(f"/staff/orders/{order.id}/documents").status_code == 404
 
 
-@pytest.mark.parametrize("path", ["/staff/orders/documents", "/staff/orders/{id}/documents"])
-def test_staff_route_returns_403_to_creator(session, creator_client, premium_variant, path):
-    order = create_paid_order(session, premium_variant)
-
-    assert creator_client.get(path.format(id=order.id)).status_code == 403
-
-
 def test_creator_batch_has_own_open_basic_orders(
     session, creator_client, basic_variant, premium_variant
 ):

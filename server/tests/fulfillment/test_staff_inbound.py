@@ -3,7 +3,6 @@ from functools import partial
 import pytest
 
 from tests.factories.fulfillment import (
-    build_count_request,
     create_inbound_shipment,
     create_premium_variant,
     create_sent_kit,
@@ -20,26 +19,6 @@ TRACKING = {"carrier": "dhl", "trackingNumber": "00340434161094042557"}
 def list_quantities(staff_client, **query):
     items = staff_client.get("/staff/inbound", query_string=query).json["items"]
     return [item["contents"]["quantity"] for item in items]
-
-
-@pytest.mark.parametrize(
-    ("method", "path"),
-    [
-        ("GET", "/staff/inbound"),
-        ("GET", "/staff/inbound/{id}"),
-        ("GET", "/staff/inbound/{id}/labels"),
-        ("POST", "/staff/inbound/{id}/send-kit"),
-        ("PUT", "/staff/inbound/{id}/kit-tracking"),
-        ("POST", "/staff/inbound/{id}/receive"),
-    ],
-)
-def test_route_returns_403_to_creator(session, creator_client, variant, method, path):
-    shipment = create_sent_kit(session, variant)
-    body = TRACKING | build_count_request({variant: 10})
-
-    response = creator_client.open(path.format(id=shipment.id), method=method, json=body)
-
-    assert response.status_code == 403
 
 
 def test_unsent_kit_shows_creator_address(session, staff_client, variant):

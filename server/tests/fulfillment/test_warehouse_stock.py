@@ -101,17 +101,6 @@ def test_staff_list_runs_three_queries(session, staff_client):
     assert len(statements) == 3
 
 
-@pytest.mark.parametrize("suffix", ["", "/{id}/corrections"])
-def test_staff_list_returns_403_to_creator(creator_client, variant, suffix):
-    path = "/staff/warehouse-stock" + suffix.format(id=variant.id)
-
-    assert creator_client.get(path).status_code == 403
-
-
-def test_correction_returns_403_to_creator(creator_client, stocked_variant):
-    assert correct_stock(creator_client, stocked_variant.id).status_code == 403
-
-
 def test_correction_lowers_stock(staff_client, stocked_variant):
     correct_stock(staff_client, stocked_variant.id, quantity=2)
 

@@ -69,10 +69,6 @@ def test_form_without_a_file_returns_422(creator_client, fields):
     assert list(response.json["fieldErrors"]) == ["file"]
 
 
-def test_upload_requires_the_creator_role(fan_client):
-    assert upload_file(fan_client, build_image_file()).status_code == 403
-
-
 def test_upload_returns_429_past_the_rate_limit(creator_client, override_settings):
     override_settings(rate_limits=RateLimitSettings(uploads="2/hour"))
 

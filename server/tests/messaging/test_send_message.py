@@ -127,7 +127,7 @@ def test_block_stops_both_sides(session, thread, fan_client, creator_client, blo
     assert send_message(creator_client, thread.id).status_code == 403
 
 
-def test_only_the_blocker_is_told_about_a_block(session, thread, fan_client, creator_client):
+def test_block_is_disclosed_only_to_the_blocker(session, thread, fan_client, creator_client):
     create_block(session, thread, ThreadRole.CREATOR)
 
     assert creator_client.get(f"/threads/{thread.id}").json["sendRestriction"] == "blocked_by_you"

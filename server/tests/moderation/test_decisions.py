@@ -1,5 +1,4 @@
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
@@ -137,20 +136,3 @@ def test_reverting_emails_creator(session, inbox, staff_client, takedown_path, s
         "We suspended your shop",
         "Your shop is open again",
     ]
-
-
-@pytest.mark.parametrize(
-    ("method", "path"),
-    [
-        ("GET", "/staff/abuse-reports"),
-        ("POST", "/staff/abuse-reports/{id}/dismiss"),
-        ("PUT", "/staff/products/{id}/takedown"),
-        ("DELETE", "/staff/products/{id}/takedown"),
-        ("PUT", "/staff/shops/{id}/suspension"),
-        ("DELETE", "/staff/shops/{id}/suspension"),
-    ],
-)
-def test_staff_route_returns_403_for_creator(creator_client, method, path):
-    response = creator_client.open(path.format(id=uuid4()), method=method, json=REASON)
-
-    assert response.status_code == 403

@@ -1,10 +1,15 @@
 from tests.support.pdf import extract_pdf_text
 
 
-def test_return_label_goes_to_the_warehouse_and_names_no_person(fan_client, order_return):
+def test_return_label_goes_to_the_warehouse(fan_client, order_return):
     text = extract_pdf_text(fan_client.get(f"/returns/{order_return.id}/label").data)
 
     assert "Lagerweg 8" in text
+
+
+def test_return_label_names_no_person(fan_client, order_return):
+    text = extract_pdf_text(fan_client.get(f"/returns/{order_return.id}/label").data)
+
     assert [word for word in ("Lindner", "Privatweg", "Mustermann") if word in text] == []
 
 

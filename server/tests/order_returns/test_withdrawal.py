@@ -177,7 +177,7 @@ def test_withdrawal_before_shipping_gets_a_receipt(session, inbox, fan, fan_clie
     assert "we have cancelled it" in email.text
 
 
-def test_creator_is_told_about_the_return(session, inbox, shop, order_return):
+def test_creator_is_emailed_about_the_return(session, inbox, shop, order_return):
     (email,) = read_user_emails(session, inbox, shop.owner_id, "return was requested")
 
     assert "Sunrise Tee (M): Quantity 1" in email.text

@@ -43,7 +43,7 @@ def test_staff_cancel_restores_warehouse_stock(session, staff_client, premium_va
     assert (premium_variant.stock, premium_variant.fulfillment_stock) == (0, 10)
 
 
-def test_buyer_cancels(session, fan, fan_client, premium_variant):
+def test_buyer_can_cancel_a_premium_order(session, fan, fan_client, premium_variant):
     order = create_paid_order(session, premium_variant, buyer=fan)
 
     fan_client.post(f"/orders/{order.id}/cancel")
@@ -143,7 +143,9 @@ def test_double_cancel_refunds_and_restocks_once(session, creator_client, varian
     assert (get_refund_amounts(session), variant.stock) == ([2975], 10)
 
 
-def test_cancel_racing_ship_has_one_winner(session, fan, fan_client, creator_client, variant):
+def test_concurrent_cancel_and_ship_apply_only_one(
+    session, fan, fan_client, creator_client, variant
+):
     order = create_paid_order(session, variant, buyer=fan)
     tracking = {"carrier": "dhl", "trackingNumber": "910003264713"}
 

@@ -123,7 +123,7 @@ def test_address_is_available_on_day_60(session, creator_client, variant, time_m
     )
 
 
-def test_address_and_tracking_are_gone_on_day_61(session, creator_client, variant, time_machine):
+def test_address_and_tracking_are_omitted_on_day_61(session, creator_client, variant, time_machine):
     time_machine.move_to(DELIVERED_AT, tick=False)
     order = create_delivered_order(session, variant)
 

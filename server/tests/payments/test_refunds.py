@@ -162,7 +162,7 @@ def test_command_refuses_a_refund_that_has_not_failed(session, pending_refund, c
     assert result.exit_code == 1
 
 
-def test_refund_of_nothing_completes_without_paypal(session, fake_paypal, payment_id):
+def test_refund_of_zero_completes_without_paypal(session, fake_paypal, payment_id):
     refund = request_refund(session, payment_id, 0)
 
     run_outbox(session)

@@ -35,7 +35,7 @@ def write_vat_table(directory, encoding="utf-8", **overrides):
         ("LI", "9490", TaxArea("CH")),
     ],
 )
-def test_bundled_tax_area(bundled_rates, country, postal_code, expected):
+def test_bundled_table_returns_the_tax_area(bundled_rates, country, postal_code, expected):
     assert bundled_rates.get_tax_area(country, postal_code) == expected
 
 
@@ -49,7 +49,7 @@ def test_bundled_tax_area(bundled_rates, country, postal_code, expected):
         ("KE", "DE", ("30", True)),
     ],
 )
-def test_bundled_shipping_price_and_estimate_mark(bundled_rates, origin, destination, expected):
+def test_bundled_table_returns_the_shipping_rate(bundled_rates, origin, destination, expected):
     rate = bundled_rates.get_shipping_rate(origin, destination)
 
     assert (str(rate.find_price(500)), rate.is_estimated) == expected
@@ -66,7 +66,7 @@ def test_bundled_shipping_price_and_estimate_mark(bundled_rates, origin, destina
         ("DE", "KE", 1325),
     ],
 )
-def test_bundled_duties_of_a_20_eur_t_shirt(
+def test_bundled_table_gives_the_duties_of_a_20_eur_t_shirt(
     session, bundled_rates, origin, destination, expected_minor
 ):
     parcel = quote_parcel(rates=bundled_rates, shop_country=origin, country=destination)

@@ -33,10 +33,6 @@ def test_setup_returns_a_share_link_per_channel(new_creator_client):
     }
 
 
-def test_setup_requires_the_creator_role(fan_client):
-    assert put_shop(fan_client).status_code == 403
-
-
 def test_concurrent_setups_by_one_creator_give_one_shop(session, new_creator_client):
     responses = run_concurrently(session, [partial(put_shop, new_creator_client)] * 2)
 

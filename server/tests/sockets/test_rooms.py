@@ -40,7 +40,7 @@ def test_socket_receives_no_events_of_other_users(session, connect_user, shop, f
     assert client.receive_resources() == ["threads"]
 
 
-def test_event_without_rooms_reaches_nobody(session, connect_user, fan):
+def test_event_without_rooms_reaches_no_socket(session, connect_user, fan):
     client = connect_user(fan.id)
 
     invalidate_resources(session, [], ["orders"])

@@ -84,7 +84,7 @@ def test_search_ignores_case_accents_and_spacing(session, guest_client, name, se
 
 
 @pytest.mark.parametrize("search", ["lumne", "lumin", "luman recrods", "luen", "lummen", "recrods"])
-def test_search_survives_typo(session, guest_client, search):
+def test_search_matches_name_with_typo(session, guest_client, search):
     create_stocked_shops(session, ["Lumen Records", "Velvet Hour"])
 
     assert get_shop_names(guest_client, search=search) == ["Lumen Records"]

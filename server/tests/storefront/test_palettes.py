@@ -8,7 +8,7 @@ colors = st.integers(0, 0xFFFFFF).map("#{:06X}".format)
 
 
 @pytest.mark.parametrize(("color", "expected"), [("#000000", 21), ("#767676", 4.54)])
-def test_contrast_with_white(color, expected):
+def test_calculate_contrast_returns_the_wcag_ratio(color, expected):
     assert round(calculate_contrast(color, "#FFFFFF"), 2) == expected
 
 

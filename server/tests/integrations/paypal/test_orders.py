@@ -15,7 +15,9 @@ from fanfold.integrations.paypal.orders import AuthenticationResult, PayPalOrder
         ("UNKNOWN", None, True),
     ],
 )
-def test_3d_secure_result(liability_shift, three_d_secure, expected_has_failed):
+def test_has_failed_depends_on_liability_shift_and_enrollment(
+    liability_shift, three_d_secure, expected_has_failed
+):
     result = AuthenticationResult(liability_shift=liability_shift, three_d_secure=three_d_secure)
 
     assert result.has_failed is expected_has_failed
@@ -29,7 +31,7 @@ def test_3d_secure_result(liability_shift, three_d_secure, expected_has_failed):
         ("APPROVED", {"last_digits": "1111"}, True),
     ],
 )
-def test_card_order_approval(status, card, expected_is_approved):
+def test_card_order_is_approved_by_status_or_3d_secure_result(status, card, expected_is_approved):
     order = PayPalOrder(id="ORDER", status=status, payment_source={"card": card})
 
     assert order.is_approved is expected_is_approved
