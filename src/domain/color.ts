@@ -21,8 +21,14 @@ function calculateLuminance(color: string): number {
 }
 
 /** Returns the WCAG contrast ratio, from 1 to 21. */
-export function calculateContrast(first: string, second: string): number {
-  const luminances = [calculateLuminance(first), calculateLuminance(second)];
+export function calculateContrast(
+  firstColor: string,
+  secondColor: string,
+): number {
+  const luminances = [
+    calculateLuminance(firstColor),
+    calculateLuminance(secondColor),
+  ];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 

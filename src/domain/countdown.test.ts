@@ -1,4 +1,8 @@
-import { addClockOffset, formatCountdown, toDeviceTimeMs } from './countdown';
+import {
+  addClockOffset,
+  convertToDeviceTimeMs,
+  formatCountdown,
+} from './countdown';
 
 afterEach(() => jest.useRealTimers());
 
@@ -18,7 +22,10 @@ it('converts a server time for a device whose clock is an hour fast', () => {
     serverTime: '2027-01-01T12:00:00Z',
   });
 
-  const deviceTimeMs = toDeviceTimeMs('2027-01-01T12:30:00Z', clockOffsetMs);
+  const deviceTimeMs = convertToDeviceTimeMs(
+    '2027-01-01T12:30:00Z',
+    clockOffsetMs,
+  );
 
   expect(new Date(deviceTimeMs)).toEqual(new Date('2027-01-01T13:30:00Z'));
 });

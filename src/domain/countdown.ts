@@ -12,7 +12,7 @@ export function addClockOffset<Response extends { serverTime: string }>(
 }
 
 /** Returns the time of the device's clock at which the server's clock reaches `timestamp`. */
-export function toDeviceTimeMs(
+export function convertToDeviceTimeMs(
   timestamp: string,
   clockOffsetMs: number,
 ): number {

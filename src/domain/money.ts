@@ -73,18 +73,20 @@ export function parseAmountMinor(
     .normalize('NFKC')
     .replace(/[\s'’]/g, '')
     .replace(CURRENCY_AFFIX, '');
-  const grouped = GROUPED_NUMBER.exec(numberText);
-  const plain = PLAIN_NUMBER.exec(numberText);
+  const groupedMatch = GROUPED_NUMBER.exec(numberText);
+  const plainMatch = PLAIN_NUMBER.exec(numberText);
 
-  if (grouped && plain && fractionDigitCount > 0) {
+  if (groupedMatch && plainMatch && fractionDigitCount > 0) {
     const digits = numberText.replace(/[.,]/, '');
     return {
       isValid: false,
       message: `Write ${digits}, or use at most ${fractionDigitCount} decimals.`,
     };
   }
-  const integerDigits = grouped?.[1]?.replace(/[.,]/g, '') ?? plain?.[1] ?? '';
-  const fractionDigits = (grouped ? grouped[3] : plain?.[2]) ?? '';
+  const integerDigits =
+    groupedMatch?.[1]?.replace(/[.,]/g, '') ?? plainMatch?.[1] ?? '';
+  const fractionDigits =
+    (groupedMatch ? groupedMatch[3] : plainMatch?.[2]) ?? '';
   if (integerDigits + fractionDigits === '') {
     return {
       isValid: false,

@@ -9,10 +9,10 @@ const REQUEST: CreateOrderRequest = {
   paymentMethod: 'card',
   expectedTotalMinor: 2500,
 };
-const UNANSWERED_ATTEMPT = { idempotencyKey: 'key-1', request: REQUEST };
+const UNACKNOWLEDGED_ATTEMPT = { idempotencyKey: 'key-1', request: REQUEST };
 
-it('reuses the key of an unanswered attempt for an equal request', () => {
-  const attempt = buildOrderAttempt({ ...REQUEST }, UNANSWERED_ATTEMPT);
+it('reuses the key of an unacknowledged attempt for an equal request', () => {
+  const attempt = buildOrderAttempt({ ...REQUEST }, UNACKNOWLEDGED_ATTEMPT);
 
   expect(attempt.idempotencyKey).toBe('key-1');
 });
@@ -20,7 +20,7 @@ it('reuses the key of an unanswered attempt for an equal request', () => {
 it('generates a key for a changed request', () => {
   const attempt = buildOrderAttempt(
     { ...REQUEST, paymentMethod: 'paypal' },
-    UNANSWERED_ATTEMPT,
+    UNACKNOWLEDGED_ATTEMPT,
   );
 
   expect(attempt.idempotencyKey).not.toBe('key-1');

@@ -7,13 +7,13 @@ export interface OrderAttempt {
   request: CreateOrderRequest;
 }
 
-/** Repeats `unansweredAttempt` if it has the same request, so that the server orders only once. */
+/** Repeats `unacknowledgedAttempt` if it has the same request, so that the server orders only once. */
 export function buildOrderAttempt(
   request: CreateOrderRequest,
-  unansweredAttempt: OrderAttempt | undefined,
+  unacknowledgedAttempt: OrderAttempt | undefined,
 ): OrderAttempt {
-  return unansweredAttempt &&
-    JSON.stringify(unansweredAttempt.request) === JSON.stringify(request)
-    ? unansweredAttempt
+  return unacknowledgedAttempt &&
+    JSON.stringify(unacknowledgedAttempt.request) === JSON.stringify(request)
+    ? unacknowledgedAttempt
     : { idempotencyKey: generateUuid(), request };
 }

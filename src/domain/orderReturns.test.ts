@@ -1,6 +1,6 @@
 import {
-  describeBuyerReturn,
   describeCreatorReturn,
+  describeFanReturn,
   getStaffReturnBadge,
 } from './orderReturns';
 
@@ -12,7 +12,7 @@ const TRACKING = {
 } as const;
 
 it('tells the buyer the refunded amount in their currency', () => {
-  const description = describeBuyerReturn({
+  const description = describeFanReturn({
     status: 'refunded',
     currency: 'JPY',
     refundMinor: 3200,

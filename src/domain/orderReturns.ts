@@ -48,7 +48,7 @@ export function getStaffReturnBadge(orderReturn: {
     : getReturnBadge(orderReturn.status);
 }
 
-export function describeBuyerReturn({
+export function describeFanReturn({
   status,
   currency,
   refundMinor,

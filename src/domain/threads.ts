@@ -8,7 +8,7 @@ import type {
 /** Omits `unreadCount`, whose change with each message would re-render the whole screen. */
 export type Thread = Omit<ThreadDetail, 'unreadCount'>;
 
-/** The screen from which a conversation starts. */
+/** The screen from which a thread is opened. */
 export type ThreadOrigin =
   | { shopSlug: string }
   | { productId: string; productTitle: string }

@@ -42,7 +42,7 @@ it('acceptance 11: offline, cached products show under a banner and saving is di
   expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-it('acceptance 11: the same holds after an offline cold start', async () => {
+it('acceptance 11: after an offline cold start, a cached product opens and saving is disabled', async () => {
   const creator = await createCreator();
   await createProduct(creator);
   const { device } = await openProducts(creator);

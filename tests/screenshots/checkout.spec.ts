@@ -117,7 +117,7 @@ test('card payment', async ({ openApp }) => {
 test('SEPA payment of two parcels', async ({ openApp }) => {
   const creator = await createCreator();
   const poster = await createProduct(creator, { title: 'Harbor Poster' });
-  const tee = await createStockedPremiumProduct(creator);
+  const premiumProduct = await createStockedPremiumProduct(creator);
   await creator.api.request('post', '/discount-codes', {
     body: { code: 'WINTER', percent: 10 },
   });
@@ -127,7 +127,7 @@ test('SEPA payment of two parcels', async ({ openApp }) => {
   });
   await pressButton(page, 'Add to cart');
   await expectText(page, 'View cart');
-  await page.goto(`/s/${creator.shop.slug}/p/${tee.id}`);
+  await page.goto(`/s/${creator.shop.slug}/p/${premiumProduct.id}`);
   await checkOutProduct(page);
   await enterShippingAddress(page);
   await applyDiscountCode(page, 'winter');

@@ -14,7 +14,7 @@ import {
 import { createFanThread, createMessage } from '../support/threads';
 import { captureScreen } from './captureScreen';
 
-async function createConversation() {
+async function createThreadWithMessages() {
   const creator = await createCreator();
   const product = await createProduct(creator, {
     title: 'Harbor Tee 🌊 in heavy organic cotton, signed tour edition',
@@ -59,7 +59,7 @@ test('thread list without threads', async ({ openApp }) => {
 });
 
 test("creator's thread", async ({ openApp }) => {
-  const { creator, path } = await createConversation();
+  const { creator, path } = await createThreadWithMessages();
   const page = await openApp({ account: creator, path });
   await expectText(page, 'Done!');
   await captureScreen(page, 'thread-creator');
@@ -83,7 +83,7 @@ test("creator's thread", async ({ openApp }) => {
 });
 
 test("fan's thread", async ({ openApp }) => {
-  const { fan, path } = await createConversation();
+  const { fan, path } = await createThreadWithMessages();
   const page = await openApp({ account: fan, path });
   await fillField(page, 'Your message', 'One more thing. '.repeat(64));
   await captureScreen(page, 'thread-too-long');

@@ -7,7 +7,7 @@ import {
   pressTab,
 } from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
-import { addPhoto } from '../support/browser/productEditor';
+import { addImage } from '../support/browser/productEditor';
 import { createCreator, createProduct } from '../support/testData';
 import { captureScreen } from './captureScreen';
 
@@ -46,7 +46,7 @@ test('new product', async ({ openApp }) => {
   await expectText(page, 'Add at least one photo.');
   await captureScreen(page, 'product-editor-errors');
 
-  await addPhoto(page, {
+  await addImage(page, {
     name: 'photo.png',
     mimeType: 'image/png',
     buffer: Buffer.from('not an image'),
@@ -54,7 +54,7 @@ test('new product', async ({ openApp }) => {
   await expectText(page, "1 photo didn't upload");
   // Leaves the next upload without a response.
   await page.route('**/media', () => {});
-  await addPhoto(page);
+  await addImage(page);
   await captureScreen(page, 'product-editor-uploads');
 
   await pressButton(page, 'Photo 1, upload failed');

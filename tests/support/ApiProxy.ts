@@ -13,6 +13,7 @@ export class ApiProxy {
   );
 
   get url() {
+    // address() returns AddressInfo for a server that listens on a TCP port.
     return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
   }
 

@@ -104,7 +104,7 @@ const RETURN_OVERVIEW: FanReturnOverview = {
 };
 
 /** Serves FAN_ORDER, of which the two units of ORDER_ITEM are returnable. */
-export function buildBuyerOrderHandlers(
+export function buildFanOrderHandlers(
   overrides: Partial<FanOrder> = {},
 ): Handlers {
   return {

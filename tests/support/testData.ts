@@ -34,7 +34,7 @@ export const RETURN_ADDRESS: Address = {
   name: 'Maya Lindner',
   line1: 'Privatweg 3',
 };
-/** The fake bank never answers a debit of this account. */
+/** The fake bank never books or returns a debit of this account. */
 export const NO_RESPONSE_IBAN = 'DE35370400440532013002';
 export const TRACKING = {
   carrier: 'dhl',

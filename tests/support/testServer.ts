@@ -14,6 +14,7 @@ export function getServerUrls(): {
   inboxUrl: string;
   paypalUrl: string;
 } {
+  // startTestServer sets the variable before any test runs.
   return JSON.parse(process.env.TEST_SERVER_URLS!);
 }
 

@@ -2,13 +2,13 @@ import type { ErrorResponse } from './generated/types';
 
 const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
-/** The server answered with an error status. */
+/** The server responded with an error status. */
 export class ApiError extends Error {
   readonly status: number;
   readonly body: ErrorResponse;
 
   constructor(status: number, body: unknown) {
-    // A proxy in front of the server answers with bodies of its own.
+    // A proxy in front of the server responds with bodies of its own.
     const response = isErrorResponse(body)
       ? body
       : { code: 'unknown', message: UNKNOWN_ERROR_MESSAGE, fieldErrors: {} };

@@ -14,7 +14,7 @@ import type {
   TrackingRequest,
 } from './generated/types';
 
-export interface BuyerOrderDetails {
+export interface FanOrderDetails {
   order: FanOrder;
   invoices: InvoiceSummary[];
   returnOverview: FanReturnOverview;
@@ -25,17 +25,17 @@ export interface CreatorOrderDetails {
   returns: CreatorOrderReturn[];
 }
 
-export function fetchBuyerOrders(
+export function fetchFanOrders(
   api: ApiClient,
   cursor: PageCursor,
 ): Promise<FanOrderSummaryPage> {
   return api.request('get', '/orders', { query: { cursor } });
 }
 
-export async function fetchBuyerOrderDetails(
+export async function fetchFanOrderDetails(
   api: ApiClient,
   orderId: string,
-): Promise<BuyerOrderDetails> {
+): Promise<FanOrderDetails> {
   const path = { order_id: orderId };
   const [order, invoices, returnOverview] = await Promise.all([
     api.request('get', '/orders/{order_id}', { path }),

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { RECONNECT_INTERVAL_MS } from '../../constants/timing';
 import type { Connectivity } from '../../services/DeviceServices';
 
-/** Keeps `onlineManager` offline while the device has no connection or the server does not answer. */
+/** Keeps `onlineManager` offline while the device has no connection or the server is unreachable. */
 export class ConnectionMonitor {
   private isDeviceConnected = true;
   private probeTimer: ReturnType<typeof setInterval> | null = null;

@@ -5,7 +5,7 @@ import { createTextSchema } from './fieldSchemas';
 
 export const purchaseSchema = z.object({
   variantId: z.string().nullable(),
-  /** What the fan asked for. `resolvePurchaseSelection` caps it. */
+  /** The requested selection. `resolvePurchaseSelection` caps it. */
   quantity: z.number(),
   personalizationText: createTextSchema(
     constraints.CartLineRequest.personalizationText,

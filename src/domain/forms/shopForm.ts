@@ -1,4 +1,4 @@
-/** The fields have the names of SaveShopRequest, so that the server's errors land on them. */
+/** The fields have the names of SaveShopRequest, so that the server's errors map to them. */
 import { z } from 'zod/v3';
 
 import { constraints } from '../../data/api/generated/constraints';

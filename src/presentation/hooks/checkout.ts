@@ -66,7 +66,7 @@ export function useCheckoutQuote(request: QuoteRequest) {
     queryFn: () => fetchQuote(api, request),
     placeholderData: keepPreviousData,
     gcTime: 0,
-    // An unanswered order may hold the last unit, so a new quote would prevent its retry.
+    // An unacknowledged order may hold the last unit, so a new quote would prevent its retry.
     // The server refuses an order whose quote is outdated.
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
@@ -102,10 +102,10 @@ export function useCreateOrder(): (
       isRefusal(error) &&
       queryClient.invalidateQueries({ queryKey: checkoutQuotesKey }),
   });
-  const unansweredAttempt =
+  const unacknowledgedAttempt =
     mutation.isError && !isRefusal(mutation.error)
       ? mutation.variables
       : undefined;
   return request =>
-    mutation.mutateAsync(buildOrderAttempt(request, unansweredAttempt));
+    mutation.mutateAsync(buildOrderAttempt(request, unacknowledgedAttempt));
 }

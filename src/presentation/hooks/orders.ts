@@ -12,10 +12,10 @@ import {
   cancelOrder,
   confirmOrderDelivery,
   correctOrderTracking,
-  fetchBuyerOrderDetails,
-  fetchBuyerOrders,
   fetchCreatorOrderDetails,
   fetchCreatorOrders,
+  fetchFanOrderDetails,
+  fetchFanOrders,
   fetchStaffOrder,
   fetchStaffOrders,
   shipOrder,
@@ -36,22 +36,22 @@ export const ORDER_RESOURCES = [
   'stats',
 ];
 
-export function useBuyerOrders() {
+export function useFanOrders() {
   const api = useApi();
   return useInfiniteQuery({
     ...PAGINATED_QUERY_OPTIONS,
     ...POLLED_QUERY_OPTIONS,
-    queryKey: ['orders', 'buyerList'],
-    queryFn: ({ pageParam }) => fetchBuyerOrders(api, pageParam),
+    queryKey: ['orders', 'fanList'],
+    queryFn: ({ pageParam }) => fetchFanOrders(api, pageParam),
   });
 }
 
-export function useBuyerOrderDetails(orderId: string) {
+export function useFanOrderDetails(orderId: string) {
   const api = useApi();
   return useQuery({
     ...POLLED_QUERY_OPTIONS,
-    queryKey: ['orders', 'buyerDetails', orderId],
-    queryFn: () => fetchBuyerOrderDetails(api, orderId),
+    queryKey: ['orders', 'fanDetails', orderId],
+    queryFn: () => fetchFanOrderDetails(api, orderId),
   });
 }
 

@@ -8,11 +8,11 @@ interface ShareActions {
   shareQrCode(pngBase64: string): Promise<void>;
 }
 
-/** The ways for a creator to pass on a link. Each also completes that step of the checklist. */
+/** A creator's actions for sharing a link. Each also completes that step of the checklist. */
 export function useShareActions(): ShareActions {
   const { shareSheet } = useDeviceServices();
   const copyText = useCopyText();
-  // Its failure is not shown, because the link was shared all the same.
+  // Its failure is not shown, because the link was shared regardless.
   const { mutate: recordLinkShare } = useRecordLinkShare();
 
   return {

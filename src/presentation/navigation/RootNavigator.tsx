@@ -31,8 +31,8 @@ import { StaffAbuseReportScreen } from '../screens/moderation/StaffAbuseReportSc
 import { OrderReturnRequestScreen } from '../screens/orderReturns/OrderReturnRequestScreen';
 import { StaffOrderReturnScreen } from '../screens/orderReturns/StaffOrderReturnScreen';
 import { StaffOrderReturnsScreen } from '../screens/orderReturns/StaffOrderReturnsScreen';
-import { BuyerOrderScreen } from '../screens/orders/BuyerOrderScreen';
 import { CreatorOrderScreen } from '../screens/orders/CreatorOrderScreen';
+import { FanOrderScreen } from '../screens/orders/FanOrderScreen';
 import { StaffOrderScreen } from '../screens/orders/StaffOrderScreen';
 import { EarningsStatementScreen } from '../screens/payouts/EarningsStatementScreen';
 import { PayoutAccountScreen } from '../screens/payouts/PayoutAccountScreen';
@@ -72,7 +72,7 @@ export function RootNavigator() {
         />
         <Stack.Screen name="Analytics" component={AnalyticsScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
-        <Stack.Screen name="BuyerOrder" component={BuyerOrderScreen} />
+        <Stack.Screen name="FanOrder" component={FanOrderScreen} />
         <Stack.Screen name="CreatorOrder" component={CreatorOrderScreen} />
         <Stack.Screen name="StaffOrder" component={StaffOrderScreen} />
         <Stack.Screen

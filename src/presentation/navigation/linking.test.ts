@@ -8,7 +8,7 @@ it.each([
   ['/s/run', 'Shop', { slug: 'run' }],
   ['/s/run/?ref=tiktok', 'Shop', { slug: 'run', ref: 'tiktok' }],
   ['/s/run/p/1?ref=x', 'Product', { slug: 'run', productId: '1', ref: 'x' }],
-  ['/open/orders/1', 'BuyerOrder', { orderId: '1' }],
+  ['/open/orders/1', 'FanOrder', { orderId: '1' }],
   ['/open/sales/1', 'CreatorOrder', { orderId: '1' }],
   ['/open/threads/1', 'Thread', { threadId: '1' }],
   ['/open/inbound/1', 'InboundShipment', { inboundShipmentId: '1' }],

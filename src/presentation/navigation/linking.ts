@@ -13,7 +13,7 @@ export function createLinkingOptions(
         Shop: 's/:slug',
         Product: 's/:slug/p/:productId',
         Payment: 'open/payments/:orderId',
-        BuyerOrder: 'open/orders/:orderId',
+        FanOrder: 'open/orders/:orderId',
         CreatorOrder: 'open/sales/:orderId',
         Thread: 'open/threads/:threadId',
         ProductsTabRedirect: 'open/products',

@@ -23,7 +23,7 @@ export type TabParamList = {
   CreatorThreads: { filter: 'all' | 'unread' } | undefined;
   Discover: undefined;
   CartTab: undefined;
-  BuyerOrders: undefined;
+  FanOrders: undefined;
   FanThreads: { filter: 'all' | 'unread' } | undefined;
   StaffInboundShipments: undefined;
   StaffOrders: undefined;
@@ -58,7 +58,7 @@ export type RootStackParamList = {
   ShippingAddress: undefined;
   Payment: { orderId: string };
   OrderConfirmation: { orderId: string };
-  BuyerOrder: { orderId: string };
+  FanOrder: { orderId: string };
   OrderReturnRequest: { orderId: string };
 
   StaffInboundShipment: { inboundShipmentId: string };

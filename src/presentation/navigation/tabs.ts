@@ -24,8 +24,8 @@ import { StaffInboundShipmentsScreen } from '../screens/fulfillment/StaffInbound
 import { CreatorThreadsScreen } from '../screens/messages/CreatorThreadsScreen';
 import { FanThreadsScreen } from '../screens/messages/FanThreadsScreen';
 import { StaffAbuseReportsScreen } from '../screens/moderation/StaffAbuseReportsScreen';
-import { BuyerOrdersScreen } from '../screens/orders/BuyerOrdersScreen';
 import { CreatorOrdersScreen } from '../screens/orders/CreatorOrdersScreen';
+import { FanOrdersScreen } from '../screens/orders/FanOrdersScreen';
 import { StaffOrdersScreen } from '../screens/orders/StaffOrdersScreen';
 import { ProductsScreen } from '../screens/products/ProductsScreen';
 import { DiscoverScreen } from '../screens/storefront/DiscoverScreen';
@@ -93,10 +93,10 @@ export const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
       Badge: CartCountBadge,
     },
     {
-      name: 'BuyerOrders',
+      name: 'FanOrders',
       label: 'My Orders',
       icon: Package,
-      component: BuyerOrdersScreen,
+      component: FanOrdersScreen,
       requiresSignIn: true,
     },
     {

@@ -24,7 +24,7 @@ import type { DeviceServices } from '../../services/DeviceServices';
 import { endSession, selectIsSignedIn } from '../redux/sessionSlice';
 import { loadStore, type StoreState } from '../redux/store';
 
-/** The objects that live as long as the app, wired together. */
+/** Creates and connects the objects that have the app's lifetime. */
 export class AppRuntime {
   readonly queryClient = createQueryClient();
   readonly api: ApiClient;

@@ -27,7 +27,7 @@ export function NativeWebView({
       onShouldStartLoadWithRequest={request =>
         request.isTopFrame === false || shouldLoadUrl(request.url)
       }
-      // Android skips the check above for a POST, and when JavaScript takes over 250 ms to answer.
+      // Android skips the check above for a POST, and when JavaScript takes over 250 ms to respond.
       onLoadStart={({ nativeEvent }) => {
         if (!shouldLoadUrl(nativeEvent.url)) {
           webViewRef.current?.stopLoading();

@@ -1,4 +1,4 @@
-/** Steps that move a kit or a parcel. */
+/** Steps that change the status of a kit or an order. */
 import type { Page } from '@playwright/test';
 
 import { TRACKING } from '../testData';

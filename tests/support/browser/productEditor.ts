@@ -7,7 +7,7 @@ import { SAMPLE_IMAGE } from '../sampleImage';
 import { chooseSearchedOption, fillField, pressButton } from './actions';
 
 /** Returns a phone's photo if SAMPLE_DATA_DIR is set, and a small PNG otherwise. */
-function getPhoto() {
+function getSampleImage() {
   const sampleDataDirectory = process.env.SAMPLE_DATA_DIR;
   return sampleDataDirectory
     ? path.join(sampleDataDirectory, 'images/phone-gps.jpg')
@@ -18,15 +18,18 @@ function getPhoto() {
       };
 }
 
-export async function addPhoto(page: Page, photo = getPhoto()): Promise<void> {
+export async function addImage(
+  page: Page,
+  image = getSampleImage(),
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Add photos');
-  await (await fileChooser).setFiles(photo);
+  await (await fileChooser).setFiles(image);
 }
 
 /** Fills in all that publishing requires, for 5 units at 20.00 before VAT. */
 export async function fillProduct(page: Page, title: string): Promise<void> {
-  await addPhoto(page);
+  await addImage(page);
   await fillField(page, 'Title', title);
   await fillField(page, 'Price', '20,00');
   await fillField(page, 'Stock', '5');

@@ -4,7 +4,7 @@ import type { LowStock, LowStockItem } from '../../../data/api/generated/types';
 import { joinDetails } from '../../../domain/text';
 import { Button, Card, ListRow, MenuRow, Thumbnail } from '../common';
 
-/** Renders nothing if no variant is running out. */
+/** Renders nothing if no variant has low stock. */
 export function LowStockList({ lowStock }: { lowStock: LowStock }) {
   const navigation = useNavigation();
   const { items, totalCount } = lowStock;

@@ -30,7 +30,7 @@ export function PlacedOrders({ payment }: { payment: PaymentState }) {
               formatMoney(order.totalMinor, currency),
             )}
             onPress={() =>
-              navigation.navigate('BuyerOrder', { orderId: order.id })
+              navigation.navigate('FanOrder', { orderId: order.id })
             }
           />
           <Divider />

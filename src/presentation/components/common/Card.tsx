@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 interface CardProps {
-  /** "rows" has less padding, for ListRow children, which bring their own. */
+  /** "rows" has less padding, for ListRow children, which have their own. */
   variant?: 'outlined' | 'filled' | 'rows';
   onPress?(): void;
   accessibilityLabel?: string;

@@ -10,7 +10,7 @@ interface FilterChipsProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A row of chips that spans the screen and brings its own margin. */
+/** A row of chips that spans the screen and includes its own margin. */
 export function FilterChips<Value>({
   options,
   value,

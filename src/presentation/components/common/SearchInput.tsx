@@ -13,7 +13,7 @@ interface SearchInputProps {
   onChangeText(text: string): void;
 }
 
-/** Spans the screen and brings its own margin. */
+/** Spans the screen and includes its own margin. */
 export function SearchInput({ label, value, onChangeText }: SearchInputProps) {
   return (
     <View style={styles.container}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import type { UpcomingRelease } from '../../../data/api/generated/types';
-import { toDeviceTimeMs } from '../../../domain/countdown';
+import { convertToDeviceTimeMs } from '../../../domain/countdown';
 import { useUpcomingReleases } from '../../hooks/follows';
 import { spacing } from '../../theme';
 import { Card, Column, Row, Thumbnail, Typography } from '../common';
@@ -49,7 +49,10 @@ function ReleaseCard({ release, clockOffsetMs }: ReleaseCardProps) {
         </Typography>
         <Row style={styles.badge}>
           <ReleaseBadge
-            releaseTimeMs={toDeviceTimeMs(release.releaseAt, clockOffsetMs)}
+            releaseTimeMs={convertToDeviceTimeMs(
+              release.releaseAt,
+              clockOffsetMs,
+            )}
           />
         </Row>
       </Column>

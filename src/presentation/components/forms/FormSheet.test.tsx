@@ -30,7 +30,7 @@ async function closeSheetWithText(text: string) {
   return { user, onClose };
 }
 
-it('closes without a question when nothing was entered', async () => {
+it('closes without confirmation when nothing was entered', async () => {
   const { onClose } = await closeSheetWithText('');
 
   expect(onClose).toHaveBeenCalledTimes(1);

@@ -20,7 +20,7 @@ import {
 
 export const ORDER_ROUTE_BY_ROLE = {
   creator: 'CreatorOrder',
-  fan: 'BuyerOrder',
+  fan: 'FanOrder',
 } as const;
 
 interface ThreadOrderRowProps {

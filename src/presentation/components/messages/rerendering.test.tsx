@@ -9,11 +9,11 @@ import { renderComponent } from '../../../../tests/support/renderComponent';
 import type { ThreadSummary } from '../../../data/api/generated/types';
 import { invalidateResources } from '../../../data/cache/queryClient';
 import { CreatorThreadsScreen } from '../../screens/messages/CreatorThreadsScreen';
-import { Conversation } from './Conversation';
 import * as avatarModule from './CounterpartAvatar';
 import * as bodyModule from './MessageBody';
 import * as composerModule from './MessageComposer';
 import * as menuModule from './ThreadMenu';
+import { ThreadView } from './ThreadView';
 
 const renderedIds = new Set<string>();
 
@@ -48,9 +48,9 @@ beforeAll(() => {
   jest.spyOn(avatarModule, 'CounterpartAvatar').mockImplementation(Avatar);
 });
 
-async function renderConversation() {
+async function renderThreadView() {
   const messages = [3, 2, 1].map(number => buildMessage(number));
-  const result = await renderComponent(<Conversation threadId="thread-1" />, {
+  const result = await renderComponent(<ThreadView threadId="thread-1" />, {
     role: 'creator',
     handlers: createThreadHandlers(messages),
   });
@@ -71,7 +71,7 @@ function buildThreadSummary(fanName: string, text: string): ThreadSummary {
 }
 
 it('renders only the new message when one arrives', async () => {
-  const { runtime, messages } = await renderConversation();
+  const { runtime, messages } = await renderThreadView();
 
   messages.unshift(buildMessage(4));
   await act(() => invalidateResources(runtime.queryClient, ['threads']));
@@ -81,7 +81,7 @@ it('renders only the new message when one arrives', async () => {
 });
 
 it('renders only the composer while the user types', async () => {
-  const { user } = await renderConversation();
+  const { user } = await renderThreadView();
 
   await user.type(screen.getByLabelText('Your message'), 'Hi');
 

@@ -11,29 +11,29 @@ import { formatShortDate } from '../../../domain/dates';
 import { getReturnLabelDocument } from '../../../domain/orderDocuments';
 import { formatItem } from '../../../domain/orderItems';
 import {
-  describeBuyerReturn,
   describeCreatorReturn,
+  describeFanReturn,
   getReturnBadge,
 } from '../../../domain/orderReturns';
 import { Badge, Button, Card, Column, Section, Typography } from '../common';
 import { AddressSection } from '../orders/AddressSection';
 import { TrackingCard } from '../orders/TrackingCard';
 
-interface BuyerReturnSectionProps {
+interface FanReturnSectionProps {
   orderReturn: FanOrderReturn;
   warehouseAddress: FormattedAddress;
 }
 
-export function BuyerReturnSection({
+export function FanReturnSection({
   orderReturn,
   warehouseAddress,
-}: BuyerReturnSectionProps) {
+}: FanReturnSectionProps) {
   const navigation = useNavigation();
   return (
     <>
       <ReturnSection
         orderReturn={orderReturn}
-        description={describeBuyerReturn(orderReturn)}
+        description={describeFanReturn(orderReturn)}
       >
         {orderReturn.canPrintLabel && (
           <Button

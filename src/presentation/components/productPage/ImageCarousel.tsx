@@ -74,13 +74,16 @@ export function ImageCarousel({ images }: { images: CarouselImage[] }) {
         </View>
       )}
       {openImageUrl !== null && (
-        <PhotoSheet url={openImageUrl} onClose={() => setOpenImageUrl(null)} />
+        <FullImageSheet
+          url={openImageUrl}
+          onClose={() => setOpenImageUrl(null)}
+        />
       )}
     </View>
   );
 }
 
-function PhotoSheet({ url, onClose }: { url: string; onClose(): void }) {
+function FullImageSheet({ url, onClose }: { url: string; onClose(): void }) {
   const height = useWindowDimensions().height * UNCROPPED_WINDOW_HEIGHT_RATIO;
   return (
     <Sheet title="Photo" onClose={onClose}>

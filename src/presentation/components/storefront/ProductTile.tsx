@@ -5,7 +5,7 @@ import type {
   PublicProductSummary,
   ShopLayout,
 } from '../../../data/api/generated/types';
-import { toDeviceTimeMs } from '../../../domain/countdown';
+import { convertToDeviceTimeMs } from '../../../domain/countdown';
 import { formatMoney } from '../../../domain/money';
 import { radii, spacing, useTheme } from '../../theme';
 import { Badge, Card, Column, Touchable, Typography } from '../common';
@@ -46,7 +46,7 @@ export function ProductTile({
       isSoldOut && <Badge label="Sold out" tone="inverse" />
     ) : (
       <ReleaseBadge
-        releaseTimeMs={toDeviceTimeMs(product.releaseAt, clockOffsetMs)}
+        releaseTimeMs={convertToDeviceTimeMs(product.releaseAt, clockOffsetMs)}
       />
     );
 

@@ -43,7 +43,7 @@ const MUG = buildLine({ title: 'Mug', variantId: 'variant-2' });
 
 /** Quotes each unit at EUR 10.00. */
 const handleQuoteRequest: Handlers[string] = ({ body }) => {
-  // The fake server records bodies untyped.
+  // FakeApiServer types every request body as unknown.
   const { lines } = body as QuoteRequest;
   return {
     body: buildQuote({

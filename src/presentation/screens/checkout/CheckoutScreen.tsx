@@ -33,7 +33,7 @@ import {
 } from '../../redux/cartSlice';
 
 export function CheckoutScreen() {
-  const openOrders = useOpenTab('fan', 'BuyerOrders');
+  const openOrders = useOpenTab('fan', 'FanOrders');
   // The result of an earlier payment can empty the cart while this screen is open.
   return useSelector(selectCartItemCount) > 0 ? (
     <CheckoutForm />

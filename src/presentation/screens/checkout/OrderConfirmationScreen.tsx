@@ -27,7 +27,7 @@ export function OrderConfirmationScreen({
     PAYMENT_POLL_INTERVAL_MS,
   );
   const cartItemCount = useSelector(selectCartItemCount);
-  const openOrders = useOpenTab('fan', 'BuyerOrders');
+  const openOrders = useOpenTab('fan', 'FanOrders');
   const stage = paymentQuery.data && getPaymentStage(paymentQuery.data);
   const isPlaced = stage !== undefined && isOrderPlaced(stage);
 

@@ -97,7 +97,7 @@ it('shows the order if it was paid before the buyer cancelled', async () => {
   expect(await screen.findByText('Order confirmed')).toBeOnTheScreen();
 });
 
-it('picks up a payment made in the browser when the app returns', async () => {
+it('confirms a payment made in the browser when the app returns to the foreground', async () => {
   const { user } = await renderPayment({
     [CONFIRM]: createPaymentHandler({ status: 'paid' }),
   });

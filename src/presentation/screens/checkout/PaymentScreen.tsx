@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { toDeviceTimeMs } from '../../../domain/countdown';
+import { convertToDeviceTimeMs } from '../../../domain/countdown';
 import { ApprovalPage } from '../../components/checkout/ApprovalPage';
 import { ReservationTimer } from '../../components/checkout/ReservationTimer';
 import { ConfirmSheet, QueryView, Screen } from '../../components/common';
@@ -58,7 +58,7 @@ export function PaymentScreen({
               url={payment.approvalUrl}
               timer={
                 <ReservationTimer
-                  deadlineMs={toDeviceTimeMs(
+                  deadlineMs={convertToDeviceTimeMs(
                     payment.expiresAt,
                     payment.clockOffsetMs,
                   )}

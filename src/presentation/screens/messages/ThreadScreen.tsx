@@ -1,6 +1,6 @@
 import { getMessageSubject, type ThreadOrigin } from '../../../domain/threads';
 import { QueryFallback, Screen } from '../../components/common';
-import { Conversation } from '../../components/messages/Conversation';
+import { ThreadView } from '../../components/messages/ThreadView';
 import { useOpenedThreadId } from '../../hooks/threads';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
@@ -8,13 +8,13 @@ export function ThreadScreen({
   route: { params },
 }: StackScreenProps<'Thread'>) {
   return 'threadId' in params ? (
-    <Conversation key={params.threadId} threadId={params.threadId} />
+    <ThreadView key={params.threadId} threadId={params.threadId} />
   ) : (
-    <ConversationFromOrigin origin={params} />
+    <ThreadViewFromOrigin origin={params} />
   );
 }
 
-function ConversationFromOrigin({ origin }: { origin: ThreadOrigin }) {
+function ThreadViewFromOrigin({ origin }: { origin: ThreadOrigin }) {
   const threadIdQuery = useOpenedThreadId(origin);
 
   if (threadIdQuery.data === undefined) {
@@ -25,7 +25,7 @@ function ConversationFromOrigin({ origin }: { origin: ThreadOrigin }) {
     );
   }
   return (
-    <Conversation
+    <ThreadView
       threadId={threadIdQuery.data}
       subject={getMessageSubject(origin)}
     />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { buildBuyerOrderHandlers } from '../../../../tests/support/orderResponses';
+import { buildFanOrderHandlers } from '../../../../tests/support/orderResponses';
 import { renderComponent } from '../../../../tests/support/renderComponent';
 import { OrderReturnRequestScreen } from './OrderReturnRequestScreen';
 
@@ -20,7 +20,7 @@ function ScreenWithRoute() {
 
 function renderReturnOfTwoUnits() {
   return renderComponent(<ScreenWithRoute />, {
-    handlers: buildBuyerOrderHandlers(),
+    handlers: buildFanOrderHandlers(),
   });
 }
 

@@ -15,7 +15,7 @@ import {
 } from '../../components/common';
 import { WithdrawalItems } from '../../components/orderReturns/WithdrawalItems';
 import { useWithdrawFromOrder } from '../../hooks/orderReturns';
-import { useBuyerOrderDetails } from '../../hooks/orders';
+import { useFanOrderDetails } from '../../hooks/orders';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
 export function OrderReturnRequestScreen({
@@ -23,7 +23,7 @@ export function OrderReturnRequestScreen({
   route,
 }: StackScreenProps<'OrderReturnRequest'>) {
   const { orderId } = route.params;
-  const detailsQuery = useBuyerOrderDetails(orderId);
+  const detailsQuery = useFanOrderDetails(orderId);
   const withdrawFromOrder = useWithdrawFromOrder(orderId);
   const showToast = useToast();
   const [quantityByItemId, setQuantityByItemId] = useState<QuantityByItemId>(
@@ -47,7 +47,7 @@ export function OrderReturnRequestScreen({
       })),
     });
     showToast('Withdrawal confirmed');
-    navigation.popTo('BuyerOrder', { orderId });
+    navigation.popTo('FanOrder', { orderId });
   }
 
   const footer = overview?.canWithdraw && (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorStatus } from '../../../data/api/ApiError';
-import { toDeviceTimeMs } from '../../../domain/countdown';
+import { convertToDeviceTimeMs } from '../../../domain/countdown';
 import {
   DEFAULT_PURCHASE_VALUES,
   purchaseSchema,
@@ -80,7 +80,7 @@ function ProductPage({ slug, productId, linkRef }: ProductPageProps) {
     );
   }
   const releaseTimeMs = product?.releaseAt
-    ? toDeviceTimeMs(product.releaseAt, product.clockOffsetMs)
+    ? convertToDeviceTimeMs(product.releaseAt, product.clockOffsetMs)
     : null;
   return (
     <AccentThemeProvider accentColor={preview.shop.accentColor}>

@@ -48,7 +48,7 @@ it("records a view with the link's ref", async () => {
   );
 });
 
-it("carries the link's ref into the cart", async () => {
+it("stores the link's ref in the cart", async () => {
   const { user, store } = await renderStorefront('s/run-with-me?ref=tiktok');
 
   await user.pressButton(/^Sunrise Tee/);
@@ -88,7 +88,7 @@ it("shares the shop's link", async () => {
   });
 });
 
-it('leads from an unknown shop to Discover', async () => {
+it('navigates from an unknown shop to Discover', async () => {
   const { user } = await renderStorefront('s/run-with-me', {
     [SHOP_ROUTE]: () => buildErrorResponse(404),
   });

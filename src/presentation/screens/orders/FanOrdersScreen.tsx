@@ -7,11 +7,11 @@ import { getOrderBadge } from '../../../domain/orderStatus';
 import { joinDetails } from '../../../domain/text';
 import { PaginatedList, Screen, StatusView } from '../../components/common';
 import { OrderSummaryCard } from '../../components/orders/OrderSummaryCard';
-import { useBuyerOrders } from '../../hooks/orders';
+import { useFanOrders } from '../../hooks/orders';
 
-export function BuyerOrdersScreen() {
+export function FanOrdersScreen() {
   const navigation = useNavigation();
-  const ordersQuery = useBuyerOrders();
+  const ordersQuery = useFanOrders();
   return (
     <Screen title="My Orders">
       <PaginatedList
@@ -28,7 +28,7 @@ export function BuyerOrdersScreen() {
             badge={getOrderBadge(order.status)}
             tracking={order.tracking}
             onPress={() =>
-              navigation.navigate('BuyerOrder', { orderId: order.id })
+              navigation.navigate('FanOrder', { orderId: order.id })
             }
           />
         )}

@@ -2,7 +2,7 @@ import type { FanOrder } from '../../../data/api/generated/types';
 import { Notice } from '../common';
 
 /** Explains a state of the order that its timeline does not. Renders nothing for the usual ones. */
-export function BuyerOrderNotice({ order }: { order: FanOrder }) {
+export function FanOrderNotice({ order }: { order: FanOrder }) {
   if (order.status === 'failed' && order.paymentFailureReason) {
     return <Notice tone="error" message={order.paymentFailureReason} />;
   }

@@ -1,4 +1,4 @@
-import type { BuyerOrderDetails } from '../../../data/api/orders';
+import type { FanOrderDetails } from '../../../data/api/orders';
 import { getOrderBadge } from '../../../domain/orderStatus';
 import {
   Button,
@@ -7,24 +7,24 @@ import {
   ScrollingQueryView,
   Timeline,
 } from '../../components/common';
-import { BuyerReturnSection } from '../../components/orderReturns/OrderReturnSections';
+import { FanReturnSection } from '../../components/orderReturns/OrderReturnSections';
 import { AddressSection } from '../../components/orders/AddressSection';
-import { BuyerOrderMenu } from '../../components/orders/BuyerOrderMenu';
-import { BuyerOrderNotice } from '../../components/orders/BuyerOrderNotice';
+import { FanOrderMenu } from '../../components/orders/FanOrderMenu';
+import { FanOrderNotice } from '../../components/orders/FanOrderNotice';
 import { OrderItemsCard } from '../../components/orders/OrderItemsCard';
 import { OrderTotals } from '../../components/orders/OrderTotals';
 import { RefundsSection } from '../../components/orders/RefundsSection';
 import { buildTimelineSteps } from '../../components/orders/timelineSteps';
 import { TrackingCard } from '../../components/orders/TrackingCard';
-import { useBuyerOrderDetails } from '../../hooks/orders';
+import { useFanOrderDetails } from '../../hooks/orders';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
-export function BuyerOrderScreen({
+export function FanOrderScreen({
   navigation,
   route,
-}: StackScreenProps<'BuyerOrder'>) {
+}: StackScreenProps<'FanOrder'>) {
   const { orderId } = route.params;
-  const detailsQuery = useBuyerOrderDetails(orderId);
+  const detailsQuery = useFanOrderDetails(orderId);
   const order = detailsQuery.data?.order;
   // A direct debit waits for the bank and needs nothing more from the buyer.
   const canContinuePayment =
@@ -44,13 +44,13 @@ export function BuyerOrderScreen({
       }
     >
       <ScrollingQueryView query={detailsQuery}>
-        {details => <BuyerOrderContent {...details} />}
+        {details => <FanOrderContent {...details} />}
       </ScrollingQueryView>
     </Screen>
   );
 }
 
-function BuyerOrderContent(details: BuyerOrderDetails) {
+function FanOrderContent(details: FanOrderDetails) {
   const { order, returnOverview } = details;
   return (
     <>
@@ -59,9 +59,9 @@ function BuyerOrderContent(details: BuyerOrderDetails) {
         badge={getOrderBadge(order.status)}
         items={order.items}
       />
-      <BuyerOrderNotice order={order} />
+      <FanOrderNotice order={order} />
       {returnOverview.returns.map(orderReturn => (
-        <BuyerReturnSection
+        <FanReturnSection
           key={orderReturn.id}
           orderReturn={orderReturn}
           warehouseAddress={returnOverview.warehouseAddress}
@@ -77,7 +77,7 @@ function BuyerOrderContent(details: BuyerOrderDetails) {
         <Timeline steps={buildTimelineSteps(order)} />
       </Card>
       {order.tracking && <TrackingCard tracking={order.tracking} />}
-      <BuyerOrderMenu {...details} />
+      <FanOrderMenu {...details} />
       {order.shippingAddress && (
         <AddressSection title="Ship to" address={order.shippingAddress} />
       )}

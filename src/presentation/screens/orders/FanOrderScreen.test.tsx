@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { buildBuyerOrderHandlers } from '../../../../tests/support/orderResponses';
+import { buildFanOrderHandlers } from '../../../../tests/support/orderResponses';
 import { renderComponent } from '../../../../tests/support/renderComponent';
 import type { FanOrder } from '../../../data/api/generated/types';
-import { BuyerOrderScreen } from './BuyerOrderScreen';
+import { FanOrderScreen } from './FanOrderScreen';
 
 function ScreenWithRoute() {
   return (
-    <BuyerOrderScreen
+    <FanOrderScreen
       navigation={useNavigation()}
       route={{
         key: 'order',
-        name: 'BuyerOrder',
+        name: 'FanOrder',
         params: { orderId: 'order-1' },
       }}
     />
@@ -21,7 +21,7 @@ function ScreenWithRoute() {
 
 async function renderOrder(overrides: Partial<FanOrder>) {
   await renderComponent(<ScreenWithRoute />, {
-    handlers: buildBuyerOrderHandlers(overrides),
+    handlers: buildFanOrderHandlers(overrides),
   });
   await screen.findByText('Order #1046');
 }

@@ -19,31 +19,30 @@ import {
   selectDraft,
   selectPendingMessages,
 } from '../../redux/unsentMessagesSlice';
-import { Conversation } from './Conversation';
+import { ThreadView } from './ThreadView';
 
 const SEND_ROUTE = 'POST /threads/thread-1/messages';
 const FAILING_SEND = { [SEND_ROUTE]: () => buildErrorResponse(503) };
-const UNANSWERED_SEND: Handlers = { [SEND_ROUTE]: () => new Promise(() => {}) };
+const PENDING_SEND_HANDLERS: Handlers = {
+  [SEND_ROUTE]: () => new Promise(() => {}),
+};
 
-function renderConversation(handlers?: Handlers) {
+function renderThreadView(handlers?: Handlers) {
   const subject = getMessageSubject({ orderId: 'order-1', orderNumber: 1046 });
-  return renderComponent(
-    <Conversation threadId="thread-1" subject={subject} />,
-    {
-      role: 'creator',
-      handlers: { ...createThreadHandlers([]), ...handlers },
-    },
-  );
+  return renderComponent(<ThreadView threadId="thread-1" subject={subject} />, {
+    role: 'creator',
+    handlers: { ...createThreadHandlers([]), ...handlers },
+  });
 }
 
-async function renderAndSendHello(handlers: Handlers) {
-  const result = await renderConversation(handlers);
+async function renderWithSentMessage(handlers: Handlers) {
+  const result = await renderThreadView(handlers);
   await result.user.fillField('Your message', 'Hello');
   await result.user.pressButton('Send');
   return result;
 }
 
-/** Stores the sent message, and answers with `status`. */
+/** Stores the sent message, and responds with `status`. */
 function createStoringHandlers(status: number): Handlers {
   const messages: ThreadMessage[] = [];
   return {
@@ -57,13 +56,13 @@ function createStoringHandlers(status: number): Handlers {
   };
 }
 
-function findSentHello() {
+function findSentMessage() {
   return screen.findByRole('button', { name: /^You · Hello · \d\d:\d\d$/ });
 }
 
 describe('sending', () => {
-  it('shows the message before the server answers', async () => {
-    await renderAndSendHello(UNANSWERED_SEND);
+  it('shows the message before the server responds', async () => {
+    await renderWithSentMessage(PENDING_SEND_HANDLERS);
 
     expect(
       screen.getByRole('button', { name: 'You · Hello · Sending…' }),
@@ -71,21 +70,21 @@ describe('sending', () => {
   });
 
   it('shows a confirmed message once', async () => {
-    await renderAndSendHello(createStoringHandlers(200));
-    await findSentHello();
+    await renderWithSentMessage(createStoringHandlers(200));
+    await findSentMessage();
 
     expect(screen.getAllByText('Hello')).toHaveLength(1);
   });
 
   it('shows a stored message once when its response is lost', async () => {
-    await renderAndSendHello(createStoringHandlers(504));
-    await findSentHello();
+    await renderWithSentMessage(createStoringHandlers(504));
+    await findSentMessage();
 
     expect(screen.getAllByText('Hello')).toHaveLength(1);
   });
 
   it('retries with the same clientMessageId', async () => {
-    const { user, server } = await renderAndSendHello(FAILING_SEND);
+    const { user, server } = await renderWithSentMessage(FAILING_SEND);
 
     await user.pressButton('Send again');
 
@@ -95,7 +94,7 @@ describe('sending', () => {
   });
 
   it('attaches the subject to the first message only', async () => {
-    const { user, server } = await renderAndSendHello(FAILING_SEND);
+    const { user, server } = await renderWithSentMessage(FAILING_SEND);
 
     await user.fillField('Your message', 'Thanks');
     await user.pressButton('Send');
@@ -113,7 +112,7 @@ describe('sending', () => {
   });
 
   it('fills the input with a quick reply', async () => {
-    const { user } = await renderConversation();
+    const { user } = await renderThreadView();
 
     await user.pressButton('Your order ships soon.');
 
@@ -126,7 +125,7 @@ describe('sending', () => {
     ['blank', ' \n'],
     ['too long', 'a'.repeat(1001)],
   ])('disables Send when the text is %s', async (_description, text) => {
-    const { user } = await renderConversation();
+    const { user } = await renderThreadView();
 
     await user.fillField('Your message', text);
 
@@ -134,7 +133,7 @@ describe('sending', () => {
   });
 
   it('has no input when the thread accepts no messages', async () => {
-    await renderConversation(
+    await renderThreadView(
       createThreadHandlers([], {
         canSend: false,
         sendRestriction: 'unavailable',
@@ -148,7 +147,7 @@ describe('sending', () => {
 
 describe('unsent text', () => {
   it('does not store a draft on the device', async () => {
-    const { user, device } = await renderConversation();
+    const { user, device } = await renderThreadView();
 
     await user.fillField('Your message', 'Privatweg 3');
 
@@ -156,7 +155,9 @@ describe('unsent text', () => {
   });
 
   it('does not store a queued message on the device', async () => {
-    const { user, device, runtime } = await renderAndSendHello(UNANSWERED_SEND);
+    const { user, device, runtime } = await renderWithSentMessage(
+      PENDING_SEND_HANDLERS,
+    );
     await user.fillField('Your message', 'Privatweg 3');
 
     await user.pressButton('Send');
@@ -174,7 +175,7 @@ describe('unsent text', () => {
   });
 
   it('deletes a failed message from its menu', async () => {
-    const { user } = await renderAndSendHello(FAILING_SEND);
+    const { user } = await renderWithSentMessage(FAILING_SEND);
 
     await user.pressButton('You · Hello · Not sent');
     await user.pressButton('Delete message');
@@ -183,9 +184,9 @@ describe('unsent text', () => {
   });
 
   it('removes a pending message once the history contains it', async () => {
-    const { runtime } = await renderAndSendHello(createStoringHandlers(504));
+    const { runtime } = await renderWithSentMessage(createStoringHandlers(504));
 
-    await findSentHello();
+    await findSentMessage();
 
     await waitFor(() =>
       expect(
@@ -195,7 +196,7 @@ describe('unsent text', () => {
   });
 
   it('removes a draft when signing out', async () => {
-    const { user, runtime } = await renderConversation();
+    const { user, runtime } = await renderThreadView();
     await user.fillField('Your message', 'Hello');
 
     await act(() => runtime.clearSession());
@@ -206,7 +207,7 @@ describe('unsent text', () => {
 
 describe('history', () => {
   it('marks the newest received message as read', async () => {
-    const { server } = await renderConversation(
+    const { server } = await renderThreadView(
       createThreadHandlers([
         buildMessage(9, { isOwn: true }),
         buildMessage(7),
@@ -222,7 +223,7 @@ describe('history', () => {
   });
 
   it('loads older messages at the end of the list', async () => {
-    await renderConversation({
+    await renderThreadView({
       'GET /threads/thread-1/messages': ({ query }) => ({
         body: query.cursor
           ? { items: [buildMessage(1)], nextCursor: null }

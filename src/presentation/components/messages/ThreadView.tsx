@@ -7,12 +7,12 @@ import { MessageList } from './MessageList';
 import { SendRestrictionNotice } from './SendRestrictionNotice';
 import { ThreadMenu } from './ThreadMenu';
 
-interface ConversationProps {
+interface ThreadViewProps {
   threadId: string;
   subject?: MessageSubject | null;
 }
 
-export function Conversation({ threadId, subject = null }: ConversationProps) {
+export function ThreadView({ threadId, subject = null }: ThreadViewProps) {
   const thread = useThread(threadId).data;
   const footer = thread?.canSend ? (
     <MessageComposer thread={thread} initialSubject={subject} />

@@ -6,7 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type { InvoiceSummary } from '../../../data/api/generated/types';
-import type { BuyerOrderDetails } from '../../../data/api/orders';
+import type { FanOrderDetails } from '../../../data/api/orders';
 import { formatShortDate } from '../../../domain/dates';
 import { getInvoiceDocument } from '../../../domain/orderDocuments';
 import { joinDetails } from '../../../domain/text';
@@ -14,11 +14,11 @@ import { useConfirmOrderDelivery } from '../../hooks/orders';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Card, ConfirmSheet, MenuRow } from '../common';
 
-export function BuyerOrderMenu({
+export function FanOrderMenu({
   order,
   invoices,
   returnOverview,
-}: BuyerOrderDetails) {
+}: FanOrderDetails) {
   const navigation = useNavigation();
   const { canWithdraw, isCancellation, returnDeadline } = returnOverview;
   return (
