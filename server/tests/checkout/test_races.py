@@ -11,13 +11,13 @@ from fanfold.checkout.settlement import fail_payment, record_collection
 from fanfold.checkout.tasks import expire_pending_payments, reconcile_unsettled_payments
 from fanfold.core.clock import get_current_time
 from fanfold.core.outbox import process_outbox
-from fanfold.ledger.models import LedgerEntry
 from fanfold.listings.editing import lock_shop_product
 from fanfold.orders.models import Order, OrderItem
 from fanfold.payments.models import Payment, PaymentStatus, Refund
 from tests.factories.catalog import create_variant
 from tests.factories.discounts import create_discount_code
 from tests.factories.users import create_user
+from tests.support.accounting import list_ledger_amounts
 from tests.support.api_client import create_client
 from tests.support.background import run_in_transaction, run_outbox
 from tests.support.checkout import (
@@ -146,7 +146,7 @@ def test_confirm_and_webhook_together_capture_once(
     run_outbox(session)
     assert len(fake_paypal.captures.capture_by_id) == 1
     assert len({call.request_id for call in fake_paypal.get_calls("capture_order")}) == 1
-    assert session.scalars(select(LedgerEntry.amount_minor)).all() == [2500]
+    assert list_ledger_amounts(session) == [2500]
 
 
 def test_slow_capture_blocks_no_other_buyer(

@@ -2,18 +2,14 @@ import pytest
 from sqlalchemy import select
 
 from fanfold.checkout.settlement import fail_payment, record_collection, reverse_payment
-from fanfold.ledger.models import LedgerEntry
 from fanfold.orders.models import Order
 from fanfold.payments.models import Payment, Refund
+from tests.support.accounting import list_ledger_amounts
 
 
 @pytest.fixture
 def payment_id(session, sepa_payment):
     return session.scalar(select(Payment.id))
-
-
-def list_ledger_amounts(session):
-    return session.scalars(select(LedgerEntry.amount_minor).order_by(LedgerEntry.id)).all()
 
 
 def test_repeated_collection_credits_the_ledger_once(session, payment_id):

@@ -1,6 +1,5 @@
 from sqlalchemy import select
 
-from fanfold.ledger.models import LedgerEntry
 from fanfold.orders.locks import lock_order
 from fanfold.orders.refunds import refund_items
 from fanfold.orders.settlement import reverse_orders
@@ -11,10 +10,7 @@ from tests.factories.orders import (
     create_paid_orders,
     create_shipped_order,
 )
-
-
-def get_ledger_amounts(session):
-    return session.scalars(select(LedgerEntry.amount_minor).order_by(LedgerEntry.id)).all()
+from tests.support.accounting import list_ledger_amounts
 
 
 def test_reversal_cancels_unshipped_orders_without_a_refund(session, variant, premium_variant):
@@ -48,13 +44,13 @@ def test_repeated_reversal_debits_the_ledger_once(session, variant):
     reverse_orders(session, order.payment_id)
     reverse_orders(session, order.payment_id)
 
-    assert get_ledger_amounts(session) == [2500, -2500]
+    assert list_ledger_amounts(session) == [2500, -2500]
 
 
 def test_reversal_of_a_cancelled_order_debits_nothing_more(session, variant):
     reverse_orders(session, create_cancelled_order(session, variant).payment_id)
 
-    assert get_ledger_amounts(session) == [2500, -2500]
+    assert list_ledger_amounts(session) == [2500, -2500]
 
 
 def test_reversal_after_a_partial_refund_debits_the_remainder(session, variant):
@@ -63,4 +59,4 @@ def test_reversal_after_a_partial_refund_debits_the_remainder(session, variant):
 
     reverse_orders(session, order.payment_id)
 
-    assert get_ledger_amounts(session) == [4500, -2000, -2500]
+    assert list_ledger_amounts(session) == [4500, -2000, -2500]

@@ -1,5 +1,8 @@
+from sqlalchemy import select
+
 from dev.fake_bank import exchange_files
 from fanfold.core.outbox import SUBSCRIPTION_BY_HANDLER_NAME
+from fanfold.ledger.models import LedgerEntry
 from fanfold.settings import get_settings
 
 
@@ -15,3 +18,7 @@ def disable_email_and_pdf_handlers(monkeypatch):
     for name in list(SUBSCRIPTION_BY_HANDLER_NAME):
         if name.endswith(("_email", "_pdf")):
             monkeypatch.delitem(SUBSCRIPTION_BY_HANDLER_NAME, name)
+
+
+def list_ledger_amounts(session):
+    return session.scalars(select(LedgerEntry.amount_minor).order_by(LedgerEntry.id)).all()
