@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages are published as ES modules or with Flow types.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -40,5 +42,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one of two cores unused.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
 };
