@@ -1,25 +1,37 @@
+from types import SimpleNamespace
+
 import pytest
 
 from fanfold import gunicorn_config
 
 
-@pytest.fixture
-def core_by_worker(monkeypatch):
-    """The assignments after two workers have started on cores 2 and 3."""
-    monkeypatch.setattr(gunicorn_config, "WORKER_CORES", [2, 3])
+@pytest.fixture(autouse=True)
+def two_available_cores(monkeypatch):
+    monkeypatch.setattr(gunicorn_config, "AVAILABLE_CORES", [2, 3])
     monkeypatch.setattr(gunicorn_config, "core_by_worker", {})
-    gunicorn_config.pre_fork(None, "first")
-    gunicorn_config.pre_fork(None, "second")
-    return gunicorn_config.core_by_worker
 
 
-def test_each_worker_gets_its_own_core(core_by_worker):
-    assert core_by_worker == {"first": 2, "second": 3}
+def fork_workers(*workers, worker_count=2):
+    for worker in workers:
+        gunicorn_config.pre_fork(SimpleNamespace(num_workers=worker_count), worker)
 
 
-def test_new_worker_gets_the_core_of_the_worker_that_exited(core_by_worker):
+def test_workers_get_different_cores():
+    fork_workers("first", "second")
+
+    assert gunicorn_config.core_by_worker == {"first": 2, "second": 3}
+
+
+def test_replacement_worker_gets_the_core_of_the_exited_worker():
+    fork_workers("first", "second")
     gunicorn_config.child_exit(None, "second")
 
-    gunicorn_config.pre_fork(None, "third")
+    fork_workers("third")
 
-    assert core_by_worker == {"first": 2, "third": 3}
+    assert gunicorn_config.core_by_worker == {"first": 2, "third": 3}
+
+
+def test_fewer_workers_than_cores_are_not_pinned():
+    fork_workers("first", worker_count=1)
+
+    assert gunicorn_config.core_by_worker == {}
