@@ -75,6 +75,8 @@ def main(host: str, port: int, should_reset: bool, is_temporary: bool, should_se
         paypal.webhooks.url = f"{api_url}/webhooks/paypal"
         urls = {"apiUrl": api_url, "inboxUrl": tools_url, "paypalUrl": paypal_url}
         click.echo(f"Fanfold is ready: {json.dumps(urls)}")
+        if not is_temporary:
+            click.echo("Open the app's preview at http://127.0.0.1:8082")
         while all(process.poll() is None for process in processes):
             time.sleep(1)
         sys.exit("A server process exited.")

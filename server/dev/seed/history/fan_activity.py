@@ -8,6 +8,8 @@ from dev.seed.history.client import SeedClient
 from dev.seed.history.purchases import Buyer, Line, buy_product
 from dev.seed.history.sales import BUYERS
 from dev.seed.history.simulation import Scenario
+from fanfold.core.database import create_session
+from fanfold.followers.release_tasks import announce_due_releases
 
 DEFAULT_BUYER = Buyer("fan@example.com", "Sam Keller", "Beispielstraße 12", "Berlin", "10115", "DE")
 REPLY_DELAY_DAYS = 0.02
@@ -81,6 +83,10 @@ def _request_return(buyer: Buyer, line: Line) -> Scenario:
 
 
 def _follow_shops() -> Scenario:
+    yield 31
+    # The seeded products are announced while their shops have no followers to email.
+    with create_session() as session, session.begin():
+        announce_due_releases(session)
     yield 30
     DEFAULT_BUYER.create_client().send_request("PUT /shops/noctilune/follow")
     for buyer in [DEFAULT_BUYER, *BUYERS]:
