@@ -1,9 +1,11 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
-from fanfold.auth.tokens import create_tokens, start_auth_session
+from fanfold.auth.tokens import create_tokens, revoke_all_auth_sessions, start_auth_session
 from fanfold.core.clock import get_current_time
+from tests.support.concurrency import run_during_transaction
 
 
 @pytest.fixture
@@ -70,3 +72,14 @@ def test_sign_out_everywhere_revokes_other_devices(guest_client, fan_client, tok
     fan_client.delete("/me/sessions")
 
     assert get_account(guest_client, tokens.access_token).status_code == 401
+
+
+def test_refresh_during_a_sign_out_is_refused(session, guest_client, fan, tokens):
+    session.commit()
+    revoke_all_auth_sessions(session, fan.id)
+
+    response = run_during_transaction(
+        session, partial(refresh_tokens, guest_client, tokens.refresh_token)
+    )
+
+    assert response.status_code == 401
